@@ -1,0 +1,1 @@
+"""Reads the fields of receipts and business cards from images."""
