@@ -1,0 +1,57 @@
+"""The OCR pipeline: detect lines, turn the page upright, recognise each line."""
+
+import numpy as np
+from PIL import Image
+
+from sliprow.extraction.fields import BoundingBox
+from sliprow.extraction.ocr.detection import detect_text
+from sliprow.extraction.ocr.geometry import crop_line, scale_line, turn_image
+from sliprow.extraction.ocr.models import Corners, OcrModels, Pixels
+from sliprow.extraction.ocr.orientation import estimate_quarter_turns
+from sliprow.extraction.text_box import Quadrilateral, TextBox
+
+MIN_CONFIDENCE = 0.5
+
+
+def read_text_boxes(models: OcrModels, page: Image.Image, page_index: int = 0) -> list[TextBox]:
+    """Return the text of the RGB image `page`, roughly from top to bottom."""
+    image: Pixels = np.ascontiguousarray(np.asarray(page)[:, :, ::-1])
+    all_corners = detect_text(models, image)
+    quarter_turns = estimate_quarter_turns(models, image, all_corners)
+    if quarter_turns:
+        image = turn_image(image, quarter_turns)
+        all_corners = detect_text(models, image)
+    readings = [models.recognize_line(scale_line(crop_line(image, c))) for c in all_corners]
+    return [
+        TextBox(
+            text=reading.text,
+            confidence=round(reading.confidence, 4),
+            quadrilateral=_convert_to_quadrilateral(corners),
+            page_index=page_index,
+            bounding_box=_locate_on_page(corners, image, quarter_turns, page_index),
+        )
+        for corners, reading in zip(all_corners, readings, strict=True)
+        if reading.text and reading.confidence >= MIN_CONFIDENCE
+    ]
+
+
+def _convert_to_quadrilateral(corners: Corners) -> Quadrilateral:
+    points = [(round(float(x), 1), round(float(y), 1)) for x, y in corners]
+    return points[0], points[1], points[2], points[3]
+
+
+def _locate_on_page(
+    corners: Corners, upright: Pixels, quarter_turns: int, page_index: int
+) -> BoundingBox:
+    """Map `corners` on the `upright` image back to the page as it was before `quarter_turns`."""
+    x = np.clip(corners[:, 0] / upright.shape[1], 0, 1)
+    y = np.clip(corners[:, 1] / upright.shape[0], 0, 1)
+    for _ in range(quarter_turns):
+        x, y = 1 - y, x
+    return BoundingBox(
+        page_index=page_index,
+        x=round(float(x.min()), 4),
+        y=round(float(y.min()), 4),
+        width=round(float(np.ptp(x)), 4),
+        height=round(float(np.ptp(y)), 4),
+    )
