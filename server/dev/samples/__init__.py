@@ -1,0 +1,1 @@
+"""Generates the sample receipts and cards in the repository's dev/samples/."""
