@@ -13,7 +13,7 @@ export const outboxJobSchema = v.object({
   /** See `getJobId`. */
   id: v.string(),
   /** Changes with every merge, so a response can tell whether it covers the job's current payload. */
-  revision: v.string(),
+  revision: v.number(),
   target: v.picklist(SHEET_TARGETS),
   recordId: v.string(),
   op: v.picklist(['append', 'update', 'clear']),
@@ -33,6 +33,9 @@ export const mediaDeletionSchema = v.object({
   /** The media key. */
   id: v.string(),
 });
+
+/** A counter that orders records without depending on the clock. */
+export const sequenceSchema = v.object({ id: v.string(), lastValue: v.number() });
 
 export type SheetTarget = (typeof SHEET_TARGETS)[number];
 export type OutboxJob = v.InferOutput<typeof outboxJobSchema>;

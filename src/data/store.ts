@@ -1,0 +1,25 @@
+import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
+
+import { permissionsSlice } from './permissions-slice';
+import { recordsReducer } from './records-reducer';
+import { sessionSlice } from './session-slice';
+import { syncSlice } from './sync-slice';
+
+const rootReducer = combineReducers({
+  permissions: permissionsSlice.reducer,
+  records: recordsReducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Store<RootState>;
+
+export function createStore(): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // Both checks walk every record on every action, and the collections are not plain objects.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+  });
+}
