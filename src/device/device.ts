@@ -147,15 +147,28 @@ export interface Sharing {
 }
 
 export interface InboxMessage {
+  /** Grows in order of arrival. Android reuses the highest ids after their messages are deleted. */
+  rowId: number;
   sender: string;
   body: string;
-  /** Epoch milliseconds. */
+  /** Epoch milliseconds, by the phone's clock at the time. */
   receivedAt: number;
 }
 
+export interface InboxQuery {
+  /** The lowest `receivedAt` to return. */
+  since: number;
+  /** Only messages with a higher `rowId` are returned. */
+  afterRowId: number;
+  limit: number;
+}
+
+/** Each method rejects without the SMS permission. */
 export interface Inbox {
-  /** Messages received at or after `since`, oldest first. Rejects without the SMS permission. */
-  listMessages(query: { since: number; offset: number; limit: number }): Promise<InboxMessage[]>;
+  /** Ordered by ascending `rowId`. */
+  listMessages(query: InboxQuery): Promise<InboxMessage[]>;
+  /** The last `limit` messages to arrive, ordered by descending `rowId`. */
+  listLatestMessages(limit: number): Promise<InboxMessage[]>;
 }
 
 export interface PhoneContact {
