@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { motion, useTheme } from '@/design-system';
+
+export interface OverlayProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for the close button, the scrim and Android's back button. */
+  onClose: () => void;
+  /**
+   * Called once the overlay has left the screen. Open a picker or another overlay from here: iOS
+   * cannot present one while a modal is closing.
+   */
+  onHidden?: () => void;
+}
+
+/** The modal and scrim behind a sheet or dialog. `children` gets the progress, 0 hidden to 1 shown. */
+export function Overlay({
+  isVisible,
+  title,
+  onClose,
+  onHidden,
+  children,
+}: OverlayProps & { children: (progress: SharedValue<number>) => ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const progress = useSharedValue(0);
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+
+  const unmount = useEffectEvent(() => {
+    setIsMounted(false);
+    // Android's Modal has no onDismiss.
+    if (Platform.OS === 'android') onHidden?.();
+  });
+
+  useEffect(() => {
+    if (isVisible) {
+      progress.set(withSpring(1, motion.spring));
+    } else if (isMounted) {
+      progress.set(withTiming(0, motion.fade));
+      const timer = setTimeout(unmount, motion.fade.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [isVisible, isMounted, progress]);
+
+  const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  return (
+    <Modal
+      visible={isMounted}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={onHidden}
+    >
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+        <Animated.View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimOpacity]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents={isVisible ? 'box-none' : 'none'}
+          style={styles.fill}
+        >
+          {children(progress)}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,14 @@
+export { tones, type ColorName, type Colors, type Tone } from './colors';
+export { playHaptic } from './haptics';
+export { Icon } from './Icon';
+export type { IconName } from './icons';
+export { Illustration, type IllustrationName } from './Illustration';
+export { Card, Divider, Inline, Stack } from './layout';
+export { Mark } from './Mark';
+export { opacities, radii, sizes, spacing } from './metrics';
+export { motion } from './motion';
+export { Text } from './Text';
+export { createStyles, ThemeProvider, useTheme, type Theme } from './theme';
+export { Touchable } from './Touchable';
+export { getTextStyle } from './typography';
+export { useAnnouncement } from './useAnnouncement';

@@ -1,0 +1,16 @@
+export const commonStrings = {
+  appName: 'Sliprow',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  clearSearch: 'Clear search',
+  chooseDate: 'Choose a date',
+  allowInSettings: 'Allow in system settings',
+  typeToConfirm: (phrase: string) => `Type ${phrase} to confirm`,
+};
