@@ -4,6 +4,7 @@ export const commonStrings = {
   cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
+  done: 'Done',
   loading: 'Loading',
   tryAgain: 'Try again',
   undo: 'Undo',

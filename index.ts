@@ -1,0 +1,4 @@
+import { createNativeDevice } from '@/device/native';
+import { startApp } from '@/features/app';
+
+startApp(createNativeDevice());
