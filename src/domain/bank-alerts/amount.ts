@@ -1,0 +1,91 @@
+import { type Amount, getDecimalCount } from '@/domain/money';
+
+import { type Figure, isFormatted } from './figures';
+import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
+import type { TokenType } from './tokenize';
+
+/** A longer run of digits is a reference. */
+const MAX_INTEGER_DIGIT_COUNT = 12;
+const MAX_UNFORMATTED_DIGIT_COUNT = 8;
+
+const AMOUNT_LEAD_TYPES = new Set<TokenType | null>([
+  'amount',
+  'debited',
+  'credited',
+  'refunded',
+  'sent',
+  'outgoing',
+  'incoming',
+]);
+const LINK_TYPES = new Set<TokenType | null>(['by', 'for', 'of']);
+
+export function resolveCurrency(figure: Figure, homeCurrency: string): string | null {
+  return figure.currencies.includes(homeCurrency) ? homeCurrency : (figure.currencies[0] ?? null);
+}
+
+/** Reads "1,234.56", "1.234,56", "1,23,456" and "1 234,5". Null when it is too long for money. */
+export function readAmount(digits: string, currency: string | null): Amount | null {
+  const separatorIndex = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
+  const separator = digits.charAt(separatorIndex);
+  const head = digits.slice(0, Math.max(separatorIndex, 0));
+  const tail = digits.slice(separatorIndex + 1);
+  const isFractionOfThree =
+    head === '0' ||
+    head.includes(separator === '.' ? ',' : '.') ||
+    (separator === '.' && !head.includes('.') && getDecimalCount(currency ?? '') === 3) ||
+    (head.length > 3 && /^\d+$/.test(head));
+  const hasFraction = separatorIndex >= 0 && (tail.length !== 3 || isFractionOfThree);
+  const integer = (hasFraction ? head : digits).replace(/\D/g, '').replace(/^0+(?=\d)/, '');
+  if (integer.length > MAX_INTEGER_DIGIT_COUNT) return null;
+  return hasFraction ? `${integer}.${tail}` : integer;
+}
+
+/** True after "Amount:", "debited" or "debited by". */
+export function followsAmountLead(message: Message, figure: Figure): boolean {
+  const previousIndex = findPreviousIndex(message, figure.index);
+  const isLinked = LINK_TYPES.has(getTokenType(message, previousIndex));
+  return AMOUNT_LEAD_TYPES.has(getTokenType(message, previousIndex - Number(isLinked)));
+}
+
+/** Ranks the evidence that `figure` is the transaction's amount. Zero rules it out. */
+function rankFigure(message: Message, figure: Figure): number {
+  const { label, digits, currencies } = figure;
+  if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
+  // A fee is the amount only when the message reports nothing else.
+  if (label === 'fee') return currencies.length > 0 ? 1 : 0;
+  if (currencies.length > 0) return 4;
+  const hasLead = followsAmountLead(message, figure);
+  if (isFormatted(digits)) return hasLead || figure.sign ? 4 : 3;
+  const isShort = digits.length <= MAX_UNFORMATTED_DIGIT_COUNT;
+  return isShort && (hasLead || figure.sign) ? 2 : 0;
+}
+
+/** In "USD 10.00 (SAR 37.60)" the account moved by the second figure. */
+function findBilledFigure(
+  message: Message,
+  figure: Figure,
+  next: Figure | undefined,
+  homeCurrency: string,
+): Figure {
+  const isConversion =
+    next?.firstIndex === figure.lastIndex + 2 &&
+    getTokenText(message, figure.lastIndex + 1) === '(' &&
+    next.currencies.includes(homeCurrency) &&
+    !figure.currencies.includes(homeCurrency);
+  return isConversion ? next : figure;
+}
+
+export function findAmountFigure(
+  message: Message,
+  figures: readonly Figure[],
+  homeCurrency: string,
+): Figure | null {
+  let bestIndex = -1;
+  let bestRank = 0;
+  figures.forEach((figure, index) => {
+    const rank = rankFigure(message, figure);
+    if (rank > bestRank) [bestIndex, bestRank] = [index, rank];
+  });
+  const best = figures[bestIndex];
+  return best ? findBilledFigure(message, best, figures[bestIndex + 1], homeCurrency) : null;
+}

@@ -1,0 +1,81 @@
+export const MASK_CHARACTER = '•';
+
+/** Code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai scripts. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** Direction marks, zero-width characters, Arabic vowel signs and the Arabic elongation stroke. */
+const INVISIBLE_PATTERN =
+  /[\r\u061c\u0640\u064b-\u0652\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
+const VARIANT_PATTERN =
+  /[\t\u00a0\u060c\u0660-\u066c\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\u2009\u2013\u2019\u202f\u2212\u3000\uff01-\uff5e]/;
+const IRREGULAR_PATTERN = new RegExp(`${INVISIBLE_PATTERN.source}|${VARIANT_PATTERN.source}`, 'g');
+
+const PUNCTUATION_VARIANTS: Readonly<Record<string, string>> = {
+  '،': ',',
+  '٪': '%',
+  '٫': '.',
+  '٬': ',',
+  '–': '-',
+  '−': '-',
+  '’': "'",
+};
+
+/** Letters that Unicode does not decompose, or that Arabic and Persian keyboards type differently. */
+const LETTER_VARIANTS: Readonly<Record<string, string>> = {
+  ı: 'i',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+};
+
+export function isInvisible(character: string): boolean {
+  return INVISIBLE_PATTERN.test(character);
+}
+
+function replaceIrregularCharacter(character: string): string {
+  if (isInvisible(character)) return '';
+  const code = character.charCodeAt(0);
+  if (code > 0xff00) return String.fromCharCode(code - FULL_WIDTH_OFFSET);
+  const zero = ZERO_CODE_POINTS.find((start) => code >= start && code < start + 10);
+  return zero === undefined ? (PUNCTUATION_VARIANTS[character] ?? ' ') : String(code - zero);
+}
+
+/** Drops invisible characters and replaces, one for one, variant digits, spaces and punctuation. */
+export function normalizeText(text: string): string {
+  return text.replace(IRREGULAR_PATTERN, replaceIrregularCharacter);
+}
+
+export function isDigit(code: number): boolean {
+  return code >= 0x30 && code <= 0x39;
+}
+
+/** A letter of a script that separates words with spaces: Latin, Greek, Cyrillic, Arabic, Indic. */
+export function isSpacedLetter(code: number): boolean {
+  if (code < 0x80) return (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a;
+  return code >= 0xc0 && code < 0x9f0 && code !== 0xd7 && code !== 0x61b && code !== 0x61f;
+}
+
+/** A letter of a script in which a phrase can start mid-word: Thai, kana, Han, Hangul. */
+export function isUnspacedLetter(code: number): boolean {
+  return (code > 0xe00 && code < 0xe5c && code !== 0xe3f) || (code > 0x3040 && code < 0xd7a4);
+}
+
+const foldedCodes = new Uint16Array(0x700);
+
+/** The lower-case, unaccented form of a UTF-16 code unit. */
+export function foldCode(code: number): number {
+  if (code >= foldedCodes.length) return code;
+  const cachedCode = foldedCodes[code];
+  if (cachedCode) return cachedCode;
+  const base = String.fromCharCode(code).toLowerCase().normalize('NFD').charAt(0);
+  const foldedCode = (LETTER_VARIANTS[base] ?? base).charCodeAt(0);
+  foldedCodes[code] = foldedCode;
+  return foldedCode;
+}
+
+export function startsWithLowerCase(text: string, index: number): boolean {
+  const character = text.charAt(index);
+  return character !== character.toUpperCase();
+}

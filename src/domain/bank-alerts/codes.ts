@@ -1,0 +1,89 @@
+import { followsAmountLead } from './amount';
+import { type Figure, hasIdentifierLabel, isFormatted } from './figures';
+import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
+import type { TokenType } from './tokenize';
+
+/** A range of the normalized text. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+const NUMERIC_CODE_PATTERN = /(?:[\d•]{3}[- ][\d•]{3}|[\d•]{4}-[\d•]{4}|[\d•]{4,10})(?![\d•])/y;
+const ALPHANUMERIC_CODE_PATTERN = /^(?=.*\d)[A-Z\d]{4,10}$/;
+
+function isCodeTerm(type: TokenType | null): boolean {
+  return type === 'oneTimeCode' || type === 'possibleCode';
+}
+
+/** True for "code: X", "code is X" and "X is your". */
+function adjoinsCodeTerm(message: Message, index: number): boolean {
+  const previousIndex = findPreviousIndex(message, index);
+  const isLinked = getTokenType(message, previousIndex) === 'copula';
+  return (
+    isCodeTerm(getTokenType(message, previousIndex - Number(isLinked))) ||
+    (getTokenType(message, index + 1) === 'copula' && isCodeTerm(getTokenType(message, index + 2)))
+  );
+}
+
+/** A code term announces a code unless it is part of a warning such as "never share your OTP". */
+export function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
+  let announcedType: TokenType | null = null;
+  let isInWarning = false;
+  for (const { type } of tokens) {
+    if (type === 'warning') isInWarning = true;
+    else if (type === 'sentenceEnd' || type === 'newline') isInWarning = false;
+    else if (type === 'oneTimeCode' && !isInWarning) return type;
+    else if (type === 'possibleCode' && !isInWarning) announcedType = type;
+  }
+  return announcedType;
+}
+
+function isMoney(message: Message, figure: Figure): boolean {
+  if (figure.currencies.length > 0 || isFormatted(figure.digits)) return true;
+  if (adjoinsCodeTerm(message, figure.index)) return false;
+  const previousType = getTokenType(message, findPreviousIndex(message, figure.index));
+  const isAfterVerb = previousType !== 'outgoing' && followsAmountLead(message, figure);
+  return isAfterVerb || previousType === 'balance';
+}
+
+function readCodeSpan(message: Message, index: number): Span | null {
+  const token = message.tokens[index];
+  if (!token) return null;
+  const { type, start, end } = token;
+  if (type === 'number' || type === 'masked') {
+    NUMERIC_CODE_PATTERN.lastIndex = start;
+    const isCode = NUMERIC_CODE_PATTERN.test(message.text) && NUMERIC_CODE_PATTERN.lastIndex >= end;
+    // A masked card number keeps its last digits; a masked code keeps none.
+    const isCardNumber = type === 'masked' && /\d/.test(getTokenText(message, index));
+    return isCode && !isCardNumber ? { start, end: NUMERIC_CODE_PATTERN.lastIndex } : null;
+  }
+  const isAlphanumericCode =
+    (type === 'word' || type === 'identifier') &&
+    adjoinsCodeTerm(message, index) &&
+    ALPHANUMERIC_CODE_PATTERN.test(getTokenText(message, index));
+  return isAlphanumericCode ? { start, end } : null;
+}
+
+/** Finds one-time codes, whether readable or already masked. Sums of money are never included. */
+export function findCodeSpans(message: Message, figures: readonly Figure[]): Span[] {
+  const firstTermIndex = message.tokens.findIndex(({ type }) => isCodeTerm(type));
+  if (firstTermIndex < 0) return [];
+  const isAnnounced = findAnnouncedCodeType(message) !== null;
+  const moneyIndexes = new Set(
+    figures.filter((figure) => isMoney(message, figure)).map((figure) => figure.index),
+  );
+  const spans: Span[] = [];
+  const labelledSpans: Span[] = [];
+  let isAfterTerm = false;
+  message.tokens.forEach(({ type }, index) => {
+    if (isCodeTerm(type)) isAfterTerm = true;
+    else if (type === 'contact') isAfterTerm = false;
+    const span = moneyIndexes.has(index) ? null : readCodeSpan(message, index);
+    if (!span || !(isAnnounced || isAfterTerm)) return;
+    (hasIdentifierLabel(message, index) ? labelledSpans : spans).push(span);
+  });
+  // In "Code for your account: 4821" the only number is the code, despite its label.
+  const fallbackSpans = labelledSpans.filter(({ start }) => message.text[start - 2] === ':');
+  return spans.length > 0 || !isAnnounced ? spans : fallbackSpans;
+}

@@ -1,0 +1,150 @@
+import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
+import type { TokenType } from './tokenize';
+
+export type FigureLabel = 'amount' | 'balance' | 'limit' | 'fee';
+
+/** A number in a message that could be a sum of money. */
+export interface Figure {
+  /** Token index of the number. */
+  index: number;
+  /** Token range that also covers the currency mark, inclusive. */
+  firstIndex: number;
+  lastIndex: number;
+  digits: string;
+  /** The ISO codes that its mark can stand for; empty without a mark. */
+  currencies: readonly string[];
+  label: FigureLabel | null;
+  sign: '+' | '-' | null;
+}
+
+const IDENTIFIER_LABELS = new Set<TokenType | null>(['account', 'card', 'reference', 'contact']);
+const COMPLETION_TYPES = new Set<TokenType>(['debited', 'credited', 'refunded', 'sent', 'success']);
+const NOUN_TYPES = new Set<TokenType>(['outgoing', 'incoming', 'refund', 'movement']);
+
+/** Grouping or decimals, which phone numbers, years and references lack. */
+export function isFormatted(digits: string): boolean {
+  return digits.includes('.') || digits.includes(',');
+}
+
+export function hasIdentifierLabel(message: Message, index: number): boolean {
+  return IDENTIFIER_LABELS.has(getTokenType(message, findPreviousIndex(message, index)));
+}
+
+/** The index of the number that follows the currency mark at `markIndex`, or -1. */
+function findNumberAfter(message: Message, markIndex: number): number {
+  if (getTokenType(message, markIndex + 1) === 'number') return markIndex + 1;
+  const isSeparated = getTokenType(message, markIndex + 2) === 'number';
+  return isSeparated && ':.-+'.includes(getTokenText(message, markIndex + 1)) ? markIndex + 2 : -1;
+}
+
+/** In "1234 AED 50.00" the mark belongs to the second number; in "500 р 1234", to the first. */
+function ownsFollowingMark(message: Message, index: number): boolean {
+  const rivalIndex = findNumberAfter(message, index + 1);
+  if (rivalIndex < 0) return true;
+  const [number, mark, rival] = [index, index + 1, rivalIndex].map((at) => message.tokens[at]);
+  if (!number || !mark || !rival || number.end === mark.start) return true;
+  if (mark.end === rival.start && message.text[mark.end - 1] !== '.') return false;
+  if (isFormatted(getTokenText(message, index))) return true;
+  if (isFormatted(getTokenText(message, rivalIndex))) return false;
+  return message.text.charCodeAt(mark.start) > 0x7f && !hasIdentifierLabel(message, index);
+}
+
+function findMarkIndex(message: Message, index: number, usedIndex: number): number {
+  for (let markIndex = index - 1; markIndex > usedIndex && markIndex >= index - 2; markIndex -= 1) {
+    const isMark = getTokenType(message, markIndex) === 'currency';
+    if (isMark && findNumberAfter(message, markIndex) === index) return markIndex;
+  }
+  const isFollowedByMark = getTokenType(message, index + 1) === 'currency';
+  return isFollowedByMark && ownsFollowingMark(message, index) ? index + 1 : -1;
+}
+
+/** A lone letter, as in "N77", is a currency only at home or beside a formatted number. */
+function isPlausibleMark(
+  message: Message,
+  markIndex: number,
+  digits: string,
+  home: string,
+): boolean {
+  const mark = message.tokens[markIndex];
+  if (!mark) return false;
+  const isLoneLetter = /^[A-Z]\.?$/.test(getTokenText(message, markIndex));
+  return !isLoneLetter || isFormatted(digits) || mark.currencies.includes(home);
+}
+
+function readSign({ text }: Message, start: number): Figure['sign'] {
+  const character = text[start - 1];
+  const isFreeStanding = start === 1 || /[\s:(A-Z\u0600-\u06ff]/.test(text.charAt(start - 2));
+  return (character === '+' || character === '-') && isFreeStanding ? character : null;
+}
+
+function readFigure(
+  message: Message,
+  index: number,
+  usedIndex: number,
+  homeCurrency: string,
+): Figure | null {
+  const { text, tokens } = message;
+  const number = tokens[index];
+  if (!number || text[number.end] === '%') return null;
+  let digits = text.slice(number.start, number.end);
+  const foundIndex = findMarkIndex(message, index, usedIndex);
+  const hasMark = foundIndex >= 0 && isPlausibleMark(message, foundIndex, digits, homeCurrency);
+  if (!hasMark && !isFormatted(digits) && hasIdentifierLabel(message, index)) return null;
+  const markIndex = hasMark ? foundIndex : index;
+  // "USD .28" omits the zero.
+  if (markIndex === index - 2 && text[number.start - 1] === '.' && !isFormatted(digits)) {
+    digits = `0.${digits}`;
+  }
+  const firstIndex = Math.min(index, markIndex);
+  const trailing = text[number.end];
+  const hasTrailingSign =
+    (trailing === '+' || trailing === '-') && !(text.charCodeAt(number.end + 1) > 0x20);
+  return {
+    index,
+    firstIndex,
+    lastIndex: Math.max(index, markIndex),
+    digits,
+    currencies: tokens[markIndex]?.currencies ?? [],
+    label: null,
+    sign: hasTrailingSign
+      ? trailing
+      : (readSign(message, number.start) ?? readSign(message, tokens[firstIndex]?.start ?? 0)),
+  };
+}
+
+/** The label that still waits for its number once a token of `type` has been read. */
+function advanceLabel(label: FigureLabel | null, type: TokenType): FigureLabel | null {
+  if (type === 'limit' || type === 'fee') return type;
+  if (type === 'balance') return label === 'limit' ? label : type;
+  if (type === 'amount') return label ?? type;
+  if (label === null || type === 'sentenceEnd' || COMPLETION_TYPES.has(type)) return null;
+  return label === 'fee' && NOUN_TYPES.has(type) ? null : label;
+}
+
+/** Lists the numbers that could be money, each with its currency mark and its label. */
+export function findFigures(message: Message, homeCurrency: string): Figure[] {
+  const figures: Figure[] = [];
+  let label: FigureLabel | null = null;
+  let usedIndex = -1;
+  message.tokens.forEach(({ type }, index) => {
+    if (type !== 'number') {
+      // A label reaches into the next line only when it ends its own.
+      const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
+      label = isStale ? null : advanceLabel(label, type);
+      return;
+    }
+    const figure = readFigure(message, index, usedIndex, homeCurrency);
+    if (!figure) return;
+    figure.label = label;
+    figures.push(figure);
+    usedIndex = figure.lastIndex;
+    const isMoney = figure.currencies.length > 0 || isFormatted(figure.digits);
+    if (isMoney || endsWithLabel(message, index)) label = null;
+  });
+  return figures;
+}
+
+function endsWithLabel(message: Message, index: number): boolean {
+  const type = getTokenType(message, findPreviousIndex(message, index));
+  return type === 'amount' || type === 'balance' || type === 'limit' || type === 'fee';
+}

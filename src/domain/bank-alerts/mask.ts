@@ -1,0 +1,61 @@
+import { isInvisible, MASK_CHARACTER, normalizeText } from './characters';
+import { findCodeSpans, type Span } from './codes';
+import { findFigures } from './figures';
+import { tokenize } from './tokenize';
+
+const VISIBLE_CARD_DIGIT_COUNT = 4;
+const CARD_NUMBER_PATTERN =
+  /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}|\d{4}[ -]\d{6}[ -]\d{4,5}|[2-6]\d{12,18})(?!\d)/g;
+
+function passesLuhnCheck(digits: string): boolean {
+  const sum = Array.from(digits, Number)
+    .reverse()
+    .map((digit, index) => (index % 2 === 0 ? digit : digit * 2))
+    .reduce((total, value) => total + (value > 9 ? value - 9 : value), 0);
+  return sum % 10 === 0;
+}
+
+/** A number grouped like a card is one. Ungrouped digits must pass the check digit as well. */
+function findCardSpans(text: string): Span[] {
+  return Array.from(text.matchAll(CARD_NUMBER_PATTERN)).flatMap((match) => {
+    const [, prefix = '', cardNumber = ''] = match;
+    if (/^\d+$/.test(cardNumber) && !passesLuhnCheck(cardNumber)) return [];
+    const start = match.index + prefix.length;
+    return [{ start, end: start + cardNumber.length - VISIBLE_CARD_DIGIT_COUNT }];
+  });
+}
+
+/** Masks `spans` of `text` in `body`, of which `text` is the normalized form. */
+function applyMask(body: string, text: string, spans: readonly Span[]): string {
+  if (spans.length === 0) return body;
+  const isMasked = new Uint8Array(text.length);
+  for (const { start, end } of spans) isMasked.fill(1, start, end);
+  let textIndex = -1;
+  return body
+    .split('')
+    .map((character) => {
+      if (isInvisible(character)) return character;
+      textIndex += 1;
+      const isSeparator = text[textIndex] === ' ' || text[textIndex] === '-';
+      return isMasked[textIndex] && !isSeparator ? MASK_CHARACTER : character;
+    })
+    .join('');
+}
+
+function maskCardNumbers(body: string): string {
+  const text = normalizeText(body);
+  return applyMask(body, text, findCardSpans(text));
+}
+
+function maskCodes(body: string): string {
+  const message = tokenize(normalizeText(body));
+  return applyMask(body, message.text, findCodeSpans(message, findFigures(message, '')));
+}
+
+/**
+ * Replaces one-time codes, and all but the last four digits of full card numbers, with bullets.
+ * Every other character of `body` is kept.
+ */
+export function maskSensitiveText(body: string): string {
+  return maskCodes(maskCardNumbers(body));
+}

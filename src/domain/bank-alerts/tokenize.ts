@@ -1,0 +1,172 @@
+import { isDigit, isSpacedLetter, isUnspacedLetter } from './characters';
+import { matchTerm } from './lexicon';
+import type { Role } from './vocabulary';
+
+export type TokenType =
+  | Role
+  | 'currency'
+  /** A word outside the vocabulary, which may be part of a name. */
+  | 'word'
+  | 'number'
+  /** A date or a time. */
+  | 'date'
+  /** A partly hidden account or card number, such as "XX1234". */
+  | 'masked'
+  /** Digits mixed with letters or separators, such as a reference. */
+  | 'identifier'
+  | 'url'
+  | 'newline'
+  | 'sentenceEnd'
+  | 'punctuation';
+
+export interface Token {
+  type: TokenType;
+  start: number;
+  end: number;
+  /** For a currency token, the ISO codes that it can stand for. */
+  currencies: readonly string[];
+}
+
+/** A normalized message and its tokens. */
+export interface Message {
+  text: string;
+  tokens: readonly Token[];
+}
+
+const NO_CURRENCIES: readonly string[] = [];
+
+// All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
+const NUMBER_PATTERN =
+  /(?:[1-9]\d{0,2}(?:[ ']\d{3}){1,4}(?![\d/:-])(?:[.,]\d{1,2})?|\d{1,24}(?:,\d{2,3}(?!\d)){0,6}(?:\.\d{3}(?!\d)){0,4}(?:[.,]\d{1,4})?)(?!\d)/y;
+const DATE_PATTERN =
+  /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)|\d\d?([-/.])\d\d?\1\d\d(?:\d\d)?|\d\d?[-/ ]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?:[-/ ]?\d{2,4}(?![\d.,]\d))?|\d\d?(?::\d\d){1,2}(?: ?[ap]m\b)?|\d\d?[/-]\d\d?(?![\d.,-]?\d)/iy;
+const MONTH_FIRST_DATE_PATTERN =
+  /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\.? \d\d?(?:, \d{4})?(?![\d.]\d)/iy;
+const MASKED_PATTERN =
+  /(?:\d[\d-]{0,15})?(?:[x*•#]|\.{2,4}(?=\d{3}))(?:[x*•#\d]|[-.](?=[x*•]|\d{1,4}(?![\d.,/-]))){1,32}(?![a-z])/iy;
+const URL_PATTERN = /(?:https?:\/\/|bit\.ly\/)\S{1,300}/iy;
+
+/** Labels that banks abbreviate, after which a full stop does not end the sentence. */
+const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
+  'currency',
+  'balance',
+  'limit',
+  'account',
+  'reference',
+  'amount',
+]);
+
+function createToken(type: TokenType, start: number, end: number): Token {
+  return { type, start, end, currencies: NO_CURRENCIES };
+}
+
+function matchPattern(pattern: RegExp, type: TokenType, text: string, start: number): Token | null {
+  pattern.lastIndex = start;
+  return pattern.test(text) ? createToken(type, start, pattern.lastIndex) : null;
+}
+
+function skipAlphanumerics(text: string, start: number): number {
+  let end = start;
+  while (isDigit(text.charCodeAt(end)) || isSpacedLetter(text.charCodeAt(end))) end += 1;
+  return end;
+}
+
+function readNumeric(text: string, start: number): Token {
+  const token =
+    matchPattern(DATE_PATTERN, 'date', text, start) ??
+    matchPattern(MASKED_PATTERN, 'masked', text, start);
+  if (token) return token;
+  const number = matchPattern(NUMBER_PATTERN, 'number', text, start);
+  const end = number?.end ?? start;
+  const hasUnknownSuffix = isSpacedLetter(text.charCodeAt(end)) && !hasTermSuffix(text, end);
+  if (number && !hasUnknownSuffix) return number;
+  return createToken('identifier', start, skipAlphanumerics(text, end));
+}
+
+/** True for "50DR" and "90MT", and false for a reference such as "4DR7K". */
+function hasTermSuffix(text: string, index: number): boolean {
+  const match = matchTerm(text, index);
+  return match !== null && !isDigit(text.charCodeAt(match.end));
+}
+
+function readTerm(text: string, start: number): Token | null {
+  const match = matchTerm(text, start);
+  if (!match) return null;
+  const { role, currencies } = match.term;
+  const isShortPrefix = match.end - start < 3 && isDigit(text.charCodeAt(match.end));
+  const isLatin = text.charCodeAt(start) < 0x80 && isSpacedLetter(text.charCodeAt(start));
+  if (isShortPrefix && isLatin && role !== 'currency') return null;
+  const hasFullStop = text[match.end] === '.' && ABBREVIATED_TYPES.has(role);
+  return { type: role, start, end: match.end + Number(hasFullStop), currencies };
+}
+
+function readUnspacedWord(text: string, start: number): Token {
+  let end = start + 1;
+  while (isUnspacedLetter(text.charCodeAt(end)) && !matchTerm(text, end)) end += 1;
+  return createToken('word', start, end);
+}
+
+function readWord(text: string, start: number): Token {
+  const end = skipAlphanumerics(text, start);
+  const following = text[end];
+  const token =
+    (following === ':' || following === '.'
+      ? matchPattern(URL_PATTERN, 'url', text, start)
+      : null) ??
+    (isDigit(text.charCodeAt(end + 1))
+      ? matchPattern(MONTH_FIRST_DATE_PATTERN, 'date', text, start)
+      : null);
+  return token ?? createToken('word', start, end);
+}
+
+function readPunctuation(text: string, start: number): Token {
+  const character = text[start];
+  if (character === '\n') return createToken('newline', start, start + 1);
+  const isTerminator = character === '.' || character === '!' || character === '?';
+  const isSentenceEnd = isTerminator && !(text.charCodeAt(start + 1) > 0x20);
+  return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
+}
+
+function readToken(text: string, start: number): Token {
+  const code = text.charCodeAt(start);
+  if (isDigit(code)) return readNumeric(text, start);
+  const masked = 'xX*•#.'.includes(text.charAt(start))
+    ? matchPattern(MASKED_PATTERN, 'masked', text, start)
+    : null;
+  const token = masked ?? readTerm(text, start);
+  if (token) return token;
+  if (isSpacedLetter(code)) return readWord(text, start);
+  return isUnspacedLetter(code) ? readUnspacedWord(text, start) : readPunctuation(text, start);
+}
+
+/** Splits the output of `normalizeText` into tokens. Spaces produce none. */
+export function tokenize(text: string): Message {
+  const tokens: Token[] = [];
+  let index = 0;
+  while (index < text.length) {
+    if (text.charCodeAt(index) === 0x20) {
+      index += 1;
+    } else {
+      const token = readToken(text, index);
+      tokens.push(token);
+      index = token.end;
+    }
+  }
+  return { text, tokens };
+}
+
+export function getTokenText({ text, tokens }: Message, index: number): string {
+  const token = tokens[index];
+  return token ? text.slice(token.start, token.end) : '';
+}
+
+export function getTokenType({ tokens }: Message, index: number): TokenType | null {
+  return index >= 0 && index < tokens.length ? (tokens[index]?.type ?? null) : null;
+}
+
+/** The index of the nearest token before `index` that is not punctuation, looking back three. */
+export function findPreviousIndex(message: Message, index: number): number {
+  let previous = index - 1;
+  while (previous > index - 4 && getTokenType(message, previous) === 'punctuation') previous -= 1;
+  return previous;
+}

@@ -1,0 +1,35 @@
+import { arabic } from './arabic';
+import { english } from './english';
+import { french } from './french';
+import { german } from './german';
+import { korean } from './korean';
+import { persian } from './persian';
+import { portuguese } from './portuguese';
+import type { Vocabulary } from './roles';
+import { russian } from './russian';
+import { spanish } from './spanish';
+import { swahili } from './swahili';
+import { thai } from './thai';
+import { turkish } from './turkish';
+
+export type { Role, Vocabulary } from './roles';
+
+/** All languages apply to every message, because banks mix them. */
+export const VOCABULARIES: readonly Vocabulary[] = [
+  english,
+  korean,
+  arabic,
+  persian,
+  thai,
+  spanish,
+  portuguese,
+  french,
+  german,
+  russian,
+  swahili,
+  turkish,
+];
+
+export function splitPhrases(phraseList: string): string[] {
+  return phraseList.split(',').map((phrase) => phrase.trim());
+}

@@ -1,0 +1,57 @@
+/** What a phrase tells the parser about the message or about the number next to it. */
+export type Role =
+  /** Completed movements: "debited", "credited", "refunded". */
+  | 'debited'
+  | 'credited'
+  | 'refunded'
+  /** Completed, and outgoing unless the recipient is the user: "transferred". */
+  | 'sent'
+  /** Nouns that need more evidence than a verb does: "purchase", "deposit", "refund". */
+  | 'outgoing'
+  | 'incoming'
+  | 'refund'
+  /** Nouns without a direction: "transaction", "transfer". */
+  | 'movement'
+  | 'success'
+  /** Movements that are neither spending nor income. */
+  | 'cash'
+  | 'cardBill'
+  | 'ownTransfer'
+  /** Labels of the number that follows. */
+  | 'amount'
+  | 'balance'
+  | 'limit'
+  | 'fee'
+  | 'account'
+  | 'card'
+  | 'reference'
+  /** Signs that no money moved. */
+  | 'oneTimeCode'
+  | 'possibleCode'
+  | 'failure'
+  | 'future'
+  | 'promotion'
+  | 'conversation'
+  /** Starts of a footer: "if this was not you", "never share", "call". */
+  | 'warning'
+  | 'contact'
+  /** Words that introduce the other party. */
+  | 'merchantLabel'
+  | 'at'
+  | 'to'
+  | 'from'
+  | 'by'
+  | 'for'
+  | 'of'
+  | 'toUser'
+  | 'fromUser'
+  /** "is", which links a label to its value. */
+  | 'copula'
+  /** Words that are never part of a name, and phrases that shadow a shorter phrase. */
+  | 'filler';
+
+/**
+ * Comma-separated phrases per role. Matching ignores case and accents, and the longest phrase
+ * wins. A trailing `*` matches any word ending.
+ */
+export type Vocabulary = Partial<Record<Role, string>>;

@@ -1,0 +1,25 @@
+import type { Vocabulary } from './roles';
+
+export const turkish: Vocabulary = {
+  debited: `harcama yapil*, odendi, cekildi, cekilmistir, tahsil edil*`,
+  credited: `yatirildi, yatirilmistir, geldi, gelmistir, girisi`,
+  sent: `gonderildi, gonderilmistir`,
+  outgoing: `harcama*, alisveris*, odeme*, giden, cikisi`,
+  incoming: `gelen`,
+  refund: `iade*`,
+  movement: `havale, islem*`,
+  success: `yapildi, yapilmistir, gerceklesti*, onaylandi`,
+  cash: `para cekme`,
+  amount: `tutar`,
+  balance: `bakiye*`,
+  limit: `limitiniz, borcu*`,
+  account: `hesab*`,
+  card: `kartiniz*`,
+  oneTimeCode: `dogrulama kodu*, tek kullanimlik, onay kodu*`,
+  possibleCode: `sifre*`,
+  failure: `reddedil*, basarisiz, yetersiz`,
+  future: `son odeme, ekstre*`,
+  promotion: `kampanya*, indirim*, firsat*`,
+  warning: `paylasmayin*`,
+  filler: `tarihinde, tutarinda, firmasinda, isyerinde*, ile biten, sayin`,
+};
