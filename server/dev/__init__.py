@@ -1,0 +1,1 @@
+"""Development tooling. The built package contains none of it."""

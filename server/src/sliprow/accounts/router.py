@@ -1,0 +1,35 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from sliprow.accounts.deletion import request_account_deletion
+from sliprow.accounts.schemas import AccountDeletion, UserProfile
+from sliprow.auth.dependencies import CurrentAccount, CurrentClaims
+from sliprow.auth.sessions import create_session_ended_error, find_user_session, is_account_purged
+from sliprow.context import DatabaseSession
+
+router = APIRouter(prefix="/account", tags=["account"])
+
+
+@router.get("")
+def get_account(account: CurrentAccount) -> UserProfile:
+    return UserProfile.model_validate(account)
+
+
+@router.delete("")
+def delete_account(
+    claims: CurrentClaims,
+    session: DatabaseSession,
+    clear_rows: Annotated[bool, Query(alias="clearRows")] = False,
+) -> AccountDeletion:
+    """Start the deletion or report its progress. Repeat the call until the status is `deleted`.
+
+    The first call's `clearRows` applies.
+    """
+    user_session = find_user_session(session, claims)
+    if user_session is None:
+        if is_account_purged(session, claims.account_id):
+            return AccountDeletion(status="deleted")
+        raise create_session_ended_error()
+    request_account_deletion(session, user_session.account_id, clear_rows=clear_rows)
+    return AccountDeletion(status="deleting")

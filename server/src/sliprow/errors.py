@@ -1,0 +1,70 @@
+"""The API's one error shape. Clients branch on `code`, never on `message`."""
+
+from enum import StrEnum
+from http import HTTPStatus
+from typing import Self
+
+from sliprow.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    """Each member is its JSON value and its HTTP status."""
+
+    status: HTTPStatus
+
+    def __new__(cls, value: str, status: HTTPStatus) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status = status
+        return member
+
+    # Any endpoint
+    INVALID_REQUEST = "invalid_request", HTTPStatus.UNPROCESSABLE_ENTITY
+    NOT_FOUND = "not_found", HTTPStatus.NOT_FOUND
+    METHOD_NOT_ALLOWED = "method_not_allowed", HTTPStatus.METHOD_NOT_ALLOWED
+    BODY_TOO_LARGE = "body_too_large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    RATE_LIMITED = "rate_limited", HTTPStatus.TOO_MANY_REQUESTS
+    SERVICE_UNAVAILABLE = "service_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+    INTERNAL_ERROR = "internal_error", HTTPStatus.INTERNAL_SERVER_ERROR
+
+    # Sign-in and accounts
+    UNAUTHENTICATED = "unauthenticated", HTTPStatus.UNAUTHORIZED
+    GOOGLE_ACCESS_EXPIRED = "google_access_expired", HTTPStatus.UNAUTHORIZED
+    GOOGLE_UNAVAILABLE = "google_unavailable", HTTPStatus.SERVICE_UNAVAILABLE
+    REDIRECT_URI_NOT_ALLOWED = "redirect_uri_not_allowed", HTTPStatus.BAD_REQUEST
+    SIGN_IN_FAILED = "sign_in_failed", HTTPStatus.BAD_REQUEST
+    SCOPE_NOT_GRANTED = "scope_not_granted", HTTPStatus.FORBIDDEN
+    ACCOUNT_DELETION_PENDING = "account_deletion_pending", HTTPStatus.CONFLICT
+    ACCOUNT_DELETED = "account_deleted", HTTPStatus.GONE
+
+    # Media
+    MEDIA_NOT_FOUND = "media_not_found", HTTPStatus.NOT_FOUND
+    FILE_EMPTY = "file_empty", HTTPStatus.UNPROCESSABLE_ENTITY
+    FILE_TOO_LARGE = "file_too_large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    NOT_AN_IMAGE = "not_an_image", HTTPStatus.UNSUPPORTED_MEDIA_TYPE
+    TOO_MANY_PIXELS = "too_many_pixels", HTTPStatus.UNPROCESSABLE_ENTITY
+    STORAGE_LIMIT_REACHED = "storage_limit_reached", HTTPStatus.FORBIDDEN
+
+    # Extraction
+
+    # Sheets and exports
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    """A failure that the client receives as an ErrorResponse."""
+
+    def __init__(
+        self, code: ErrorCode, message: str, retry_after_seconds: int | None = None
+    ) -> None:
+        super().__init__(code, message, retry_after_seconds)
+        self.code = code
+        self.message = message
+        self.retry_after_seconds = retry_after_seconds
+
+    def __str__(self) -> str:
+        return self.message

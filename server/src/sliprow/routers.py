@@ -1,0 +1,15 @@
+"""Every router of the server."""
+
+from sliprow.accounts.router import router as account_router
+from sliprow.auth.router import router as auth_router
+from sliprow.events.router import router as events_router
+from sliprow.health.router import router as health_router
+from sliprow.media.router import router as media_router
+
+ROUTERS = [
+    auth_router,
+    account_router,
+    media_router,
+    events_router,
+    health_router,
+]
