@@ -1,15 +1,19 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 
+import { draftsSlice } from './drafts-slice';
 import { permissionsSlice } from './permissions-slice';
 import { recordsReducer } from './records-reducer';
 import { sessionSlice } from './session-slice';
+import { syncPassesSlice } from './sync-passes-slice';
 import { syncSlice } from './sync-slice';
 
 const rootReducer = combineReducers({
+  drafts: draftsSlice.reducer,
   permissions: permissionsSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
+  syncPasses: syncPassesSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

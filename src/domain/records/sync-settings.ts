@@ -1,26 +1,42 @@
 import * as v from 'valibot';
 
+import { consentPeriodSchema } from './message';
+
 export const syncSettingsSchema = v.object({
   id: v.literal('syncSettings'),
-  smsEnabled: v.boolean(),
-  smsSenderFilter: v.array(v.string()),
-  contactsEnabled: v.boolean(),
-  accountBookEnabled: v.boolean(),
-  lastSmsSyncAt: v.nullable(v.string()),
-  lastContactsSyncAt: v.nullable(v.string()),
-  /** Epoch milliseconds. */
+  /** Oldest first. The last one says whether message sync is on, and with which filter. */
+  smsConsentPeriods: v.array(consentPeriodSchema),
+  /** Epoch milliseconds up to which the inbox has been read. */
   lastSmsTimestamp: v.number(),
+  /** The highest inbox row id that has been read. */
+  lastSmsRowId: v.number(),
+  lastSmsSyncAt: v.nullable(v.string()),
+  /** Epoch milliseconds of the last background pass, or of turning message sync on. */
+  lastSmsBackgroundRunAt: v.number(),
+  /** Messages queued so far, including those still in the outbox. */
+  smsQueuedCount: v.number(),
+  /** The time span, in epoch milliseconds, whose past bank alerts have been imported. */
+  smsImportedRange: v.nullable(v.object({ since: v.number(), until: v.number() })),
+  contactsEnabled: v.boolean(),
+  lastContactsSyncAt: v.nullable(v.string()),
+  /** The spreadsheet whose existing rows all of this phone's contacts have been matched against. */
+  contactsAdoptedSpreadsheetId: v.nullable(v.string()),
+  accountBookEnabled: v.boolean(),
 });
 
 export type SyncSettings = v.InferOutput<typeof syncSettingsSchema>;
 
 export const DEFAULT_SYNC_SETTINGS: SyncSettings = {
   id: 'syncSettings',
-  smsEnabled: false,
-  smsSenderFilter: [],
-  contactsEnabled: false,
-  accountBookEnabled: true,
-  lastSmsSyncAt: null,
-  lastContactsSyncAt: null,
+  smsConsentPeriods: [],
   lastSmsTimestamp: 0,
+  lastSmsRowId: 0,
+  lastSmsSyncAt: null,
+  lastSmsBackgroundRunAt: 0,
+  smsQueuedCount: 0,
+  smsImportedRange: null,
+  contactsEnabled: false,
+  lastContactsSyncAt: null,
+  contactsAdoptedSpreadsheetId: null,
+  accountBookEnabled: true,
 };
