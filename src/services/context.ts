@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 
-import { createAccountApi, type AccountApi } from '@/api';
+import { createAccountApi, type AccountApi, type AccountApiOptions } from '@/api';
 import { createDatabase, type Database } from '@/data/database';
 import { createStore, type AppStore } from '@/data/store';
 import type { Device } from '@/device/device';
@@ -40,7 +40,7 @@ export function createAppContext(device: Device, http: AxiosInstance): AppContex
 export function createAccountContext(
   { device, store, http }: AppContext,
   accountId: string,
-  token: string,
+  apiOptions: Omit<AccountApiOptions, 'signal'>,
 ): AccountContext {
   const controller = new AbortController();
   const mutexes = new Map<string, Mutex>();
@@ -49,7 +49,7 @@ export function createAccountContext(
     device,
     store,
     database: createDatabase(device.storage, store, accountId, controller.signal),
-    api: createAccountApi(http, token, controller.signal),
+    api: createAccountApi(http, { ...apiOptions, signal: controller.signal }),
     signal: controller.signal,
     getMutex(name) {
       const mutex = mutexes.get(name) ?? new Mutex();

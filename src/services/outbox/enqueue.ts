@@ -18,7 +18,15 @@ function putJob(
   const id = getJobId(job.target, job.recordId);
   const revision = takeSequenceNumber(writer);
   const sequence = writer.get('jobs', id)?.sequence ?? revision;
-  writer.put('jobs', { ...job, id, revision, sequence, attempts: 0, nextAttemptAt: 0, error: null });
+  writer.put('jobs', {
+    ...job,
+    id,
+    revision,
+    sequence,
+    attempts: 0,
+    nextAttemptAt: 0,
+    error: null,
+  });
 }
 
 /** Writes the whole row. If the spreadsheet already has the id, that row is overwritten. */

@@ -1,0 +1,71 @@
+import { debounce } from 'es-toolkit';
+
+import { selectAccountState } from '@/data/selectors';
+import { outboxResumed } from '@/data/sync-slice';
+import type { Unsubscribe } from '@/device/device';
+
+import { purgeDeletedCaptures } from '../captures';
+import type { AccountContext, AppContext } from '../context';
+import { runUnattended } from '../errors';
+import { onLiveUpdate, type LiveUpdate } from '../live-updates';
+import { startOutboxScheduler } from '../outbox';
+import { refreshFromSpreadsheet, refreshIfDue } from '../refresh';
+import { checkSpreadsheet } from '../spreadsheet';
+import { runForegroundPass } from './sync-pass';
+
+/** One save writes two tabs; a short wait turns their events into one read. */
+const REFRESH_DEBOUNCE_MS = 1500;
+const REFRESHED_TARGETS = ['Receipts', 'BusinessCards', 'Transactions'];
+
+/** Follows what the account's other phones do. */
+function followLiveUpdates(account: AccountContext): Unsubscribe {
+  const { device, signal } = account;
+  const refresh = debounce(
+    () => runUnattended(device, refreshFromSpreadsheet(account)),
+    REFRESH_DEBOUNCE_MS,
+    { signal },
+  );
+  return onLiveUpdate(account, (update: LiveUpdate) => {
+    if (update.type === 'rows_changed' && REFRESHED_TARGETS.includes(update.target)) refresh();
+    // For a deleted account the check fails with `account_deleted`, which erases the phone's copy.
+    if (update.type === 'spreadsheet_changed' || update.type === 'account_deleted') {
+      void runUnattended(device, checkSpreadsheet(account));
+    }
+  });
+}
+
+/** Reads a newly linked spreadsheet, whose rows the phone may not have. */
+function followSpreadsheetLink(account: AccountContext): Unsubscribe {
+  const { device, store } = account;
+  let lastId = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
+  return store.subscribe(() => {
+    const id = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
+    if (id === undefined || id === lastId) return;
+    lastId = id;
+    void runUnattended(device, refreshIfDue(account));
+  });
+}
+
+/** Runs an account's foreground work from sign-in to sign-out. */
+export function startAccountWorkers(app: AppContext, account: AccountContext): void {
+  const { device, store, signal } = account;
+
+  function runPass(): void {
+    store.dispatch(outboxResumed(['unreachable', 'storageFull']));
+    void runUnattended(device, runForegroundPass(app, account));
+  }
+
+  const subscriptions = [
+    device.appState.subscribe((isForeground) => isForeground && runPass()),
+    device.connectivity.subscribe((isOnline) => isOnline && runPass()),
+    followLiveUpdates(account),
+    followSpreadsheetLink(account),
+  ];
+  signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
+
+  startOutboxScheduler(account);
+  // Deletions whose undo window a killed process left open.
+  void runUnattended(device, purgeDeletedCaptures(account, Infinity));
+  void runUnattended(device, device.backgroundTask.register());
+  runPass();
+}

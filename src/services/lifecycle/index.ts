@@ -1,0 +1,2 @@
+export { loadSession } from '../session';
+export * from './app';

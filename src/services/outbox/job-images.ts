@@ -1,0 +1,76 @@
+import type { RecordReader, RecordWriter } from '@/data/database';
+import type { Capture, OutboxJob } from '@/domain/records';
+
+import type { AccountContext } from '../context';
+import { uploadImage } from '../images';
+import { enqueueMediaDeletion } from './enqueue';
+
+/** The capture whose images the job's ImageLink cell opens. */
+function findImageCapture(reader: RecordReader, job: OutboxJob): Capture | undefined {
+  const captureIds =
+    job.target === 'Transactions'
+      ? (reader.get('transactions', job.recordId)?.sourceIds ?? [])
+      : [job.recordId];
+  return captureIds.map((id) => reader.get('captures', id)).find(Boolean);
+}
+
+function isImageLinkWritten({ target, op, payload }: OutboxJob): boolean {
+  if (target === 'Messages' || target === 'Contacts') return false;
+  return op === 'append' || 'sourceIds' in payload;
+}
+
+function storeMediaKey(
+  writer: RecordWriter,
+  captureId: string,
+  fileName: string,
+  mediaKey: string,
+): void {
+  const capture = writer.get('captures', captureId);
+  if (!capture?.images.some((image) => image.fileName === fileName)) {
+    // The user deleted the capture or the image during the upload.
+    enqueueMediaDeletion(writer, mediaKey);
+    return;
+  }
+  const images = capture.images.map((image) =>
+    image.fileName === fileName ? { ...image, mediaKey } : image,
+  );
+  writer.put('captures', { ...capture, images });
+}
+
+/**
+ * Uploads the job's images that the server does not have, and resolves with all of their keys.
+ * Resolves with undefined if the job leaves the ImageLink cell alone.
+ */
+export async function uploadJobImages(
+  account: AccountContext,
+  job: OutboxJob,
+): Promise<string[] | undefined> {
+  if (!isImageLinkWritten(job)) return undefined;
+  const capture = findImageCapture(account.database, job);
+  if (!capture) return [];
+
+  const mediaKeys: string[] = [];
+  for (const image of capture.images) {
+    const { fileName } = image;
+    if (image.mediaKey !== null) {
+      mediaKeys.push(image.mediaKey);
+    } else if (fileName !== null && (await account.device.files.exists(fileName))) {
+      const mediaKey = await uploadImage(account, image);
+      await account.database.write((writer) =>
+        storeMediaKey(writer, capture.id, fileName, mediaKey),
+      );
+      mediaKeys.push(mediaKey);
+    }
+  }
+  return mediaKeys;
+}
+
+/** After `media_not_found`: the next attempt uploads the phone's copies again. */
+export function resetMediaKeys(writer: RecordWriter, job: OutboxJob): void {
+  const capture = findImageCapture(writer, job);
+  if (!capture) return;
+  const images = capture.images
+    .filter((image) => image.fileName !== null)
+    .map((image) => ({ ...image, mediaKey: null }));
+  writer.put('captures', { ...capture, images });
+}

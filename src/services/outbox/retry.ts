@@ -1,0 +1,31 @@
+import type { RecordWriter } from '@/data/database';
+import type { OutboxJob, SheetTarget } from '@/domain/records';
+
+import type { AccountContext } from '../context';
+import { enqueueStoredRecord } from '../spreadsheet/refill';
+import { setRecordStatus } from './record-status';
+
+/** Gives `job` a new set of attempts. If its row is gone, the whole record is added again. */
+export function restartJob(writer: RecordWriter, job: OutboxJob): void {
+  if (job.error === 'row_not_found' && enqueueStoredRecord(writer, job.recordId)) return;
+  const restartedJob = { ...job, attempts: 0, nextAttemptAt: 0, error: null };
+  writer.put('jobs', restartedJob);
+  setRecordStatus(writer, restartedJob, 'queued');
+}
+
+export function retryFailedJobs(account: AccountContext, target?: SheetTarget): Promise<void> {
+  return account.database.write((writer) => {
+    for (const job of writer.list('jobs')) {
+      if (job.nextAttemptAt === null && (!target || job.target === target)) restartJob(writer, job);
+    }
+  });
+}
+
+/** Makes the jobs that wait for a retry due now. */
+export function skipBackoff(account: AccountContext): Promise<void> {
+  return account.database.write((writer) => {
+    for (const job of writer.list('jobs')) {
+      if (job.nextAttemptAt) writer.put('jobs', { ...job, nextAttemptAt: 0 });
+    }
+  });
+}

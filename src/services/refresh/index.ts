@@ -1,0 +1,3 @@
+export { readAllRows } from './read-rows';
+export * from './refresh';
+export * from './sync-now';

@@ -1,0 +1,27 @@
+import type { SheetRow } from '@/api';
+import type { SheetTarget } from '@/domain/records';
+
+import type { AccountContext } from '../context';
+
+export interface TabContent<Target extends SheetTarget> {
+  records: SheetRow<Target>[];
+  unreadableRows: number[];
+  /** The ids in `unreadableRows`: their rows exist, although they are not in `records`. */
+  unreadableIds: string[];
+}
+
+export async function readAllRows<Target extends SheetTarget>(
+  account: AccountContext,
+  target: Target,
+): Promise<TabContent<Target>> {
+  const content: TabContent<Target> = { records: [], unreadableRows: [], unreadableIds: [] };
+  let cursor: string | null = null;
+  do {
+    const page = await account.api.readRows(target, cursor);
+    content.records.push(...page.records);
+    content.unreadableRows.push(...page.unreadableRows);
+    content.unreadableIds.push(...page.unreadableIds);
+    cursor = page.nextCursor as string | null;
+  } while (cursor !== null);
+  return content;
+}

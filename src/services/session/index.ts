@@ -1,0 +1,3 @@
+export * from './delete-account';
+export * from './session';
+export * from './sign-in';
