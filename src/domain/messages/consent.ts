@@ -5,6 +5,12 @@ import { matchesFilter, type MaskedMessage } from './filter';
 /** A message from before the oldest kept period counts as not consented. */
 const MAX_PERIOD_COUNT = 50;
 
+interface ConsentContext {
+  /** Epoch milliseconds. */
+  now: number;
+  region: string | null;
+}
+
 export function appendPeriod(periods: ConsentPeriod[], period: ConsentPeriod): ConsentPeriod[] {
   return [...periods, period].slice(-MAX_PERIOD_COUNT);
 }
@@ -33,15 +39,25 @@ function findArrivalPeriod(
   return undefined;
 }
 
+export function wasConsentedOnArrival(
+  message: MaskedMessage,
+  periods: ConsentPeriod[],
+  { now, region }: ConsentContext,
+): boolean {
+  const filter = findArrivalPeriod(message, periods, now)?.filter;
+  return filter ? matchesFilter(message, filter, region) : false;
+}
+
 /** True if both the filter in force when `message` arrived and the current one let it through. */
 export function isConsented(
   message: MaskedMessage,
   periods: ConsentPeriod[],
-  { now, region }: { now: number; region: string | null },
+  context: ConsentContext,
 ): boolean {
-  const filters = new Set([
-    findArrivalPeriod(message, periods, now)?.filter,
-    getCurrentFilter(periods),
-  ]);
-  return [...filters].every((filter) => filter && matchesFilter(message, filter, region));
+  const currentFilter = getCurrentFilter(periods);
+  return (
+    currentFilter !== null &&
+    wasConsentedOnArrival(message, periods, context) &&
+    matchesFilter(message, currentFilter, context.region)
+  );
 }

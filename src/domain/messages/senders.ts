@@ -1,5 +1,9 @@
 import { orderBy } from 'es-toolkit';
-import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
 
 const PHONE_NUMBER = /^[+(]*\d[\d\s().\/-]*$/;
 const BIDI_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
@@ -22,7 +26,9 @@ function isSameNumber(first: string, second: string, region: string | null): boo
     parsePhoneNumberFromString(second)?.country ??
     (region !== null && isSupportedCountry(region) ? region : undefined);
   const firstNumber = parsePhoneNumberFromString(first, country)?.number;
-  return firstNumber !== undefined && firstNumber === parsePhoneNumberFromString(second, country)?.number;
+  return (
+    firstNumber !== undefined && firstNumber === parsePhoneNumberFromString(second, country)?.number
+  );
 }
 
 /** A name matches as a substring in any letter case; a number matches whole, in any formatting. */

@@ -1,0 +1,4 @@
+export { importBankAlerts } from './import-bank-alerts';
+export { listRecentSenders } from './read-inbox';
+export { setMessageFilter, stopMessageSync } from './settings';
+export { syncMessages } from './sync-messages';
