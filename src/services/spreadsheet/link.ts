@@ -23,26 +23,39 @@ async function storeSpreadsheet(
   store.dispatch(outboxResumed(['accessLost']));
 }
 
-export async function createSpreadsheet(account: AccountContext): Promise<void> {
+/** One call at a time, so a slow check cannot undo a link that the user made meanwhile. */
+function requestSpreadsheet(
+  account: AccountContext,
+  request: () => Promise<Schemas['SpreadsheetInfo']>,
+): Promise<void> {
+  return account
+    .getMutex('spreadsheet')
+    .runExclusive(async () => storeSpreadsheet(account, await request()));
+}
+
+export function createSpreadsheet(account: AccountContext): Promise<void> {
   const { timeZone } = account.device.getLocale();
-  await storeSpreadsheet(account, await account.api.createSpreadsheet(timeZone));
+  return requestSpreadsheet(account, () => account.api.createSpreadsheet(timeZone));
 }
 
 /** `link` is a spreadsheet's id or any form of its URL. */
-export async function linkSpreadsheet(account: AccountContext, link: string): Promise<void> {
-  await storeSpreadsheet(account, await account.api.checkSpreadsheet(link));
+export function linkSpreadsheet(account: AccountContext, link: string): Promise<void> {
+  return requestSpreadsheet(account, () => account.api.checkSpreadsheet(link));
 }
 
 /** Confirms access to the account's spreadsheet, which another phone may have changed. */
-export async function checkSpreadsheet(account: AccountContext): Promise<void> {
-  try {
-    await storeSpreadsheet(account, await account.api.checkSpreadsheet());
-  } catch (error) {
-    const pause = getPause(error, Date.now());
-    const isLinked = getAccountState(account.database).spreadsheet !== null;
-    if (isLinked && pause?.reason === 'accessLost') account.store.dispatch(outboxPaused(pause));
-    throw error;
-  }
+export function checkSpreadsheet(account: AccountContext): Promise<void> {
+  return requestSpreadsheet(account, async () => {
+    try {
+      return await account.api.checkSpreadsheet();
+    } catch (error) {
+      const pause = getPause(error, Date.now());
+      if (pause?.reason === 'accessLost' && getAccountState(account.database).spreadsheet) {
+        account.store.dispatch(outboxPaused(pause));
+      }
+      throw error;
+    }
+  });
 }
 
 /** A URL that opens the target's tab, with `row` selected if it is known. */

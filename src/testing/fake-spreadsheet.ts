@@ -1,0 +1,93 @@
+import type { ApiErrorCode, Schemas, WriteRowsRequest } from '@/api';
+import { SHEET_TARGETS, type SheetTarget } from '@/domain/records';
+
+const PAGE_SIZE = 2000;
+const FIRST_DATA_ROW = 2;
+
+export interface FakeRow {
+  id: string;
+  values: Record<string, unknown>;
+  mediaKeys: string[];
+}
+
+type RecordResult = Schemas['RecordResult'];
+type WriteRecord = WriteRowsRequest['records'][number];
+
+/** The behaviour of /sheets/* as the app sees it, with each tab as an array of rows. */
+export class FakeSpreadsheet {
+  id = 'spreadsheet-1';
+  tabs = Object.fromEntries(SHEET_TARGETS.map((target) => [target, [] as FakeRow[]])) as Record<
+    SheetTarget,
+    FakeRow[]
+  >;
+  /** Records that every write refuses, by id. */
+  recordErrors = new Map<string, ApiErrorCode>();
+  /** Reported by the next write. */
+  recreatedTargets: SheetTarget[] = [];
+  displacedIds: string[] = [];
+
+  constructor(private readonly mediaKeys: Set<string>) {}
+
+  getInfo(): Schemas['SpreadsheetInfo'] {
+    return {
+      spreadsheetId: this.id,
+      title: 'Sliprow',
+      url: `https://docs.google.com/spreadsheets/d/${this.id}/edit`,
+      tabs: SHEET_TARGETS.map((target, sheetId) => ({ target, sheetId })),
+      recreatedTargets: this.recreatedTargets.splice(0),
+    };
+  }
+
+  writeRows(op: 'append' | 'update', request: WriteRowsRequest): Schemas['WriteResponse'] {
+    const rows = this.tabs[request.target];
+    const indexesById = new Map(rows.map(({ id }, index) => [id, index]));
+    const results = request.records.map((record): RecordResult => {
+      const index = indexesById.get(record.id) ?? rows.length;
+      const code = this.findRecordError(record, op === 'update' && index === rows.length);
+      if (code) return { id: record.id, row: null, error: { code, message: code } } as RecordResult;
+      rows[index] = {
+        id: record.id,
+        values: { ...rows[index]?.values, ...record.values },
+        mediaKeys: record.mediaKeys ?? rows[index]?.mediaKeys ?? [],
+      };
+      return { id: record.id, row: index + FIRST_DATA_ROW, error: null };
+    });
+    return this.createResponse(results);
+  }
+
+  clearRows({ target, ids }: Schemas['ClearRequest']): Schemas['WriteResponse'] {
+    this.tabs[target] = this.tabs[target].filter((row) => !ids.includes(row.id));
+    return this.createResponse(ids.map((id) => ({ id, row: null, error: null })));
+  }
+
+  readRows({ target, cursor }: Schemas['ReadRequest']): object {
+    const rows = this.tabs[target];
+    const startIndex = Number(cursor ?? 0);
+    const endIndex = startIndex + PAGE_SIZE;
+    return {
+      target,
+      spreadsheetId: this.id,
+      records: rows
+        .slice(startIndex, endIndex)
+        .map((row, index) => ({ ...row, row: startIndex + index + FIRST_DATA_ROW })),
+      unreadableRows: [],
+      unreadableIds: [],
+      nextCursor: endIndex < rows.length ? String(endIndex) : null,
+    };
+  }
+
+  private findRecordError(record: WriteRecord, isRowMissing: boolean): ApiErrorCode | undefined {
+    if (record.mediaKeys?.some((key) => !this.mediaKeys.has(key))) return 'media_not_found';
+    return isRowMissing ? 'row_not_found' : this.recordErrors.get(record.id);
+  }
+
+  private createResponse(results: RecordResult[]): Schemas['WriteResponse'] {
+    return {
+      row: results[0]?.row ?? null,
+      sheetId: 0,
+      results,
+      recreatedTargets: this.recreatedTargets.splice(0),
+      displacedIds: this.displacedIds.splice(0),
+    };
+  }
+}
