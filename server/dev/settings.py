@@ -12,7 +12,7 @@ from dev.fake_google.oauth_state import CLIENT_ID, CLIENT_SECRET
 from sliprow.database import parse_database_url
 from sliprow.settings import Settings
 
-APP_SCHEMES = ("sliprow", "sliprow-preview", "sliprow-dev")
+APP_REDIRECT_URIS = ["sliprow://auth", "sliprow-preview://auth", "sliprow-dev://auth"]
 
 
 class DevSettings(Settings):
@@ -45,7 +45,7 @@ def create_dev_settings(
     values: dict[str, Any] = {
         "database_url": database_url,
         "public_url": public_url,
-        "app_redirect_uris": [f"{scheme}://auth" for scheme in APP_SCHEMES],
+        "app_redirect_uris": APP_REDIRECT_URIS,
         "google_client_id": CLIENT_ID,
         "google_client_secret": CLIENT_SECRET,
         "session_secret": dev_secrets.session_secret,

@@ -10,6 +10,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import delete
 
 from dev.background_server import find_free_port, serve_in_thread
+from dev.canned_extractor import CannedExtractor
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.fake_google.app import FakeGoogle, build_fake_endpoints
 from dev.mail_catcher import MailCatcher
@@ -76,7 +77,9 @@ def create_settings(database_url, smtp_server, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def dependencies(fake_google_url):
-    return Dependencies(google=build_fake_endpoints(fake_google_url))
+    return Dependencies(
+        google=build_fake_endpoints(fake_google_url), create_extractor=lambda _: CannedExtractor()
+    )
 
 
 @pytest.fixture(scope="session")

@@ -13,6 +13,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 CLIENT_ID = "sliprow-dev.apps.googleusercontent.com"
 CLIENT_SECRET = "fake-google-client-secret-for-development"
 KEY_ID = "fake-google-key"
+TOKEN_KEY = jwt.Key.load(CLIENT_SECRET, "HS256")
 TOKEN_LIFETIME_SECONDS = 3599
 
 TokenKind = Literal["access", "refresh"]
@@ -63,12 +64,12 @@ class OAuthState:
         }
         if kind == "access":
             claims["exp"] = int(time.time()) + TOKEN_LIFETIME_SECONDS
-        return jwt.encode(claims, CLIENT_SECRET, "HS256")
+        return jwt.encode(claims, TOKEN_KEY)
 
     def get_grant(self, token: str, kind: TokenKind = "access") -> Grant | None:
         """Return None for an unknown, expired or revoked token."""
         try:
-            claims = jwt.decode(token, CLIENT_SECRET, algorithms=["HS256"], audience=kind)
+            claims = jwt.decode(token, TOKEN_KEY, audience=kind)
         except jwt.InvalidTokenError:
             return None
         if claims["issued_at_ns"] <= self._invalid_before.get((claims["email"], kind), 0):
@@ -95,7 +96,7 @@ class OAuthState:
             "exp": issued_at + TOKEN_LIFETIME_SECONDS,
             **self.id_token_overrides.get(email, {}),
         }
-        return jwt.encode(claims, self._signing_key, "RS256", headers={"kid": KEY_ID})
+        return jwt.encode(claims, jwt.Key.load(self._signing_key, "RS256"), headers={"kid": KEY_ID})
 
     def get_public_keys(self) -> dict[str, str]:
         pem = self._signing_key.public_key().public_bytes(

@@ -8,6 +8,7 @@ from importlib.metadata import version
 from anyio import to_thread
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from sliprow.context import AppContext, Dependencies, create_context
 from sliprow.error_handlers import add_error_handlers
@@ -56,6 +57,7 @@ def create_routed_app() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("sliprow.pages", "static")]))
     return app
 
 

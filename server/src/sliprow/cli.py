@@ -6,6 +6,7 @@ from typing import TypeVar
 import click
 from pydantic import ValidationError
 
+from sliprow.extraction.cli import extract_files
 from sliprow.settings import DatabaseSettings, Settings
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
@@ -14,6 +15,9 @@ SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 @click.group()
 def main() -> None:
     """The Sliprow server. Settings are read from environment variables."""
+
+
+main.add_command(extract_files)
 
 
 @main.command("serve")

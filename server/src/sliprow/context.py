@@ -1,6 +1,6 @@
 """The long-lived objects of one API or worker process, and their FastAPI dependencies."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
 from typing import Annotated
 
@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from sliprow.auth.encryption import TokenCipher
 from sliprow.database import create_database_engine
+from sliprow.extraction.extractor import Extractor, create_ocr_extractor
 from sliprow.google_endpoints import GoogleEndpoints
 from sliprow.jobs.broker import create_celery, dispatch_jobs_after_commit
 from sliprow.media.store import MediaStore, create_media_store
@@ -23,6 +24,7 @@ class Dependencies:
     """What an entry point may replace. The defaults are production's."""
 
     google: GoogleEndpoints = field(default_factory=GoogleEndpoints)
+    create_extractor: Callable[[Settings], Extractor] = create_ocr_extractor
 
 
 @dataclass(frozen=True)

@@ -46,6 +46,8 @@ class ErrorCode(StrEnum):
     STORAGE_LIMIT_REACHED = "storage_limit_reached", HTTPStatus.FORBIDDEN
 
     # Extraction
+    EXTRACTION_BUSY = "extraction_busy", HTTPStatus.SERVICE_UNAVAILABLE
+    EXTRACTION_TIMEOUT = "extraction_timeout", HTTPStatus.GATEWAY_TIMEOUT
 
     # Sheets and exports
 

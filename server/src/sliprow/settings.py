@@ -47,6 +47,10 @@ class Settings(DatabaseSettings):
     max_requests_per_minute: int = Field(default=1200, ge=1)
     unsaved_media_retention_days: int = Field(default=30, ge=1)
 
+    # Each worker uses one core while it reads an image.
+    extraction_worker_count: int = Field(default=2, ge=1)
+    extraction_queue_size: int = Field(default=16, ge=0)
+
     @field_validator("app_redirect_uris", "cors_origins", "token_encryption_keys", mode="before")
     @classmethod
     def split_comma_separated_list(cls, value: object) -> object:

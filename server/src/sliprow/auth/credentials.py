@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 
 from sliprow.accounts.models import Account
 from sliprow.accounts.notices import report_access_lost
-from sliprow.auth.google_oauth import refresh_access_token
+from sliprow.auth.google_oauth import refresh_access_token, revoke_grant
 from sliprow.context import AppContext
 from sliprow.errors import ApiError, ErrorCode
 
@@ -24,6 +24,15 @@ def get_google_credentials(
     """
     access_token = None if force_refresh else _get_stored_access_token(context, account)
     return Credentials(token=access_token or _refresh_stored_access_token(context, account))
+
+
+def revoke_google_access(context: AppContext, account: Account) -> None:
+    """Return normally when the grant has already ended or its token cannot be decrypted."""
+    try:
+        revoke_grant(context, context.token_cipher.decrypt(account.encrypted_refresh_token))
+    except ApiError as error:
+        if error.code is not ErrorCode.GOOGLE_ACCESS_EXPIRED:
+            raise
 
 
 def reencrypt_tokens(context: AppContext) -> int:

@@ -2,8 +2,13 @@
 
 from collections.abc import Sequence
 
-from cryptography.fernet import Fernet, MultiFernet
+import structlog
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
 from pydantic import SecretStr
+
+from sliprow.errors import ApiError, ErrorCode
+
+logger = structlog.get_logger()
 
 
 class TokenCipher:
@@ -16,4 +21,10 @@ class TokenCipher:
         return self._fernet.encrypt(token.encode()).decode()
 
     def decrypt(self, encrypted_token: str) -> str:
-        return self._fernet.decrypt(encrypted_token).decode()
+        """A token whose key was removed counts as expired: signing in again replaces it."""
+        try:
+            return self._fernet.decrypt(encrypted_token).decode()
+        except InvalidToken as error:
+            logger.error("token_encryption_key_missing")
+            message = "No key in TOKEN_ENCRYPTION_KEYS decrypts the stored Google token."
+            raise ApiError(ErrorCode.GOOGLE_ACCESS_EXPIRED, message) from error

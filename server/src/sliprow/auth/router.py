@@ -59,9 +59,7 @@ def forward_google_callback(
 @router.post("/google")
 def sign_in(body: SignInRequest, context: Context, session: DatabaseSession) -> SignInResult:
     """Exchange the authorization code for a session token."""
-    grant = redeem_code(
-        context, session, code=body.code, state=body.state, code_verifier=body.code_verifier
-    )
+    grant = redeem_code(context, session, body)
     account = save_account(context, session, grant)
     token = start_user_session(session, context.settings, account)
     return SignInResult(token=token, profile=UserProfile.model_validate(account))

@@ -51,6 +51,17 @@ def get_active_user_session(session: Session, claims: SessionClaims) -> UserSess
     return user_session
 
 
+def lock_active_account(session: Session, account_id: uuid.UUID) -> None:
+    """Keep a deletion from starting until the transaction ends; raise if one has started."""
+    locked_id = session.scalar(
+        select(Account.id)
+        .where(Account.id == account_id, Account.deletion_requested_at.is_(None))
+        .with_for_update(key_share=True)
+    )
+    if locked_id is None:
+        raise create_account_deleted_error()
+
+
 def create_session_ended_error() -> ApiError:
     return ApiError(ErrorCode.UNAUTHENTICATED, "The session has ended.")
 

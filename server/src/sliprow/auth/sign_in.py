@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from sliprow.accounts.models import Account
 from sliprow.auth.google_oauth import SPREADSHEETS_SCOPE, GoogleGrant, exchange_code
 from sliprow.auth.models import SignInAttempt
+from sliprow.auth.schemas import SignInRequest
 from sliprow.context import AppContext
 from sliprow.errors import ApiError, ErrorCode
 
@@ -39,15 +40,13 @@ def find_redirect_uri(session: Session, state: str) -> str | None:
     return session.scalar(select(SignInAttempt.redirect_uri).where(SignInAttempt.state == state))
 
 
-def redeem_code(
-    context: AppContext, session: Session, *, code: str, state: str, code_verifier: str
-) -> GoogleGrant:
-    """Consume `state` and exchange `code` for Google's tokens."""
+def redeem_code(context: AppContext, session: Session, request: SignInRequest) -> GoogleGrant:
+    """Consume the request's state and exchange its code for Google's tokens."""
     consumed_state = session.scalar(
         delete(SignInAttempt)
         .where(
-            SignInAttempt.state == state,
-            SignInAttempt.code_challenge == compute_code_challenge(code_verifier),
+            SignInAttempt.state == request.state,
+            SignInAttempt.code_challenge == compute_code_challenge(request.code_verifier),
             SignInAttempt.expires_at > func.now(),
         )
         .returning(SignInAttempt.state)
@@ -57,7 +56,7 @@ def redeem_code(
         raise ApiError(ErrorCode.SIGN_IN_FAILED, message)
     # The state stays consumed if the exchange fails, and no connection waits for Google.
     session.commit()
-    return exchange_code(context, code, code_verifier)
+    return exchange_code(context, request.code, request.code_verifier)
 
 
 def save_account(context: AppContext, session: Session, grant: GoogleGrant) -> Account:

@@ -19,6 +19,10 @@ class SessionClaims:
     session_id: uuid.UUID
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_session_token(settings: Settings, user_session: UserSession) -> str:
     payload = {
         "aud": AUDIENCE,
@@ -26,7 +30,7 @@ def encode_session_token(settings: Settings, user_session: UserSession) -> str:
         "sid": str(user_session.id),
         "exp": user_session.expires_at,
     }
-    return jwt.encode(payload, settings.session_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings))
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
@@ -34,8 +38,7 @@ def decode_session_token(settings: Settings, token: str) -> SessionClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
-            algorithms=[ALGORITHM],
+            load_signing_key(settings),
             audience=AUDIENCE,
             options={"require": ["sub", "sid", "exp"]},
         )

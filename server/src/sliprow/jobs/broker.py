@@ -13,14 +13,20 @@ RUN_JOB_TASK = "sliprow.run_job"
 # The key in `Session.info` of the ids of the jobs that the open transaction added.
 NEW_JOB_IDS_KEY = "new_job_ids"
 BROKER_TIMEOUT_SECONDS = 2
+POSTGRESQL_OPTIONS = {"pool_pre_ping": True, "pool_size": 2}
+REDIS_OPTIONS = {"socket_connect_timeout": BROKER_TIMEOUT_SECONDS, "socket_timeout": 5}
 
 logger = structlog.get_logger()
 
 
 def create_celery(settings: Settings) -> Celery:
+    broker_url = settings.celery_broker_url.get_secret_value()
     celery = Celery("sliprow", set_as_current=False)
     celery.conf.update(
-        broker_url=settings.celery_broker_url.get_secret_value(),
+        broker_url=broker_url,
+        broker_transport_options=(
+            POSTGRESQL_OPTIONS if broker_url.startswith("sqla+") else REDIS_OPTIONS
+        ),
         broker_connection_timeout=BROKER_TIMEOUT_SECONDS,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,

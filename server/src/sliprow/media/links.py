@@ -1,4 +1,4 @@
-"""ImageLink URLs: `<public_url>/images/<token>-<token>`, one token for each of a capture's images."""
+"""ImageLink URLs: `<public_url>/images/<token>-<token>`, with one token for each image."""
 
 import re
 from collections.abc import Iterable, Sequence
@@ -10,19 +10,24 @@ from sliprow.accounts.models import Account
 from sliprow.media.models import Media
 from sliprow.settings import Settings
 
-# The host is not matched, so links written before a change of PUBLIC_URL are still read back.
-LINK_PATTERN = re.compile(r"/images/(?P<tokens>[0-9a-f]{32}(?:-[0-9a-f]{32})*)$")
+PATH_PREFIX = "/images/"
+TOKENS_PATTERN = re.compile(r"[0-9a-f]{32}(-[0-9a-f]{32})*")
 
 
 def build_image_link(settings: Settings, media_list: Sequence[Media]) -> str:
     tokens = "-".join(media.link_token for media in media_list)
-    return f"{settings.public_url}/images/{tokens}"
+    return f"{settings.public_url}{PATH_PREFIX}{tokens}"
+
+
+def split_link_tokens(path_segment: str) -> list[str]:
+    """Return no tokens for a malformed `path_segment`."""
+    return path_segment.split("-") if TOKENS_PATTERN.fullmatch(path_segment) else []
 
 
 def parse_link_tokens(link: str) -> list[str]:
-    """Return no tokens for text that is not an ImageLink."""
-    match = LINK_PATTERN.search(link.strip())
-    return match["tokens"].split("-") if match else []
+    """The host is ignored, so links from before a change of PUBLIC_URL are still read back."""
+    _, _, path_segment = link.strip().partition(PATH_PREFIX)
+    return split_link_tokens(path_segment)
 
 
 def get_media_keys_by_link(

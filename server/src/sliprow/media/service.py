@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from sliprow.accounts.models import Account
+from sliprow.auth.sessions import create_account_deleted_error, lock_active_account
 from sliprow.context import AppContext
 from sliprow.errors import ApiError, ErrorCode
 from sliprow.media.models import Media
@@ -29,6 +30,7 @@ def check_storage_limit(
 
 
 def store_media(context: AppContext, session: Session, account: Account, content: bytes) -> Media:
+    lock_active_account(session, account.id)
     check_storage_limit(context, session, account, len(content))
     media = Media(
         key=secrets.token_hex(TOKEN_SIZE_BYTES),
@@ -41,7 +43,8 @@ def store_media(context: AppContext, session: Session, account: Account, content
     # without a row would outlive its account.
     session.commit()
     # The lock makes a concurrent purge wait until the object exists.
-    session.refresh(media, with_for_update=True)
+    if session.get(Media, media.key, with_for_update=True) is None:
+        raise create_account_deleted_error()
     context.media_store.write(media.key, BytesIO(content))
     session.commit()
     return media
