@@ -26,6 +26,8 @@ export { Switch, SwitchRow } from './forms/Switch';
 export { FormScreen } from './layout/FormScreen';
 export { Header, TabHeader } from './layout/Header';
 export { Screen, useRefreshControl, type Refresh } from './layout/Screen';
+export { ZoomableImage } from './media/ZoomableImage';
 export { BottomSheet } from './overlays/BottomSheet';
 export { Dialog } from './overlays/Dialog';
 export { OptionSheet } from './overlays/OptionSheet';
+export { useOverlay, type OverlayControls } from './overlays/useOverlay';

@@ -24,6 +24,8 @@ export const lightColors = {
   media: '#000000',
   onMedia: '#FFFFFF',
   mediaScrim: 'rgba(0, 0, 0, 0.6)',
+  /** Marks on a photo of paper, which is light in both modes. */
+  onPaper: '#16A06A',
 };
 
 export type ColorName = keyof typeof lightColors;
