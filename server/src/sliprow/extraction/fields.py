@@ -2,8 +2,9 @@
 
 from typing import Literal
 
-from pydantic import BaseModel, ConfigDict, Field
-from pydantic.alias_generators import to_camel
+from pydantic import ConfigDict, Field
+
+from sliprow.schemas import ApiModel
 
 DocumentKind = Literal["receipt", "card"]
 
@@ -11,14 +12,8 @@ REVIEW_THRESHOLD = 0.6
 """The app asks the user to check every field whose confidence is below this value."""
 
 
-class FieldModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        serialize_by_alias=True,
-        json_schema_serialization_defaults_required=True,
-        frozen=True,
-    )
+class FieldModel(ApiModel):
+    model_config = ConfigDict(frozen=True)
 
 
 class BoundingBox(FieldModel):
@@ -44,7 +39,7 @@ class TextField(ExtractedField):
 
 
 class TextListField(ExtractedField):
-    value: list[str] = []
+    value: list[str] = Field(default=[])
     alternatives: list[str] = Field(default=[], description="Entries left out of the value.")
 
 
@@ -55,7 +50,7 @@ class LineItem(FieldModel):
 
 
 class LineItemsField(ExtractedField):
-    value: list[LineItem] = []
+    value: list[LineItem] = Field(default=[])
     alternatives: list[LineItem] = Field(default=[], description="Lines left out of the value.")
 
 

@@ -1,5 +1,8 @@
 """The OCR pipeline: detect lines, turn the page upright, recognise each line."""
 
+import math
+import time
+
 import numpy as np
 from PIL import Image
 
@@ -13,7 +16,9 @@ from sliprow.extraction.text_box import Quadrilateral, TextBox
 MIN_CONFIDENCE = 0.5
 
 
-def read_text_boxes(models: OcrModels, page: Image.Image, page_index: int = 0) -> list[TextBox]:
+def read_text_boxes(
+    models: OcrModels, page: Image.Image, page_index: int = 0, deadline: float = math.inf
+) -> list[TextBox]:
     """Return the text of the RGB image `page`, roughly from top to bottom."""
     image: Pixels = np.ascontiguousarray(np.asarray(page)[:, :, ::-1])
     all_corners = detect_text(models, image)
@@ -21,7 +26,11 @@ def read_text_boxes(models: OcrModels, page: Image.Image, page_index: int = 0) -
     if quarter_turns:
         image = turn_image(image, quarter_turns)
         all_corners = detect_text(models, image)
-    readings = [models.recognize_line(scale_line(crop_line(image, c))) for c in all_corners]
+    readings = []
+    for corners in all_corners:
+        if time.monotonic() > deadline:
+            raise TimeoutError
+        readings.append(models.recognize_line(scale_line(crop_line(image, corners))))
     return [
         TextBox(
             text=reading.text,

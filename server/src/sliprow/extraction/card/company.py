@@ -1,0 +1,96 @@
+"""Finds the company, whose name is often a logo set on several lines."""
+
+import re
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
+
+from sliprow.extraction.card.candidates import Candidate, rank_candidates
+from sliprow.extraction.card.evidence import CardEvidence, has_legal_form
+from sliprow.extraction.card.segments import (
+    Segment,
+    find_next_line,
+    is_right_of,
+    join_segments,
+    measure_height_ratio,
+)
+from sliprow.extraction.card.title import is_job_title
+from sliprow.extraction.card.vocabulary import (
+    BUSINESS_WORDS,
+    CONNECTORS,
+    IDENTIFIER_LABELS,
+    LEGAL_FORMS,
+    SLOGAN_WORDS,
+    squash_text,
+)
+
+MIN_SCORE = 0.4
+MAX_LINE_COUNT = 3
+
+
+def find_companies(segments: Sequence[Segment], evidence: CardEvidence) -> list[Candidate]:
+    """Return the possible company names, the likeliest first."""
+    usable = [segment for segment in segments if _can_be_company(segment.text)]
+    candidates = (
+        Candidate(join_segments(lines).text.strip(" ,:-–"), _score_lines(lines, evidence), lines)
+        for first in usable
+        for lines in _list_stacks(first, usable)
+    )
+    return rank_candidates(candidates, MIN_SCORE)
+
+
+def _can_be_company(text: str) -> bool:
+    is_identifier = IDENTIFIER_LABELS.occurs_in(text) and re.search(r"\d{3}", text)
+    return re.search(r"[^\W\d]", text) is not None and not is_identifier
+
+
+def _list_stacks(first: Segment, segments: Sequence[Segment]) -> Iterator[tuple[Segment, ...]]:
+    lines: tuple[Segment, ...] = (first,)
+    yield lines
+    while len(lines) < MAX_LINE_COUNT:
+        beside = next((other for other in segments if is_right_of(other, lines[-1], 1)), None)
+        following = beside or find_next_line(lines[-1], segments, max_gap=0.6)
+        if following is None:
+            return
+        lines = (*lines, following)
+        yield lines
+
+
+def _is_descriptor(text: str) -> bool:
+    """Tell whether `text` only says what kind of company it is, as "Design Studio" does."""
+    return not CONNECTORS.remove_from(BUSINESS_WORDS.remove_from(LEGAL_FORMS.remove_from(text)))
+
+
+def _score_lines(lines: Sequence[Segment], evidence: CardEvidence) -> float:
+    area = join_segments(lines)
+    text = area.text
+    weighted_evidence = [
+        (has_legal_form(text), 4),
+        (evidence.match_domain(text), 3.5),
+        (BUSINESS_WORDS.occurs_in(text), 1.5),
+        (evidence.measure_prominence(area), 1.5),
+        (_is_descriptor(text), -1),
+        (SLOGAN_WORDS.occurs_in(text), -1.5),
+        (is_job_title(text), -2),
+        (len(text.split()) > 6, -1.5),
+        (len(squash_text(text)) < 3, -1.5),
+        (text.count(",") > 1 or text.endswith(("!", "...")), -1.5),
+        (area.confidence < 0.8, -1),
+    ]
+    score = 0.5 + sum(strength * weight for strength, weight in weighted_evidence)
+    return score + sum(_score_join(upper, lower, evidence) for upper, lower in pairwise(lines))
+
+
+def _score_join(upper: Segment, lower: Segment, evidence: CardEvidence) -> float:
+    """Return how much more likely two neighbouring lines are one name than two texts."""
+    if LEGAL_FORMS.ends(upper.text) or len(squash_text(upper.text)) < 2:
+        return -3
+    if squash_text(lower.text).startswith(squash_text(upper.text)):
+        # A logo above the company's full name.
+        return -3
+    if _is_descriptor(lower.text) or CONNECTORS.ends(upper.text) or upper.text.endswith("&"):
+        return 1.2
+    is_short = len(upper.text.split()) <= 2 and len(lower.text.split()) <= 2
+    is_same_style = measure_height_ratio(upper, lower) > 0.75
+    if is_short and (is_same_style or _is_descriptor(upper.text)):
+        return 0.6 if evidence.measure_prominence(lower) > 0.1 else -0.3
+    return -1.8

@@ -1,0 +1,83 @@
+"""Finds the job title."""
+
+import re
+from collections.abc import Sequence
+
+from sliprow.extraction.card.candidates import Candidate, rank_candidates
+from sliprow.extraction.card.segments import (
+    Segment,
+    find_next_line,
+    is_below,
+    is_right_of,
+    measure_height_ratio,
+)
+from sliprow.extraction.card.vocabulary import (
+    BUSINESS_WORDS,
+    CONNECTORS,
+    DEPARTMENTS,
+    JOB_TITLES,
+    LEGAL_FORMS,
+    SLOGAN_WORDS,
+    fold_text,
+)
+
+MIN_SCORE = 1.0
+MAX_WORD_COUNT = 9
+
+
+def is_job_title(text: str) -> bool:
+    is_short = len(text.split()) <= MAX_WORD_COUNT and not re.search(r"\d\d", text)
+    return is_short and JOB_TITLES.occurs_in(text) and not LEGAL_FORMS.occurs_in(text)
+
+
+def find_titles(segments: Sequence[Segment], name: Candidate | None) -> list[Candidate]:
+    """Return the possible titles, the likeliest first. `segments` must not hold the name."""
+    candidates = []
+    for segment in segments:
+        if re.search(r"\d\d", segment.text) or LEGAL_FORMS.occurs_in(segment.text):
+            continue
+        lines = _extend_title(segment, segments)
+        score = _score_text(segment.text) + _score_position(segment, name, segments)
+        candidates.append(Candidate(_join_lines(lines), score, lines))
+    return rank_candidates(candidates, MIN_SCORE)
+
+
+def _score_text(text: str) -> float:
+    prose_penalty = 1.5 * SLOGAN_WORDS.occurs_in(CONNECTORS.remove_from(text))
+    if is_job_title(text):
+        return 3 - prose_penalty
+    if DEPARTMENTS.occurs_in(text):
+        return 0.5 - prose_penalty
+    return -0.5 - prose_penalty - 0.4 * BUSINESS_WORDS.occurs_in(text)
+
+
+def _score_position(segment: Segment, name: Candidate | None, segments: Sequence[Segment]) -> float:
+    if name is None:
+        return -1
+    if segment == find_next_line(name.area, segments, max_gap=1.2):
+        return 2 if segment.text_height < 1.1 * name.area.text_height else 1
+    if is_right_of(segment, name.area) or is_right_of(name.area, segment):
+        return 1.2
+    return 1 if is_below(name.area, segment, 1.2) or is_below(segment, name.area, 3) else 0
+
+
+def _extend_title(first: Segment, segments: Sequence[Segment]) -> tuple[Segment, ...]:
+    """Add the rest of a title that a separator or a line break divided."""
+    beside = next((other for other in segments if is_right_of(other, first, max_gap=1.5)), None)
+    if beside and (is_job_title(beside.text) or DEPARTMENTS.covers(beside.text)):
+        return (first, beside)
+    second = find_next_line(first, segments, max_gap=0.6)
+    if second is None or measure_height_ratio(first, second) < 0.7:
+        return (first,)
+    is_unfinished = first.text.endswith(("&", ",", "/", "-")) or CONNECTORS.ends(first.text)
+    is_continued = second.text.startswith("&") or CONNECTORS.covers(second.text.split()[0])
+    is_one_word = " " not in fold_text(first.text) and first.text.isascii()
+    if is_unfinished or is_continued or (is_one_word and is_job_title(second.text)):
+        return (first, second)
+    return (first,)
+
+
+def _join_lines(lines: Sequence[Segment]) -> str:
+    separator = " | " if is_right_of(lines[-1], lines[0]) else " "
+    text = separator.join(line.text for line in lines).strip(" ,-–—:/")
+    return text[1:-1] if text.startswith("(") and text.endswith(")") else text
