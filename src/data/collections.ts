@@ -3,29 +3,33 @@ import type * as v from 'valibot';
 
 import {
   accountStateSchema,
+  bookEntrySchema,
   captureSchema,
   contactSnapshotSchema,
   draftSchema,
+  matchIndexSchema,
   mediaDeletionSchema,
+  merchantRuleSchema,
   messageLogSchema,
   outboxJobSchema,
   sequenceSchema,
   syncSettingsSchema,
-  transactionSchema,
 } from '@/domain/records';
 
 /** The stored collections. A name is part of the storage key, so it cannot change. */
 export const COLLECTION_SCHEMAS = {
   accountState: accountStateSchema,
+  bookEntries: bookEntrySchema,
   captures: captureSchema,
   contacts: contactSnapshotSchema,
   drafts: draftSchema,
   jobs: outboxJobSchema,
+  matchIndex: matchIndexSchema,
   mediaDeletions: mediaDeletionSchema,
+  merchantRules: merchantRuleSchema,
   messages: messageLogSchema,
   sequences: sequenceSchema,
   syncSettings: syncSettingsSchema,
-  transactions: transactionSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
