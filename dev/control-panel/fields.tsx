@@ -19,7 +19,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 interface FieldProps<Value> {
   label: string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Select<Value extends string>({

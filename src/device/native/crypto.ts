@@ -5,5 +5,5 @@ import type { Crypto } from '../device';
 export const crypto: Crypto = {
   createUuid: () => QuickCrypto.randomUUID(),
   hashText: async (text, encoding) =>
-    QuickCrypto.createHash('sha256').update(text, 'utf8').digest(encoding).toString(),
+    QuickCrypto.createHash('sha256').update(text).digest(encoding).toString(),
 };

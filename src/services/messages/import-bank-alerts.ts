@@ -1,10 +1,16 @@
 import { getSyncSettings, updateSyncSettings } from '@/data/database';
-import { isBankAlert, wasConsentedOnArrival, type MaskedMessage } from '@/domain/messages';
+import {
+  getCurrentFilter,
+  isBankAlert,
+  matchesFilter,
+  wasConsentedOnArrival,
+  type MaskedMessage,
+} from '@/domain/messages';
 import type { SyncSettings } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { runPass } from '../run-pass';
-import { addToQueuedCount, identifyMessages, queueMessages } from './queue-messages';
+import { addToQueuedCount, identifyMessage, queueMessages } from './queue-messages';
 import { visitInboxPages } from './read-inbox';
 
 type TimeRange = NonNullable<SyncSettings['smsImportedRange']>;
@@ -15,8 +21,8 @@ function extendRange(previous: TimeRange | null, next: TimeRange): TimeRange {
 }
 
 /**
- * Queues the bank alerts received from `since` (epoch milliseconds) until now, and returns how
- * many the inbox holds. An alert that is already in the spreadsheet keeps its row.
+ * Queues the bank alerts since `since` (epoch milliseconds) that the current filter lets through,
+ * and returns their count. An alert that is already in the spreadsheet keeps its row.
  */
 export function importBankAlerts(account: AccountContext, since: number): Promise<number> {
   return runPass(account, 'messages', async (reportProgress) => {
@@ -36,15 +42,20 @@ export function importBankAlerts(account: AccountContext, since: number): Promis
     let alertCount = 0;
     reportProgress(0);
     await visitInboxPages(account, { since }, async (messages) => {
-      const alerts = await identifyMessages(
-        account,
-        messages.filter((message) => message.receivedAt <= now && isBankAlert(message, region)),
+      const alerts = await Promise.all(
+        messages
+          .filter((message) => message.receivedAt <= now && isBankAlert(message, region))
+          .map((message) => identifyMessage(account, message)),
       );
-      await account.database.write((writer) => {
-        const queuedAlerts = queueMessages(writer, alerts, region);
+      alertCount += await account.database.write((writer) => {
+        const filter = getCurrentFilter(getSyncSettings(writer).smsConsentPeriods);
+        const allowedAlerts = alerts.filter(
+          (alert) => filter && matchesFilter(alert, filter, region),
+        );
+        const queuedAlerts = queueMessages(writer, allowedAlerts, region);
         addToQueuedCount(writer, queuedAlerts.filter((alert) => !wasCounted(alert)).length);
+        return allowedAlerts.length;
       });
-      alertCount += alerts.length;
       reportProgress(((messages.at(-1)?.receivedAt ?? now) - since) / (now - since));
     });
 

@@ -1,34 +1,29 @@
 import { uniqBy } from 'es-toolkit';
 
 import { getSyncSettings, updateSyncSettings, type RecordWriter } from '@/data/database';
-import type { MaskedMessage } from '@/domain/messages';
 import type { MessageLog } from '@/domain/records';
 
 import { applyMessages } from '../account-book';
 import type { AccountContext } from '../context';
 import { enqueueAppend } from '../outbox/enqueue';
 
-export type IdentifiedMessage = MaskedMessage & { id: string };
+type MessageContent = Pick<MessageLog, 'sender' | 'body' | 'receivedAt'>;
 
-/** The id hashes the masked body: a hash of the original would give a six-digit code away. */
-export function identifyMessages(
+/** `message.body` must be masked: a hash of the original would give a six-digit code away. */
+export async function identifyMessage<Message extends MessageContent>(
   { device }: AccountContext,
-  messages: MaskedMessage[],
-): Promise<IdentifiedMessage[]> {
-  return Promise.all(
-    messages.map(async (message) => {
-      const content = JSON.stringify([message.sender, message.receivedAt, message.body]);
-      return { ...message, id: await device.crypto.hashText(content, 'hex') };
-    }),
-  );
+  message: Message,
+): Promise<Message & { id: string }> {
+  const content = JSON.stringify([message.sender, message.receivedAt, message.body]);
+  return { ...message, id: await device.crypto.hashText(content, 'hex') };
 }
 
 /** Stores and queues the `messages` that are not stored yet, and returns those. */
-export function queueMessages(
+export function queueMessages<Message extends MessageContent & { id: string }>(
   writer: RecordWriter,
-  messages: IdentifiedMessage[],
+  messages: Message[],
   region: string | null,
-): IdentifiedMessage[] {
+): Message[] {
   const newMessages = uniqBy(messages, ({ id }) => id).filter(
     ({ id }) => !writer.get('messages', id),
   );

@@ -3,7 +3,7 @@ import { getCurrentFilter, isConsented, type MaskedMessage } from '@/domain/mess
 
 import type { AccountContext } from '../context';
 import { runPass } from '../run-pass';
-import { addToQueuedCount, identifyMessages, queueMessages } from './queue-messages';
+import { addToQueuedCount, identifyMessage, queueMessages } from './queue-messages';
 import { getLastRowId, visitInboxPages } from './read-inbox';
 import { OVERLAP_MS, removeExpiredMessages } from './retention';
 import { stopMessageSync } from './settings';
@@ -15,7 +15,9 @@ async function logMessages(
   lastRowId: number,
 ): Promise<void> {
   const { region } = account.device.getLocale();
-  const identifiedMessages = await identifyMessages(account, messages);
+  const identifiedMessages = await Promise.all(
+    messages.map((message) => identifyMessage(account, message)),
+  );
   await account.database.write((writer) => {
     // Read inside the write, because the user can narrow the filter during a pass.
     const { smsConsentPeriods, lastSmsRowId } = getSyncSettings(writer);

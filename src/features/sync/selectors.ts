@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOutboxSummary, selectSyncSettings } from '@/data/selectors';
+import type { RootState } from '@/data/store';
+import { getCurrentFilter } from '@/domain/messages';
+import { REMOVED_MARKER, type MessageFilter } from '@/domain/records';
+
+/** Android's battery saving delays background work by hours; a whole day means that it stopped. */
+const MAX_BACKGROUND_GAP_MS = 24 * 60 * 60_000;
+const MAX_LISTED_SENDER_COUNT = 3;
+
+export function selectMessageFilter(state: RootState): MessageFilter | null {
+  return getCurrentFilter(selectSyncSettings(state).smsConsentPeriods);
+}
+
+export function selectLoggedMessageCount(state: RootState): number {
+  const { waiting, failed } = selectOutboxSummary(state);
+  return Math.max(0, selectSyncSettings(state).smsQueuedCount - waiting.Messages - failed.Messages);
+}
+
+export function selectHasBackgroundStopped(state: RootState): boolean {
+  const { lastSmsTimestamp, lastSmsBackgroundRunAt } = selectSyncSettings(state);
+  return lastSmsTimestamp - lastSmsBackgroundRunAt > MAX_BACKGROUND_GAP_MS;
+}
+
+export const selectFailedSenders = createSelector(
+  [(state: RootState) => state.records.messages],
+  (messages): string[] => {
+    const failedMessages = [...messages.values()].filter(({ status }) => status === 'failed');
+    return [...new Set(failedMessages.map(({ sender }) => sender))].slice(
+      0,
+      MAX_LISTED_SENDER_COUNT,
+    );
+  },
+);
+
+export const selectSyncedContactCount = createSelector(
+  [(state: RootState) => state.records.contacts],
+  (contacts): number =>
+    contacts.count(({ sheetRow, updatedAt }) => sheetRow !== null && updatedAt !== REMOVED_MARKER),
+);
