@@ -8,4 +8,7 @@ config.watchFolders = ['dev', 'app', 'src', 'assets', 'node_modules'].map((direc
   path.resolve(__dirname, '..', directory),
 );
 
+// An export inlines these addresses, and Metro's cache key does not include the environment.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_FAKE_GOOGLE_URL}`;
+
 module.exports = config;
