@@ -42,6 +42,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -107,6 +108,7 @@ export const icons = {
   'log-out': LogOut,
   mail: Mail,
   'map-pin': MapPin,
+  'maximize-2': Maximize2,
   'message-square-text': MessageSquareText,
   pencil: Pencil,
   phone: Phone,

@@ -1,5 +1,5 @@
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { chartColors, darkColors, lightColors, type Colors } from './colors';
 
@@ -26,13 +26,9 @@ function createTheme(isDark: boolean, fontScale: number): Theme {
 
 const ThemeContext = createContext(createTheme(false, 1));
 
-interface ThemeProviderProps {
-  fontScale: number;
-  children: ReactNode;
-}
-
-/** Provides the theme for the system's colour scheme. */
-export function ThemeProvider({ fontScale, children }: ThemeProviderProps): ReactElement {
+/** Provides the theme for the system's colour scheme and text size. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isDark = useColorScheme() === 'dark';
   const theme = useMemo(() => createTheme(isDark, fontScale), [isDark, fontScale]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -1,2 +1,5 @@
 export * from './app-context';
+export * from './useGoBack';
+export * from './useLocaleTag';
 export * from './usePermission';
+export * from './useToday';

@@ -15,3 +15,8 @@ export const commonStrings = {
   allowInSettings: 'Allow in system settings',
   typeToConfirm: (phrase: string) => `Type ${phrase} to confirm`,
 };
+
+/** "1 receipt", "2,000 receipts". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}

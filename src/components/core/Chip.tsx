@@ -20,6 +20,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** The chip opens a list of options. `isSelected` then only highlights it. */
+  isMenu?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,15 +30,17 @@ export function Chip({
   onPress,
   isSelected,
   icon,
-  trailingIcon,
+  isMenu = false,
+  trailingIcon = isMenu ? 'chevron-down' : undefined,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const ink = isSelected ? 'onAccent' : 'text';
+  const isToggle = isSelected !== undefined && !isMenu;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? isSelected : undefined}
       aria-label={accessibilityLabel}
       haptic="tick"
       onPress={onPress}

@@ -1,0 +1,1 @@
+export { DeletingAccountScreen as default } from '@/features/settings';

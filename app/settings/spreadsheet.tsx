@@ -1,0 +1,1 @@
+export { ChangeSpreadsheetScreen as default } from '@/features/settings';

@@ -1,0 +1,1 @@
+export { SpreadsheetSetupScreen as default } from '@/features/onboarding';

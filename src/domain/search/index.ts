@@ -1,0 +1,3 @@
+export * from './capture-filter';
+export * from './day-sections';
+export * from './search-text';

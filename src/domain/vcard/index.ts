@@ -1,0 +1,2 @@
+export * from './contact-links';
+export * from './vcard';

@@ -1,0 +1,10 @@
+export { SyncBanner } from './components/SyncBanner';
+export { useAsyncAction, type AsyncAction } from './hooks/useAsyncAction';
+export { useOpenPrivacyPolicy, useOpenUrl } from './hooks/useOpenUrl';
+export { useSyncRefresh } from './hooks/useSyncRefresh';
+export { ErrorScreen } from './screens/ErrorScreen';
+export { NotFoundScreen } from './screens/NotFoundScreen';
+export { RootLayout } from './screens/RootLayout';
+export { TabsLayout } from './screens/TabsLayout';
+export { UnavailableScreen } from './screens/UnavailableScreen';
+export { startApp } from './startApp';

@@ -1,0 +1,75 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { selectAccountState, selectCaptures } from '@/data/selectors';
+import type { Capture, Draft } from '@/domain/records';
+import {
+  EMPTY_FILTER,
+  filterCaptures,
+  insertDayHeaders,
+  isFilterEmpty,
+  type CaptureFilter,
+  type DayListItem,
+} from '@/domain/search';
+import { useAppSelector } from '@/hooks';
+import { historyStrings } from '@/strings/history';
+
+export type HistoryItem =
+  | DayListItem
+  | { type: 'draftHeader'; id: 'draftHeader' }
+  | { type: 'draft'; id: string; draft: Draft };
+
+export interface History {
+  captures: Capture[];
+  items: HistoryItem[];
+  caption: string | undefined;
+  filter: CaptureFilter;
+  isFiltered: boolean;
+  /** The first read of the spreadsheet on this phone is running. */
+  isRestoring: boolean;
+  changeFilter: (change: Partial<CaptureFilter>) => void;
+}
+
+function listDraftItems(drafts: Draft[]): HistoryItem[] {
+  if (drafts.length === 0) return [];
+  const newestFirst = [...drafts].sort((first, second) =>
+    first.createdAt < second.createdAt ? 1 : -1,
+  );
+  return [
+    { type: 'draftHeader', id: 'draftHeader' },
+    ...newestFirst.map((draft): HistoryItem => ({ type: 'draft', id: draft.id, draft })),
+  ];
+}
+
+export function useHistory(): History {
+  const captures = useAppSelector(selectCaptures);
+  const drafts = useAppSelector((state) => state.records.drafts);
+  const isRestoring = useAppSelector(
+    (state) => state.sync.isRefreshing && selectAccountState(state).lastRefreshAt === null,
+  );
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  // Typing stays responsive while a long list is filtered.
+  const appliedFilter = useDeferredValue(filter);
+  const isFiltered = !isFilterEmpty(appliedFilter);
+
+  const matches = useMemo(() => filterCaptures(captures, appliedFilter), [captures, appliedFilter]);
+  const items = useMemo(
+    () => [...listDraftItems(isFiltered ? [] : [...drafts.values()]), ...insertDayHeaders(matches)],
+    [drafts, isFiltered, matches],
+  );
+
+  function getCaption(): string | undefined {
+    if (isRestoring) return historyStrings.restoring;
+    if (isFiltered) return historyStrings.getMatchCount(matches.length, captures.length);
+    return captures.length > 0 ? historyStrings.getCaptureCount(captures.length) : undefined;
+  }
+
+  return {
+    captures,
+    items,
+    caption: getCaption(),
+    filter,
+    isFiltered,
+    isRestoring,
+    changeFilter: (change) => setFilter((current) => ({ ...current, ...change })),
+  };
+}

@@ -1,0 +1,37 @@
+import { selectAccountState, selectOutboxSummary, selectSyncBlocker } from '@/data/selectors';
+import { useOpenPrivacyPolicy, useOpenUrl } from '@/features/app';
+import { useAppSelector, useDevice } from '@/hooks';
+import { permissionStrings } from '@/strings/onboarding';
+
+const PERMISSION_NAMES = ['camera', 'photos', 'sms', 'contacts'] as const;
+
+interface Settings {
+  email: string;
+  version: string;
+  spreadsheetTitle: string;
+  needsRelink: boolean;
+  grantedPermissionTitles: string[];
+  unsyncedCount: number;
+  openSpreadsheet: () => void;
+  openPrivacyPolicy: () => void;
+}
+
+export function useSettings(): Settings {
+  const openUrl = useOpenUrl();
+  const { spreadsheet } = useAppSelector(selectAccountState);
+  const permissions = useAppSelector((state) => state.permissions);
+  const { waiting, failed } = useAppSelector(selectOutboxSummary);
+
+  return {
+    email: useAppSelector((state) => state.session.profile?.email ?? ''),
+    version: useDevice().config.appVersion,
+    spreadsheetTitle: spreadsheet?.title ?? '',
+    needsRelink: useAppSelector(selectSyncBlocker) === 'accessLost',
+    grantedPermissionTitles: PERMISSION_NAMES.filter(
+      (name) => permissions[name] === 'granted' || permissions[name] === 'limited',
+    ).map((name) => permissionStrings[name].title),
+    unsyncedCount: waiting.total + failed.total,
+    openSpreadsheet: () => spreadsheet && openUrl(spreadsheet.url),
+    openPrivacyPolicy: useOpenPrivacyPolicy(),
+  };
+}

@@ -1,0 +1,44 @@
+import type { FailureCode } from '@/services/errors';
+
+const SIGN_IN_EXPIRED = 'Your sign-in has expired. Sign in again to continue.';
+const SERVER_TROUBLE = 'Sliprow is having trouble right now. Try again in a moment.';
+
+export const errorStrings = {
+  fallback: 'Something went wrong. Try again.',
+  noAppForLink: 'No app on this phone can open that.',
+};
+
+/** Codes that the user can do nothing specific about are left out and get the fallback. */
+const messagesByCode: Record<string, string | undefined> = {
+  unreachable: 'Can’t reach Sliprow. Check your connection and try again.',
+  timeout: 'That took too long. Check your connection and try again.',
+  unexpected_response: SERVER_TROUBLE,
+  internal_error: SERVER_TROUBLE,
+  service_unavailable: SERVER_TROUBLE,
+  rate_limited: 'That was a lot at once. Wait a minute and try again.',
+  storage_full: 'Your phone is out of space. Free some up and try again.',
+
+  unauthenticated: SIGN_IN_EXPIRED,
+  google_access_expired: SIGN_IN_EXPIRED,
+  google_unavailable: 'Google is not responding. Try again in a moment.',
+  sign_in_failed: 'Google did not confirm your sign-in. Try again.',
+  scope_not_granted:
+    'Sliprow can’t write your rows without it. Sign in again and tick the boxes for Google Sheets.',
+  account_deletion_pending: 'This account is still being deleted. Try again in a few minutes.',
+  account_deleted: 'This account has been deleted.',
+
+  body_too_large: 'That file is too large to upload.',
+  media_not_found: 'The image is no longer stored.',
+  storage_limit_reached: 'Your image storage is full. Delete some old captures and try again.',
+
+  quota_exceeded: 'Google asked us to slow down. Wait a minute and try again.',
+  spreadsheet_not_found: 'That spreadsheet does not exist, or it is in the trash.',
+  spreadsheet_access_denied:
+    'Your Google account can’t edit that spreadsheet. Ask its owner for edit access.',
+  spreadsheet_not_linked: 'No spreadsheet is linked. Choose one in Settings.',
+} satisfies Partial<Record<FailureCode, string>>;
+
+/** Says what happened and what to do. `code` is a FailureCode, possibly from a stored record. */
+export function getFailureMessage(code: string | null): string {
+  return messagesByCode[code ?? ''] ?? errorStrings.fallback;
+}
