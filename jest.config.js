@@ -14,7 +14,11 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'immer',
   'lucide-react-native',
+  'country-to-currency',
+  'fast-check',
+  'pure-rand',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
 
 function createComponentProject(platform) {
   return {
@@ -25,7 +29,7 @@ function createComponentProject(platform) {
     moduleNameMapper,
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup-component-tests.ts'],
   };
 }
@@ -33,7 +37,13 @@ function createComponentProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { displayName: 'logic', roots, testMatch: ['**/*.test.ts'], moduleNameMapper },
+    {
+      displayName: 'logic',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns,
+    },
     createComponentProject('android'),
     createComponentProject('ios'),
   ],

@@ -17,7 +17,7 @@ export interface AccountApi {
   uploadMedia(file: Blob): Promise<Schemas['UploadedMedia']>;
   deleteMedia(key: string): Promise<void>;
   getMediaDownload(key: string): { url: string; headers: Record<string, string> };
-  extractFields(request: Schemas['ExtractRequest']): Promise<ExtractResponse>;
+  extractFields(request: Schemas['ExtractionRequest']): Promise<ExtractResponse>;
   createSpreadsheet(timeZone: string): Promise<Schemas['SpreadsheetInfo']>;
   /** Links the spreadsheet behind `link`, or checks the linked one if it is omitted. */
   checkSpreadsheet(link?: string): Promise<Schemas['SpreadsheetInfo']>;

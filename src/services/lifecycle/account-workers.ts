@@ -46,6 +46,16 @@ function followSpreadsheetLink(account: AccountContext): Unsubscribe {
   });
 }
 
+/** Calls `listener` when the user has signed in again after the sign-in expired. */
+function followSignInRenewal({ store }: AccountContext, listener: () => void): Unsubscribe {
+  let isExpired = false;
+  return store.subscribe(() => {
+    const wasExpired = isExpired;
+    isExpired = store.getState().sync.pause?.reason === 'signInExpired';
+    if (wasExpired && !isExpired) listener();
+  });
+}
+
 /** Runs an account's foreground work from sign-in to sign-out. */
 export function startAccountWorkers(app: AppContext, account: AccountContext): void {
   const { device, store, signal } = account;
@@ -60,6 +70,7 @@ export function startAccountWorkers(app: AppContext, account: AccountContext): v
     device.connectivity.subscribe((isOnline) => isOnline && runPass()),
     followLiveUpdates(account),
     followSpreadsheetLink(account),
+    followSignInRenewal(account, runPass),
   ];
   signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
 

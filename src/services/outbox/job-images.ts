@@ -1,22 +1,12 @@
-import type { RecordReader, RecordWriter } from '@/data/database';
-import type { Capture, OutboxJob } from '@/domain/records';
+import type { RecordWriter } from '@/data/database';
+import type { OutboxJob } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { uploadImage } from '../images';
 import { enqueueMediaDeletion } from './enqueue';
 
-/** The capture whose images the job's ImageLink cell opens. */
-function findImageCapture(reader: RecordReader, job: OutboxJob): Capture | undefined {
-  const captureIds =
-    job.target === 'Transactions'
-      ? (reader.get('transactions', job.recordId)?.sourceIds ?? [])
-      : [job.recordId];
-  return captureIds.map((id) => reader.get('captures', id)).find(Boolean);
-}
-
-function isImageLinkWritten({ target, op, payload }: OutboxJob): boolean {
-  if (target === 'Messages' || target === 'Contacts') return false;
-  return op === 'append' || 'sourceIds' in payload;
+function isImageLinkWritten({ target, op }: OutboxJob): boolean {
+  return op === 'append' && target !== 'Messages' && target !== 'Contacts';
 }
 
 function storeMediaKey(
@@ -46,7 +36,8 @@ export async function uploadJobImages(
   job: OutboxJob,
 ): Promise<string[] | undefined> {
   if (!isImageLinkWritten(job)) return undefined;
-  const capture = findImageCapture(account.database, job);
+  // A receipt's transaction has the receipt's id, so both rows link to the same images.
+  const capture = account.database.get('captures', job.recordId);
   if (!capture) return [];
 
   const mediaKeys: string[] = [];
@@ -67,7 +58,7 @@ export async function uploadJobImages(
 
 /** After `media_not_found`: the next attempt uploads the phone's copies again. */
 export function resetMediaKeys(writer: RecordWriter, job: OutboxJob): void {
-  const capture = findImageCapture(writer, job);
+  const capture = writer.get('captures', job.recordId);
   if (!capture) return;
   const images = capture.images
     .filter((image) => image.fileName !== null)

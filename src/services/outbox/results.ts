@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api';
 import { getAccountState, updateAccountState, type RecordWriter } from '@/data/database';
-import type { OutboxJob } from '@/domain/records';
+import { SHEET_TARGETS, type OutboxJob } from '@/domain/records';
 
 import type { FailureCode } from '../errors';
 import { enqueueStoredRecord, offerRefill } from '../spreadsheet/refill';
@@ -32,7 +32,12 @@ function recordSuccess(writer: RecordWriter, job: OutboxJob, row: number | null)
 
 /** Queues the damaged rows that this phone holds, and counts the others for a notice. */
 function recoverDisplacedRows(writer: RecordWriter, recordIds: string[]): void {
-  const lostCount = recordIds.filter((id) => !enqueueStoredRecord(writer, id)).length;
+  let lostCount = 0;
+  for (const id of recordIds) {
+    // The response does not name the tab, and a receipt shares its id with its transaction.
+    const outcomes = SHEET_TARGETS.map((target) => enqueueStoredRecord(writer, target, id));
+    if (!outcomes.includes(true)) lostCount += 1;
+  }
   if (lostCount === 0) return;
   const displacedRowCount = getAccountState(writer).displacedRowCount + lostCount;
   updateAccountState(writer, { displacedRowCount });

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
 
 import { getAccountState, updateAccountState, type RecordWriter } from '@/data/database';
-import { SHEET_TARGETS, type SheetTarget } from '@/domain/records';
+import { getJobId, SHEET_TARGETS, type SheetTarget } from '@/domain/records';
 
 import { enqueueAllTransactions, enqueueTransaction } from '../account-book';
 import { getCaptureTarget, queueCapture } from '../captures/capture-row';
@@ -16,7 +16,9 @@ function hasWrittenRecords(writer: RecordWriter, target: SheetTarget): boolean {
     case 'Contacts':
       return writer.getCollection('contacts').some(({ sheetRow }) => sheetRow !== null);
     case 'Transactions':
-      return !writer.getCollection('transactions').isEmpty();
+      return writer
+        .getCollection('bookEntries')
+        .some(({ id, hasRow }) => hasRow && !writer.get('jobs', getJobId(target, id)));
     default:
       return writer
         .getCollection('captures')
@@ -32,15 +34,20 @@ export function offerRefill(writer: RecordWriter, recreatedTargets: SheetTarget[
   updateAccountState(writer, { refillTargets });
 }
 
-/** Queues the whole row of the record with this id. Returns false if the phone has none. */
-export function enqueueStoredRecord(writer: RecordWriter, recordId: string): boolean {
+/** Queues the whole row of a record. Returns false if the phone does not hold it. */
+export function enqueueStoredRecord(
+  writer: RecordWriter,
+  target: SheetTarget,
+  recordId: string,
+): boolean {
   const capture = writer.get('captures', recordId);
-  const transaction = writer.get('transactions', recordId);
   const contact = writer.get('contacts', recordId);
-  if (capture) queueCapture(writer, capture);
-  if (transaction) enqueueTransaction(writer, transaction);
-  if (contact) enqueueContact(writer, contact);
-  return Boolean(capture ?? transaction ?? contact);
+  if (capture && getCaptureTarget(capture) === target) queueCapture(writer, capture);
+  else if (contact && target === 'Contacts') enqueueContact(writer, contact);
+  else if (target === 'Transactions' && writer.get('bookEntries', recordId)) {
+    enqueueTransaction(writer, recordId);
+  } else return false;
+  return true;
 }
 
 /** Queues every record of `targets`, for a recreated tab or a newly linked spreadsheet. */

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { createHttpClient, sendRequest } from '../http';
+
+async function requestFrom(handler, config = {}) {
+  const server = createServer(handler).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  try {
+    const http = createHttpClient(`http://127.0.0.1:${server.address().port}`);
+    return await sendRequest(http, { url: '/', ...config });
+  } finally {
+    server.closeAllConnections();
+    server.close();
+  }
+}
+
+test('a refusal carries its code and its Retry-After', async () => {
+  const request = requestFrom((_request, response) => {
+    response.writeHead(429, { 'Content-Type': 'application/json', 'Retry-After': '7' });
+    response.end('{"code":"rate_limited","message":"Too many requests."}');
+  });
+
+  await expect(request).rejects.toMatchObject({ code: 'rate_limited', retryAfterMs: 7000 });
+});
+
+test("a proxy's error page is an unexpected response", async () => {
+  const request = requestFrom((_request, response) => response.writeHead(502).end('<html>'));
+
+  await expect(request).rejects.toMatchObject({ code: 'unexpected_response' });
+});
+
+test('a dropped connection counts as unreachable', async () => {
+  const request = requestFrom((incoming) => incoming.socket.destroy());
+
+  await expect(request).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test('a call with no answer is a timeout', async () => {
+  await expect(requestFrom(() => {}, { timeout: 20 })).rejects.toMatchObject({ code: 'timeout' });
+});
