@@ -1,0 +1,95 @@
+"""The sums that a receipt prints, found from its numbers more than from its labels."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from itertools import product
+
+from sliprow.extraction.receipt.roles import Role
+from sliprow.extraction.receipt.rows import Entry, Row
+
+MAX_ADJUSTMENT_COUNT = 6
+MAX_TAX_RATE = Decimal("0.28")
+BASE_ROLES = (Role.SUBTOTAL, Role.TOTAL, Role.COUNT, Role.UNKNOWN)
+ADJUSTMENT_ROLES = (Role.TAX, Role.TIP, Role.FEE, Role.DISCOUNT, Role.ROUNDING, Role.UNKNOWN)
+
+
+@dataclass(frozen=True, slots=True)
+class Step:
+    """`base`, changed by `adjustments`, equals `result`: subtotal + tax - discount = total."""
+
+    base: Decimal
+    adjustments: tuple[Entry, ...]
+    result: Entry
+
+
+@dataclass(frozen=True, slots=True)
+class TaxSplit:
+    """A row of a tax table: net + tax = gross."""
+
+    tax: Decimal
+    gross: Decimal
+    row: Row
+
+
+def find_steps(summary: Sequence[Entry], item_sum: Decimal) -> list[Step]:
+    """Return each entry that follows from an earlier one, or from `item_sum`, and those between."""
+    bases = [(item_sum, 0)] if item_sum > 0 else []
+    bases += [(e.value, index + 1) for index, e in enumerate(summary) if e.role in BASE_ROLES]
+    return [step for base, start in bases for step in _follow_base(base, summary[start:])]
+
+
+def _follow_base(base: Decimal, later_entries: Sequence[Entry]) -> Iterator[Step]:
+    adjustments: list[Entry] = []
+    for entry in later_entries[: 2 * MAX_ADJUSTMENT_COUNT]:
+        if entry.value not in (0, base) and entry.role not in (Role.CHANGE, Role.NOTE):
+            used = _find_adjustments(adjustments, entry.value - base)
+            if used:
+                yield Step(base, used, entry)
+        if entry.role in ADJUSTMENT_ROLES and 0 < entry.value != base:
+            adjustments.append(entry)
+        if len(adjustments) > MAX_ADJUSTMENT_COUNT:
+            return
+
+
+def _find_adjustments(entries: Sequence[Entry], difference: Decimal) -> tuple[Entry, ...]:
+    """Return those of `entries` that add up to `difference`. Any may be only information."""
+    for values in product(*(_list_effects(entry) for entry in entries)):
+        if sum(values) == difference:
+            return tuple(entry for entry, value in zip(entries, values, strict=True) if value)
+    return ()
+
+
+def _list_effects(entry: Entry) -> tuple[Decimal | int, ...]:
+    if entry.role is Role.DISCOUNT or (entry.amount.is_negative and entry.role is not Role.TAX):
+        return -entry.value, 0
+    if entry.role is Role.ROUNDING:
+        return entry.value, -entry.value, 0
+    return entry.value, 0
+
+
+def find_net_payments(entries: Sequence[Entry]) -> set[Decimal]:
+    """Return what was tendered minus the change, for each payment before a change."""
+    net_payments = set()
+    for index, change in enumerate(entries):
+        if change.role is Role.CHANGE and change.value > 0:
+            net_payments |= {
+                entry.value - change.value
+                for entry in entries[:index]
+                if entry.role is Role.PAYMENT or entry is entries[index - 1]
+            }
+    return {value for value in net_payments if value > 0}
+
+
+def find_tax_splits(rows: Sequence[Row]) -> list[TaxSplit]:
+    splits = []
+    for row in rows:
+        values = {price.value for price in row.prices}
+        pairs = [
+            (tax, net + tax)
+            for tax, net in product(sorted(values), repeat=2)
+            if 0 < tax <= net * MAX_TAX_RATE and net + tax in values
+        ]
+        if pairs:
+            splits.append(TaxSplit(*pairs[0], row))
+    return splits

@@ -1,0 +1,154 @@
+"""Infers the country from what a receipt prints, with the phone's region as a weaker hint."""
+
+import re
+from collections import defaultdict
+from collections.abc import Callable, Hashable, Iterable, Iterator, Sequence
+from dataclasses import dataclass
+
+import phonenumbers
+from babel import Locale
+
+from sliprow.extraction.layout import Line
+from sliprow.extraction.receipt.currency_signs import COUNTRIES_BY_CURRENCY, CurrencySign
+from sliprow.extraction.receipt.locale_facts import COUNTRIES, COUNTRY_DATA, get_locale
+from sliprow.extraction.receipt.text import strip_accents
+from sliprow.extraction.receipt.vocabulary import LANGUAGES
+
+MARK_SCORE = 3.0
+CLUE_SCORE = 2.0
+HINT_SCORE = 1.5
+MAX_LANGUAGE_SCORE = 4.0
+# Breaks ties in favour of the first country of a list, which is the most likely one.
+FIRST_COUNTRY_BONUS = 0.1
+DEFAULT_COUNTRY = "US"
+
+Evidence = tuple[Sequence[str], float]
+"""The countries that one observation points to, and its score."""
+
+
+@dataclass(frozen=True, slots=True)
+class CountryGuess:
+    code: str
+    printed_scores: dict[str, float]
+    hint: str | None
+
+    def get_score(self, country: str) -> float:
+        return self.printed_scores.get(country, 0) + (HINT_SCORE if country == self.hint else 0)
+
+    def measure_support(self, get_fact: Callable[[str], Hashable]) -> float:
+        """Return how far the countries that share this one's fact lead those that do not.
+
+        The result is zero if nothing that is printed points to this country.
+        """
+        if self.printed_scores.get(self.code, 0) < 1:
+            return 0.0
+        fact = get_fact(self.code)
+        rivals = sorted([*self.printed_scores, self.hint or self.code], key=self.get_score)
+        rival = next((code for code in reversed(rivals) if get_fact(code) != fact), None)
+        return self.get_score(self.code) - (self.get_score(rival) if rival else 0)
+
+
+def _compile_words(pattern: str) -> re.Pattern[str]:
+    return re.compile(rf"(?<![A-Z])(?:{pattern})(?![A-Z])", re.MULTILINE)
+
+
+def _index_country_names() -> dict[str, str]:
+    """Map the English and the native name of each country that the data files know to its code."""
+    known = {*COUNTRY_DATA["marks"], *(c for item in LANGUAGES.values() for c in item.countries)}
+    return {
+        strip_accents(locale.territories[country]).upper(): country
+        for country in sorted(known)
+        for locale in (Locale("en"), get_locale(country))
+    }
+
+
+_PATTERNS: list[tuple[re.Pattern[str], Evidence]] = [
+    *(
+        (_compile_words("|".join(patterns)), ([country], MARK_SCORE))
+        for country, patterns in COUNTRY_DATA["marks"].items()
+    ),
+    *(
+        (_compile_words(clue["pattern"]), (clue["countries"], CLUE_SCORE))
+        for clue in COUNTRY_DATA["clues"]
+    ),
+]
+_COUNTRIES_BY_NAME = _index_country_names()
+_COUNTRY_NAME = _compile_words("|".join(map(re.escape, _COUNTRIES_BY_NAME)))
+_PRICE = re.compile(r"\d[.,]\d\d\b")
+_DOMAIN_SUFFIX = re.compile(r"(?:WWW\.|@|//)[A-Z\d.-]{3,}\.([A-Z]{2})(?![A-Z\d.])")
+_INTERNATIONAL_PHONE = re.compile(r"\+ ?\d[\d ()./-]{7,18}\d")
+_NORTH_AMERICAN_PHONE = re.compile(r"(?<![\d-])\(?[2-9]\d\d(?:\) ?-?|[-. ])\d{3}[-.]\d{4}(?![\d-])")
+
+
+def infer_country(
+    lines: Sequence[Line],
+    language_scores: dict[str, float],
+    signs: Sequence[CurrencySign],
+    region: str | None,
+) -> CountryGuess:
+    texts = [strip_accents(line.text).upper() for line in lines]
+    # A country or a city on a priced line is part of an item's name.
+    unpriced_text = "\n".join(text for text in texts if not _PRICE.search(text))
+    scores: dict[str, float] = defaultdict(float)
+    for countries, score in (
+        *_find_language_evidence(language_scores),
+        *_find_currency_evidence(signs),
+        *_find_pattern_evidence("\n".join(texts)),
+        *_find_name_evidence(unpriced_text),
+        *_find_phone_evidence(unpriced_text),
+    ):
+        scores[countries[0]] += FIRST_COUNTRY_BONUS
+        for country in countries:
+            scores[country] += score
+    hint = region.upper() if region and region.upper() in COUNTRIES else None
+    guess = CountryGuess(hint or DEFAULT_COUNTRY, dict(scores), hint)
+    return CountryGuess(max([guess.code, *scores], key=guess.get_score), dict(scores), hint)
+
+
+def _find_language_evidence(language_scores: dict[str, float]) -> Iterator[Evidence]:
+    best_score = max(language_scores.values(), default=0)
+    for code, score in sorted(language_scores.items()):
+        if score >= max(1, best_score * 0.6):
+            weight = min(MAX_LANGUAGE_SCORE, best_score + 0.6) * score / best_score
+            yield LANGUAGES[code].countries, weight
+
+
+def _find_currency_evidence(signs: Iterable[CurrencySign]) -> Iterator[Evidence]:
+    printed_codes = [sign.codes for sign in signs if not sign.is_local]
+    for codes in dict.fromkeys(printed_codes):
+        countries = [country for code in codes for country in _list_users(code)]
+        is_repeated = printed_codes.count(codes) > 1
+        yield list(dict.fromkeys(countries)), MARK_SCORE if is_repeated else CLUE_SCORE
+
+
+def _list_users(currency: str) -> list[str]:
+    """Return the countries that use `currency`, the issuing one first."""
+    return sorted(COUNTRIES_BY_CURRENCY[currency], key=lambda code: code != currency[:2])
+
+
+def _find_pattern_evidence(text: str) -> Iterator[Evidence]:
+    return (evidence for pattern, evidence in _PATTERNS if pattern.search(text))
+
+
+def _find_name_evidence(text: str) -> Iterator[Evidence]:
+    named = {_COUNTRIES_BY_NAME[name] for name in _COUNTRY_NAME.findall(text)}
+    suffixes = {"GB" if suffix == "UK" else suffix for suffix in _DOMAIN_SUFFIX.findall(text)}
+    for country in (*sorted(named), *sorted(suffixes & COUNTRIES)):
+        yield [country], CLUE_SCORE
+
+
+def _find_phone_evidence(text: str) -> Iterator[Evidence]:
+    for pattern, score in ((_INTERNATIONAL_PHONE, MARK_SCORE), (_NORTH_AMERICAN_PHONE, CLUE_SCORE)):
+        match = pattern.search(text)
+        country = _find_phone_country(match[0]) if match else None
+        if country:
+            yield [country], score
+
+
+def _find_phone_country(text: str) -> str | None:
+    try:
+        number = phonenumbers.parse(text, "US")
+    except phonenumbers.NumberParseException:
+        return None
+    country = phonenumbers.region_code_for_number(number)
+    return country if country in COUNTRIES and phonenumbers.is_valid_number(number) else None

@@ -1,0 +1,58 @@
+"""Chooses the purchases that add up to what the summary says."""
+
+from collections.abc import Collection, Iterator, Sequence
+from decimal import Decimal
+from itertools import combinations
+
+from sliprow.extraction.fields import LineItem, LineItemsField
+from sliprow.extraction.receipt.amounts import format_amount
+from sliprow.extraction.receipt.item_rows import Purchase
+from sliprow.extraction.text_box import merge_bounding_boxes
+
+RECONCILED_CONFIDENCE = 0.9
+UNRECONCILED_CONFIDENCE = 0.45
+# With more purchases, some pair matches the difference by chance.
+MAX_PURCHASES_FOR_PAIRS = 20
+
+
+def choose_items(
+    purchases: Sequence[Purchase], expected_sums: Collection[Decimal], decimal_count: int
+) -> LineItemsField:
+    """Return `purchases` without the few rows, if any, that keep them from an expected sum."""
+    full_sum = sum(purchase.value for purchase in purchases)
+    excluded = next(
+        (
+            indexes
+            for indexes in _list_exclusions(len(purchases))
+            if full_sum - sum(purchases[index].value for index in indexes) in expected_sums
+        ),
+        None,
+    )
+    kept = [item for index, item in enumerate(purchases) if index not in (excluded or ())]
+    if not kept:
+        return LineItemsField()
+    return LineItemsField(
+        value=[_convert_to_item(purchase, decimal_count) for purchase in kept],
+        alternatives=[_convert_to_item(purchases[i], decimal_count) for i in excluded or ()],
+        confidence=UNRECONCILED_CONFIDENCE if excluded is None else RECONCILED_CONFIDENCE,
+        bounding_box=merge_bounding_boxes(box for item in kept for box in item.row.line.boxes),
+    )
+
+
+def _list_exclusions(count: int) -> Iterator[Sequence[int]]:
+    """Yield the sets of indexes that may not be purchases, the likeliest first."""
+    yield ()
+    yield from (range(start, count) for start in range(count - 1, 0, -1))
+    yield from (range(end) for end in range(1, min(count, 6)))
+    if count > 2:
+        yield from combinations(range(count), 1)
+    if 3 < count <= MAX_PURCHASES_FOR_PAIRS:
+        yield from combinations(range(count), 2)
+
+
+def _convert_to_item(purchase: Purchase, decimal_count: int) -> LineItem:
+    return LineItem(
+        name=purchase.name,
+        qty=float(purchase.quantity),
+        amount=format_amount(purchase.value, decimal_count),
+    )

@@ -1,0 +1,138 @@
+"""Chooses the date of the purchase among the printed dates, and the order of its fields."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from sliprow.extraction.fields import TextField
+from sliprow.extraction.receipt.country import CountryGuess
+from sliprow.extraction.receipt.date_formats import PrintedDate, find_printed_dates
+from sliprow.extraction.receipt.locale_facts import DateOrder, get_date_order, has_mixed_date_order
+from sliprow.extraction.receipt.rows import Row
+from sliprow.extraction.receipt.vocabulary import Concept
+from sliprow.extraction.text_box import TextBox, merge_bounding_boxes
+
+WELL_FORMED_SCORE = 2.0
+TIME_SCORE = 1.5
+LABEL_SCORE = 1.5
+OTHER_DATE_SCORE = -3.0
+PRICED_ROW_SCORE = -1.0
+REPEAT_SCORE = 1.0
+CERTAIN_LEAD = 1.0
+MIN_OCR_CONFIDENCE = 0.85
+
+_TIME = re.compile(r"(?:[01]?\d|2[0-3]) ?[:：h] ?[0-5]\d")
+_TWELVE_HOUR_TIME = re.compile(r"\d:\d\d ?[AP]M")
+
+
+@dataclass(frozen=True, slots=True)
+class Mention:
+    """A printed date. `days` are its possible readings, the likeliest first."""
+
+    days: list[date]
+    is_order_certain: bool
+    score: float
+    row: Row
+
+
+def choose_date(
+    rows: Sequence[Row], country: CountryGuess, language_codes: Sequence[str], today: date
+) -> TextField:
+    # The phone's time zone may be a day ahead of the server's.
+    latest = today + timedelta(days=1)
+    mentions = [
+        _interpret_date(printed, row, rows, country, latest)
+        for row in rows
+        for printed in find_printed_dates(row.text, language_codes)
+        if min(printed.readings.values()) <= latest
+    ]
+    mentions_by_day: dict[date, list[Mention]] = defaultdict(list)
+    for mention in mentions:
+        resolved = _resolve_by_others(mention, mentions)
+        mentions_by_day[resolved.days[0]].append(resolved)
+    if not mentions_by_day:
+        return TextField()
+    scores = {
+        day: max(mention.score for mention in same) + REPEAT_SCORE * min(len(same) - 1, 2)
+        for day, same in mentions_by_day.items()
+    }
+    best_day, *other_days = sorted(scores, key=scores.__getitem__, reverse=True)
+    best = max(mentions_by_day[best_day], key=lambda item: (item.is_order_certain, item.score))
+    lead = scores[best_day] - (scores[other_days[0]] if other_days else 0)
+    is_legible = len(mentions_by_day[best_day]) > 1 or _is_legible(best.row)
+    is_certain = (
+        best.is_order_certain
+        and is_legible
+        and lead >= CERTAIN_LEAD
+        and scores[best_day] >= WELL_FORMED_SCORE
+    )
+    return TextField(
+        value=best_day.isoformat(),
+        confidence=min(0.98, 0.7 + 0.06 * lead) if is_certain else 0.5,
+        bounding_box=merge_bounding_boxes(_list_digit_boxes(best.row)),
+        alternatives=[day.isoformat() for day in dict.fromkeys([*best.days[1:2], *other_days])][:3],
+    )
+
+
+def _interpret_date(
+    printed: PrintedDate, row: Row, rows: Sequence[Row], country: CountryGuess, latest: date
+) -> Mention:
+    orders = _rank_orders(printed, country.code)
+    readings = {order: printed.readings[order] for order in orders if order in printed.readings}
+    days = list(dict.fromkeys(day for day in readings.values() if day <= latest))
+    if DateOrder.YEAR_FIRST is not orders[0] and len(days) > 1:
+        # A two-digit year comes first only where that is the custom.
+        days = [day for day in days if day != readings.get(DateOrder.YEAR_FIRST)] or days
+    is_customary = readings.get(orders[0]) == days[0]
+    is_order_certain = len(days) == 1 or (is_customary and _is_order_known(printed, row, country))
+    return Mention(days, is_order_certain, _score_context(printed, row, rows), row)
+
+
+def _rank_orders(printed: PrintedDate, country: str) -> list[DateOrder]:
+    customary = get_date_order(country)
+    if customary is DateOrder.MONTH_FIRST and printed.separator == ".":
+        customary = DateOrder.DAY_FIRST
+    return list(dict.fromkeys([customary, *DateOrder]))
+
+
+def _is_order_known(printed: PrintedDate, row: Row, country: CountryGuess) -> bool:
+    if has_mixed_date_order(country.code) or country.measure_support(get_date_order) < 1:
+        return False
+    # Tills left on their US settings print "7/10/2019 9:18 PM" anywhere.
+    is_unpadded = re.match(r"\d/|\d\d/\d/", row.text[printed.start :])
+    is_us_style = bool(is_unpadded and _TWELVE_HOUR_TIME.search(row.text))
+    return not is_us_style or get_date_order(country.code) is DateOrder.MONTH_FIRST
+
+
+def _score_context(printed: PrintedDate, row: Row, rows: Sequence[Row]) -> float:
+    nearby_rows = rows[max(row.index - 1, 0) : row.index + 2]
+    is_other_date = row.label.has(Concept.OTHER_DATE) or (
+        printed.start == 0 and nearby_rows[0].label.has(Concept.OTHER_DATE)
+    )
+    has_time = bool(_TIME.search(row.text))
+    is_time_nearby = any(_TIME.search(other.text) for other in nearby_rows)
+    return (
+        WELL_FORMED_SCORE * printed.is_well_formed
+        + TIME_SCORE * (has_time + is_time_nearby) / 2
+        + LABEL_SCORE * row.label.has(Concept.DATE)
+        + OTHER_DATE_SCORE * is_other_date
+        + PRICED_ROW_SCORE * (bool(row.entries) and not has_time)
+    )
+
+
+def _resolve_by_others(mention: Mention, mentions: Sequence[Mention]) -> Mention:
+    """Settle an ambiguous date by an unambiguous print of one of its readings."""
+    for other in mentions:
+        if len(other.days) == 1 and len(mention.days) > 1 and other.days[0] in mention.days:
+            return Mention(other.days, True, mention.score, mention.row)
+    return mention
+
+
+def _list_digit_boxes(row: Row) -> list[TextBox]:
+    return [box for box in row.line.boxes if sum(map(str.isdigit, box.text)) >= 3] or row.line.boxes
+
+
+def _is_legible(row: Row) -> bool:
+    return max(box.confidence for box in _list_digit_boxes(row)) >= MIN_OCR_CONFIDENCE
