@@ -31,11 +31,26 @@ const messagesByCode: Record<string, string | undefined> = {
   media_not_found: 'The image is no longer stored.',
   storage_limit_reached: 'Your image storage is full. Delete some old captures and try again.',
 
-  quota_exceeded: 'Google asked us to slow down. Wait a minute and try again.',
+  google_quota_exceeded: 'Google asked us to slow down. Wait a minute and try again.',
   spreadsheet_not_found: 'That spreadsheet does not exist, or it is in the trash.',
   spreadsheet_access_denied:
     'Your Google account can’t edit that spreadsheet. Ask its owner for edit access.',
   spreadsheet_not_linked: 'No spreadsheet is linked. Choose one in Settings.',
+  spreadsheet_link_invalid: 'That is not a Google Sheets link. Copy it again from Google Sheets.',
+  spreadsheet_link_published:
+    'That is a “Publish to web” link, which can’t be edited. Use Share, then Copy link.',
+  spreadsheet_unsupported:
+    'That is an Excel file. Open it, choose File, then Save as Google Sheets, and link the copy.',
+  tab_conflict:
+    'A tab named Receipts, BusinessCards, Messages, Contacts or Transactions has other columns than Sliprow needs. Rename that tab and try again. Nothing was changed.',
+  spreadsheet_busy: 'Your spreadsheet is busy. Try again in a moment.',
+  spreadsheet_changed: 'Another phone has changed your spreadsheet. Try again.',
+  spreadsheet_full: 'Your spreadsheet has reached Google’s size limit. Link a new one in Settings.',
+  spreadsheet_write_rejected:
+    'Google Sheets refused this row. Check the tab’s rules and try again.',
+  range_protected: 'Those cells are protected in Google Sheets. Lift the protection and try again.',
+  row_not_found: 'The row is no longer in your spreadsheet.',
+  google_api_disabled: SERVER_TROUBLE,
 } satisfies Partial<Record<FailureCode, string>>;
 
 /** Says what happened and what to do. `code` is a FailureCode, possibly from a stored record. */

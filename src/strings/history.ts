@@ -3,8 +3,6 @@ import { formatCount } from './common';
 export const captureStrings = {
   kinds: { receipt: 'Receipt', card: 'Business card' },
   statuses: {
-    draft: 'To review',
-    extracting: 'Extracting',
     queued: 'Queued',
     syncing: 'Syncing',
     synced: 'Synced',

@@ -14,9 +14,8 @@ import {
   type IconName,
 } from '@/design-system';
 import type { Capture } from '@/domain/records';
+import { useCaptureImage } from '@/features/capture-card';
 import { detailStrings as strings } from '@/strings/history';
-
-import { useCaptureImage } from '../hooks/useCaptureImage';
 
 const IMAGE_HEIGHT = 220;
 /** Narrower than the smallest screen, so that the next image shows at the edge. */

@@ -8,12 +8,13 @@ import { spacing } from '@/design-system';
 import { formatDayHeader } from '@/domain/dates';
 import type { CaptureFilter } from '@/domain/search';
 import { SyncBanner } from '@/features/app';
+import { DraftCard } from '@/features/capture';
+import { CaptureCard } from '@/features/capture-card';
 import { useLocaleTag, useToday } from '@/hooks';
 import { commonStrings } from '@/strings/common';
 import { historyStrings } from '@/strings/history';
 
 import type { HistoryItem } from '../hooks/useHistory';
-import { CaptureCard, UnsavedCaptureCard } from './CaptureCard';
 
 interface HistoryListProps {
   items: HistoryItem[];
@@ -28,7 +29,7 @@ function HistoryRow({ item, today }: { item: HistoryItem; today: string }): Reac
     case 'capture':
       return <CaptureCard capture={item.capture} />;
     case 'draft':
-      return <UnsavedCaptureCard draft={item.draft} />;
+      return <DraftCard draft={item.draft} />;
     case 'day':
       return <DayHeader label={formatDayHeader(item.id, today, locale, commonStrings)} />;
     case 'draftHeader':

@@ -4,6 +4,7 @@ import { useToast, type BannerProps } from '@/components';
 import { selectAccountState } from '@/data/selectors';
 import type { Capture } from '@/domain/records';
 import { useAsyncAction, useOpenUrl } from '@/features/app';
+import { getCaptureTitle, hasMissingRow } from '@/features/capture-card';
 import { useAccount, useAppSelector, useGoBack } from '@/hooks';
 import {
   deleteCapture,
@@ -16,8 +17,6 @@ import { getRowUrl } from '@/services/spreadsheet';
 import { commonStrings } from '@/strings/common';
 import { getFailureMessage } from '@/strings/errors';
 import { detailStrings as strings } from '@/strings/history';
-
-import { getCaptureTitle, hasMissingRow } from '../capture-labels';
 
 /** Undo leaves the screen before the deletion becomes final, so that a late tap still works. */
 const UNDO_TOAST_DURATION_MS = UNDO_WINDOW_MS - 500;

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { selectDrafts } from '@/data/drafts-slice';
 import { selectAccountState, selectCaptures } from '@/data/selectors';
 import type { Capture, Draft } from '@/domain/records';
 import {
@@ -31,18 +32,15 @@ export interface History {
 
 function listDraftItems(drafts: Draft[]): HistoryItem[] {
   if (drafts.length === 0) return [];
-  const newestFirst = [...drafts].sort((first, second) =>
-    first.createdAt < second.createdAt ? 1 : -1,
-  );
   return [
     { type: 'draftHeader', id: 'draftHeader' },
-    ...newestFirst.map((draft): HistoryItem => ({ type: 'draft', id: draft.id, draft })),
+    ...drafts.map((draft): HistoryItem => ({ type: 'draft', id: draft.id, draft })),
   ];
 }
 
 export function useHistory(): History {
   const captures = useAppSelector(selectCaptures);
-  const drafts = useAppSelector((state) => state.records.drafts);
+  const drafts = useAppSelector(selectDrafts);
   const isRestoring = useAppSelector(
     (state) => state.sync.isRefreshing && selectAccountState(state).lastRefreshAt === null,
   );
@@ -53,7 +51,7 @@ export function useHistory(): History {
 
   const matches = useMemo(() => filterCaptures(captures, appliedFilter), [captures, appliedFilter]);
   const items = useMemo(
-    () => [...listDraftItems(isFiltered ? [] : [...drafts.values()]), ...insertDayHeaders(matches)],
+    () => [...listDraftItems(isFiltered ? [] : drafts), ...insertDayHeaders(matches)],
     [drafts, isFiltered, matches],
   );
 

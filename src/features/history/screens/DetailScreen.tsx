@@ -18,10 +18,10 @@ import { formatDateTime } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import type { Capture } from '@/domain/records';
 import { SyncBanner } from '@/features/app';
+import { getCaptureBadge, getCaptureTitle } from '@/features/capture-card';
 import { useAppSelector, useGoBack, useLocaleTag } from '@/hooks';
 import { captureStrings, detailStrings as strings } from '@/strings/history';
 
-import { getCaptureBadge, getCaptureTitle } from '../capture-labels';
 import { CaptureImages } from '../components/CaptureImages';
 import { CardDetails } from '../components/CardDetails';
 import { ReceiptDetails } from '../components/ReceiptDetails';

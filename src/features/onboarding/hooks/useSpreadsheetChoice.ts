@@ -14,7 +14,13 @@ import { spreadsheetChoiceStrings as strings } from '@/strings/onboarding';
 type Source = 'create' | 'existing';
 
 /** Failures of the pasted link itself, which are shown beside the field. */
-const LINK_FAILURES: FailureCode[] = ['spreadsheet_not_found', 'spreadsheet_access_denied'];
+const LINK_FAILURES: FailureCode[] = [
+  'spreadsheet_link_invalid',
+  'spreadsheet_link_published',
+  'spreadsheet_not_found',
+  'spreadsheet_access_denied',
+  'spreadsheet_unsupported',
+];
 const SIGN_IN_FAILURES: FailureCode[] = [
   'unauthenticated',
   'google_access_expired',

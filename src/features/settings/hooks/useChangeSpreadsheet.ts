@@ -20,7 +20,7 @@ interface ChangeSpreadsheet {
 }
 
 function selectHasRecords({ records }: RootState): boolean {
-  return records.captures.size + records.transactions.size + records.contacts.size > 0;
+  return records.captures.size + records.bookEntries.size + records.contacts.size > 0;
 }
 
 export function useChangeSpreadsheet(): ChangeSpreadsheet {

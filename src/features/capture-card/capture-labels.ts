@@ -10,9 +10,7 @@ export const KIND_ICONS: Record<CaptureKind, IconName> = {
   card: 'id-card',
 };
 
-export const STATUS_BADGES = {
-  draft: { label: statuses.draft, tone: 'warning' },
-  extracting: { label: statuses.extracting, tone: 'info' },
+const STATUS_BADGES = {
   queued: { label: statuses.queued, tone: 'neutral' },
   syncing: { label: statuses.syncing, tone: 'info' },
   synced: { label: statuses.synced, tone: 'success' },
