@@ -10,6 +10,7 @@ from aiosmtpd.controller import Controller
 from dev.background_server import find_free_port, serve_in_thread
 from dev.database import DatabaseSetupError, create_missing_database, find_database_url
 from dev.environment import DevEnvironment
+from dev.extraction_modes import ExtractionModes
 from dev.fake_google.app import FakeGoogle
 from dev.mail_catcher import MailCatcher
 from dev.worker import run_worker_process
@@ -34,6 +35,9 @@ def run_stack(environment: DevEnvironment) -> None:
     mail_catcher = MailCatcher()
     fake_google = FakeGoogle()
     fake_google.app.include_router(mail_catcher.create_router())
+    extraction_modes = ExtractionModes()
+    extraction_modes.override_extractor(api)
+    fake_google.app.include_router(extraction_modes.create_router())
 
     with ExitStack() as stack:
         smtp_server = Controller(mail_catcher, hostname="127.0.0.1", port=smtp_port)

@@ -34,6 +34,11 @@ def load_dev_secrets(state_directory: Path) -> DevSecrets:
     return DevSecrets.model_validate_json(path.read_text())
 
 
+def build_broker_url(database_url: str) -> str:
+    """Kombu's SQLAlchemy transport makes PostgreSQL the Celery broker."""
+    return "sqla+" + parse_database_url(database_url).render_as_string(hide_password=False)
+
+
 def create_dev_settings(
     *, database_url: str, state_directory: Path, public_url: str, smtp_port: int, **overrides: Any
 ) -> DevSettings:
@@ -41,7 +46,6 @@ def create_dev_settings(
     # oauthlib refuses an http token endpoint unless this variable is set.
     os.environ["OAUTHLIB_INSECURE_TRANSPORT"] = "1"
     dev_secrets = load_dev_secrets(state_directory)
-    broker_url = parse_database_url(database_url).render_as_string(hide_password=False)
     values: dict[str, Any] = {
         "database_url": database_url,
         "public_url": public_url,
@@ -50,7 +54,7 @@ def create_dev_settings(
         "google_client_secret": CLIENT_SECRET,
         "session_secret": dev_secrets.session_secret,
         "token_encryption_keys": [dev_secrets.token_encryption_key],
-        "celery_broker_url": f"sqla+{broker_url}",
+        "celery_broker_url": build_broker_url(database_url),
         "media_store_url": (state_directory / "media").resolve().as_uri(),
         "smtp_url": f"smtp://127.0.0.1:{smtp_port}",
         "mail_sender": "Sliprow <no-reply@example.com>",

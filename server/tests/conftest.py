@@ -33,6 +33,14 @@ def database_url():
         pytest.exit(str(error))
 
 
+@pytest.fixture
+def empty_database_url():
+    """A migrated database for a test that changes every account or closes every connection."""
+    with create_temporary_database() as url:
+        upgrade_database(DatabaseSettings(database_url=url))
+        yield url
+
+
 @pytest.fixture(scope="session")
 def fake_google():
     return FakeGoogle()

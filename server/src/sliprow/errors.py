@@ -12,7 +12,7 @@ class ErrorCode(StrEnum):
 
     status: HTTPStatus
 
-    def __new__(cls, value: str, status: HTTPStatus) -> Self:
+    def __new__(cls, value: str, status: HTTPStatus = HTTPStatus.BAD_REQUEST) -> Self:
         member = str.__new__(cls, value)
         member._value_ = value
         member.status = status

@@ -10,6 +10,12 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 MEBIBYTE = 1024 * 1024
 
 
+def require_scheme(url: str, *schemes: str) -> None:
+    """The error leaves `url` out, because it can hold a password."""
+    if urlsplit(url).scheme not in schemes:
+        raise ValueError(f"the URL's scheme must be one of: {', '.join(schemes)}")
+
+
 class DatabaseSettings(BaseSettings):
     """The subset that migrations need."""
 
@@ -17,6 +23,12 @@ class DatabaseSettings(BaseSettings):
 
     database_url: SecretStr
     database_pool_size: int = Field(default=20, ge=2)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, url: SecretStr) -> SecretStr:
+        require_scheme(url.get_secret_value(), "postgresql", "postgres", "postgresql+psycopg")
+        return url
 
 
 class Settings(DatabaseSettings):
@@ -64,6 +76,18 @@ class Settings(DatabaseSettings):
         for key in keys:
             Fernet(key.get_secret_value())
         return keys
+
+    @field_validator("smtp_url")
+    @classmethod
+    def validate_smtp_url(cls, url: SecretStr) -> SecretStr:
+        require_scheme(url.get_secret_value(), "smtp", "smtps")
+        return url
+
+    @field_validator("media_store_url")
+    @classmethod
+    def validate_media_store_url(cls, url: str) -> str:
+        require_scheme(url, "file", "s3")
+        return url
 
     @field_validator("public_url")
     @classmethod

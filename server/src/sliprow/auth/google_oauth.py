@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from functools import partial
-from typing import Any
+from typing import Any, cast
 
 import httpx
 import requests
@@ -97,7 +97,7 @@ def refresh_access_token(context: AppContext, refresh_token: str) -> AccessToken
         client_secret=context.settings.google_client_secret.get_secret_value(),
     )
     try:
-        credentials.refresh(partial(Request(), timeout=TIMEOUT_SECONDS))
+        credentials.refresh(_create_transport())
     except RefreshError as error:
         # The message starts with the OAuth error code. Any other code, such as invalid_client,
         # is a fault of the deployment that signing in again would not repair.
@@ -141,11 +141,16 @@ def _create_flow(context: AppContext, scopes: tuple[str, ...] | None) -> Flow:
     )
 
 
+def _create_transport() -> Request:
+    """google-auth's own timeout is 120 s, far past the phone's."""
+    return cast(Request, partial(Request(), timeout=TIMEOUT_SECONDS))
+
+
 def _verify_id_token(context: AppContext, token: str) -> Mapping[str, Any]:
     try:
         claims: Mapping[str, Any] = id_token.verify_token(
             token,
-            partial(Request(), timeout=TIMEOUT_SECONDS),
+            _create_transport(),
             audience=context.settings.google_client_id,
             certs_url=context.google.certificates_url,
             clock_skew_in_seconds=CLOCK_SKEW_SECONDS,

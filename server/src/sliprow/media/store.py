@@ -58,9 +58,7 @@ def create_media_store(url: str) -> MediaStore:
     parts = urlsplit(url)
     if parts.scheme == "file":
         return DirectoryStore(Path(url2pathname(parts.path)))
-    if parts.scheme == "s3":
-        # boto3 is slow to import, and a directory deployment never needs it.
-        from sliprow.media.s3_store import S3Store
+    # boto3 is slow to import, and a directory deployment never needs it.
+    from sliprow.media.s3_store import S3Store
 
-        return S3Store(bucket=parts.netloc, prefix=parts.path.strip("/"))
-    raise ValueError(f"MEDIA_STORE_URL must start with file:// or s3://, got {parts.scheme!r}")
+    return S3Store(bucket=parts.netloc, prefix=parts.path.strip("/"))
