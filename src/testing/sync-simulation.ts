@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { attempt, sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import type { ApiErrorCode } from '@/api';
@@ -14,7 +14,7 @@ import { createTestApp, restartTestApp, type TestApp } from './test-app';
 const FAULT_CODES: ApiErrorCode[] = [
   'timeout',
   'unreachable',
-  'quota_exceeded',
+  'google_quota_exceeded',
   'google_unavailable',
   'internal_error',
 ];
@@ -161,7 +161,8 @@ class SyncSimulation {
     let requestIndex = 0;
     let lateWrite: (() => unknown) | null = null;
     function applyLateWrite(): void {
-      lateWrite?.();
+      // Nobody receives the outcome, even if it is a refusal.
+      if (lateWrite) attempt(lateWrite);
       lateWrite = null;
     }
     server.interceptor = async (_request, handle) => {

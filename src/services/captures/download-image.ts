@@ -1,7 +1,7 @@
 import type { AccountContext } from '../context';
 import { createImageFileName } from '../images';
 
-/** Downloads an image of a restored capture, unless the phone already has it. */
+/** Downloads an image that the phone cannot show: a restored one, or the rendering of a PDF. */
 export function loadCaptureImage(
   account: AccountContext,
   captureId: string,
@@ -10,7 +10,8 @@ export function loadCaptureImage(
   const { api, database, device } = account;
   return account.getMutex('imageDownload').runExclusive(async () => {
     const image = database.get('captures', captureId)?.images[imageIndex];
-    if (!image?.mediaKey || image.fileName !== null) return;
+    if (!image?.mediaKey) return;
+    if (image.fileName !== null && image.mimeType.startsWith('image/')) return;
 
     const fileName = createImageFileName(account, 'jpg');
     const { url, headers } = api.getMediaDownload(image.mediaKey);
@@ -20,11 +21,12 @@ export function loadCaptureImage(
       const capture = writer.get('captures', captureId);
       if (!capture) return false;
       const images = capture.images.map((other) =>
-        other.mediaKey === image.mediaKey ? { ...other, fileName } : other,
+        other.mediaKey === image.mediaKey ? { ...other, fileName, mimeType: 'image/jpeg' } : other,
       );
       writer.put('captures', { ...capture, images });
       return true;
     });
-    if (!isStored) await device.files.remove(fileName);
+    const unusedFileName = isStored ? image.fileName : fileName;
+    if (unusedFileName !== null) await device.files.remove(unusedFileName);
   });
 }

@@ -7,7 +7,7 @@ import { getErrorCode, type FailureCode } from '../errors';
 
 const PAUSE_REASONS: Partial<Record<FailureCode, PauseReason>> = {
   unreachable: 'unreachable',
-  quota_exceeded: 'quota',
+  google_quota_exceeded: 'quota',
   rate_limited: 'quota',
   storage_full: 'storageFull',
   unauthenticated: 'signInExpired',

@@ -74,7 +74,7 @@ test('a job waits while offline and is sent on reconnect', async () => {
 
 test.each([
   ['unreachable', 'unreachable'],
-  ['quota_exceeded', 'quota'],
+  ['google_quota_exceeded', 'quota'],
   ['unauthenticated', 'signInExpired'],
   ['google_access_expired', 'signInExpired'],
   ['spreadsheet_not_found', 'accessLost'],
@@ -93,7 +93,7 @@ test.each([
 
 test('a quota pause lasts as long as Retry-After says', async () => {
   const { account, server } = await startApp();
-  server.interceptOnce('POST /sheets/append', () => refuse('quota_exceeded', 42 * SECOND));
+  server.interceptOnce('POST /sheets/append', () => refuse('google_quota_exceeded', 42 * SECOND));
   await saveCard(account, 'c1');
 
   await jest.advanceTimersByTimeAsync(41 * SECOND);
