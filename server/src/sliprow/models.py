@@ -2,8 +2,10 @@
 
 import sliprow.accounts.models
 import sliprow.auth.models
+import sliprow.exports.models
 import sliprow.jobs.models
-import sliprow.media.models  # noqa: F401
+import sliprow.media.models
+import sliprow.sheets.models  # noqa: F401
 from sliprow.database import Base
 
 metadata = Base.metadata
