@@ -31,6 +31,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Globe from 'lucide-react-native/icons/globe';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Image from 'lucide-react-native/icons/image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -97,6 +98,7 @@ export const icons = {
   globe: Globe,
   'id-card': IdCard,
   image: Image,
+  'image-plus': ImagePlus,
   images: Images,
   info: Info,
   keyboard: Keyboard,

@@ -27,6 +27,10 @@ const messagesByCode: Record<string, string | undefined> = {
   account_deletion_pending: 'This account is still being deleted. Try again in a few minutes.',
   account_deleted: 'This account has been deleted.',
 
+  file_empty: 'That file is empty.',
+  file_too_large: 'That file is too large to upload.',
+  not_an_image: 'That file is not a photo or a PDF, or it is damaged.',
+  too_many_pixels: 'That image is too large to read. Use a smaller copy.',
   body_too_large: 'That file is too large to upload.',
   media_not_found: 'The image is no longer stored.',
   storage_limit_reached: 'Your image storage is full. Delete some old captures and try again.',

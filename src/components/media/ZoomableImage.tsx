@@ -47,7 +47,12 @@ function Outline({ area, content, viewport, zoom }: OutlineProps): ReactElement 
 }
 
 /** Fills its parent. Pinch or double-tap to zoom. */
-export function ZoomableImage({ uri, label, highlight, onError }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({
+  uri,
+  label,
+  highlight,
+  onError,
+}: ZoomableImageProps): ReactElement {
   const styles = useStyles();
   const [viewport, setViewport] = useState(UNMEASURED_SIZE);
   const [imageSize, setImageSize] = useState<Size | null>(null);
@@ -58,7 +63,8 @@ export function ZoomableImage({ uri, label, highlight, onError }: ZoomableImageP
   const showHighlight = useEffectEvent(() => {
     if (!highlight) return zoom.animateTo(1, 0, 0);
     // The image's full width stays in view, so that a value is seen beside its printed label.
-    const heightScale = (viewport.height * MAX_HIGHLIGHT_HEIGHT) / (highlight.height * content.height);
+    const heightScale =
+      (viewport.height * MAX_HIGHLIGHT_HEIGHT) / (highlight.height * content.height);
     const nextScale = Math.max(1, Math.min(viewport.width / content.width, heightScale));
     const centerY = highlight.y + highlight.height / 2;
     zoom.animateTo(nextScale, 0, (0.5 - centerY) * content.height * nextScale);

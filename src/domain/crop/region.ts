@@ -57,7 +57,12 @@ export function moveEdges(
 export function rotateCrop({ rotation, region }: Crop): Crop {
   return {
     rotation: NEXT_ROTATION[rotation],
-    region: { left: 1 - region.bottom, top: region.left, right: 1 - region.top, bottom: region.right },
+    region: {
+      left: 1 - region.bottom,
+      top: region.left,
+      right: 1 - region.top,
+      bottom: region.right,
+    },
   };
 }
 

@@ -11,8 +11,7 @@ export type AmountProblem =
   | 'tooLarge';
 
 export type ParsedAmount =
-  | { amount: Amount; problem: null }
-  | { amount: null; problem: AmountProblem };
+  { amount: Amount; problem: null } | { amount: null; problem: AmountProblem };
 
 interface NumberParts {
   integer: string;
@@ -26,8 +25,8 @@ const MAX_TEXT_LENGTH = 64;
 /** Code points of zero in the Arabic, Persian, Devanagari, Bengali, Thai and full-width scripts. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
 
-const CURRENCY_MARK = /(?:[A-Z]{0,2}[$¢£¥\u20a0-\u20bf฿﷼円元원]|[A-Z]{3}|(?:R[SMP]?|KR|FR|ZŁ|KČ|FT)\.?)/
-  .source;
+const CURRENCY_MARK =
+  /(?:[A-Z]{0,2}[$¢£¥\u20a0-\u20bf฿﷼円元원]|[A-Z]{3}|(?:R[SMP]?|KR|FR|ZŁ|KČ|FT)\.?)/.source;
 const AMOUNT_PATTERN = new RegExp(
   `^([-+]?) ?${CURRENCY_MARK}? ?(-?)([\\d.,][\\d.,' ]*?) ?${CURRENCY_MARK}?$`,
 );

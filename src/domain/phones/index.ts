@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js';
 
 const MIN_DIGIT_COUNT = 3;
 const MAX_DIGIT_COUNT = 24;

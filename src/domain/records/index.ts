@@ -2,6 +2,7 @@ export * from './account-state';
 export * from './capture';
 export * from './contact';
 export * from './draft';
+export * from './extraction';
 export * from './message';
 export * from './outbox-job';
 export * from './sync-settings';

@@ -13,9 +13,12 @@ describe('normalizePhone', () => {
     expect(normalizePhone('(212) 555-0142 x31', 'US')).toBe('+12125550142 ext. 31');
   });
 
-  it.each([null, 'US', '419'])('keeps a foreign national number as typed in region %s', (region) => {
-    expect(normalizePhone(' 020 7946 0018 ', region)).toBe('020 7946 0018');
-  });
+  it.each([null, 'US', '419'])(
+    'keeps a foreign national number as typed in region %s',
+    (region) => {
+      expect(normalizePhone(' 020 7946 0018 ', region)).toBe('020 7946 0018');
+    },
+  );
 });
 
 describe('formatPhone', () => {

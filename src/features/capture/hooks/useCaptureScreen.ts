@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useOverlay, type OverlayControls } from '@/components';
+import { selectDrafts } from '@/data/drafts-slice';
+import { selectAccountState, selectCaptures } from '@/data/selectors';
+import type { Capture, CaptureKind, Draft } from '@/domain/records';
+import { useAppSelector } from '@/hooks';
+
+import { ALL_DRAFTS, getReviewRoute } from '../routes';
+import { useIncomingFiles } from './useIncomingFiles';
+
+const RECENT_CAPTURE_COUNT = 4;
+
+export interface CaptureScreenModel {
+  spreadsheetTitle: string | undefined;
+  drafts: Draft[];
+  recentCaptures: Capture[];
+  sourceKind: CaptureKind;
+  sourceSheet: OverlayControls;
+  startCapture(kind: CaptureKind): void;
+  reviewAll(): void;
+  openHistory(): void;
+}
+
+export function useCaptureScreen(): CaptureScreenModel {
+  const { spreadsheet } = useAppSelector(selectAccountState);
+  const drafts = useAppSelector(selectDrafts);
+  const captures = useAppSelector(selectCaptures);
+  const [sourceKind, setSourceKind] = useState<CaptureKind>('receipt');
+  const sourceSheet = useOverlay();
+  useIncomingFiles();
+
+  return {
+    spreadsheetTitle: spreadsheet?.title,
+    drafts,
+    recentCaptures: captures.slice(0, RECENT_CAPTURE_COUNT),
+    sourceKind,
+    sourceSheet,
+    startCapture(kind) {
+      setSourceKind(kind);
+      sourceSheet.open();
+    },
+    reviewAll() {
+      if (drafts[0]) router.navigate(getReviewRoute({ id: drafts[0].id, stack: ALL_DRAFTS }));
+    },
+    openHistory: () => router.navigate('/history'),
+  };
+}
