@@ -29,6 +29,7 @@ REQUEST_THREAD_COUNT = 256
 def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app = create_routed_app()
     app.state.context = create_context(settings, dependencies)
+    app.state.extractor = dependencies.create_extractor(settings)
     add_error_handlers(app)
     # A request passes through these from the last to the first.
     app.add_middleware(BodyLimitMiddleware, max_json_body_bytes=settings.max_json_body_bytes)

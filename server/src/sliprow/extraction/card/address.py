@@ -24,7 +24,7 @@ POSTAL_CODE_AND_TOWN = re.compile(
     r"(?:^|[,\s-])(?:\d{4,6}|\d{3} \d\d) +[^\W\d]{3}|[^\W\d]{2}[.,]?[ -]+(?:\d{4,6}|\d{3} \d{3})\b"
 )
 HOUSE_NUMBER = re.compile(
-    r"^(?:#|No\.? ?)?\d{1,5}[A-Za-z]?[,/ -]+\w|[^\W\d]{4}\.?,? \d{1,3} ?[a-z]?$"
+    r"^(?:#|No\.? ?)?\d{1,5}[A-Za-z]?[,/ -]+\w|[^\W\d]{4}\.?,? \d{1,3} ?[a-z]?(?:$|,)"
 )
 TOWN_AND_STATE = re.compile(rf"[^\W\d], ?(?:{US_STATES})\.?$")
 OPENING_HOURS = re.compile(
@@ -92,7 +92,10 @@ def _grow_block(seed: Segment, segments: Sequence[Segment]) -> list[Segment]:
 
 def _continues_address(segment: Segment, line: Segment) -> bool:
     """Tell whether `segment` belongs to the same address as its neighbour `line`."""
-    if measure_height_ratio(segment, line) < 0.6:
+    is_heading = segment.text_height > 1.25 * line.text_height and not re.search(
+        r"\d", segment.text
+    )
+    if is_heading or measure_height_ratio(segment, line) < 0.6:
         return False
     is_after = is_below(segment, line) or is_right_of(segment, line, max_gap=1.5)
     is_before = is_below(line, segment) or is_right_of(line, segment, max_gap=1.5)

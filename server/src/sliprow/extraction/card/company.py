@@ -9,6 +9,7 @@ from sliprow.extraction.card.evidence import CardEvidence, has_legal_form
 from sliprow.extraction.card.segments import (
     Segment,
     find_next_line,
+    is_below,
     is_right_of,
     join_segments,
     measure_height_ratio,
@@ -17,6 +18,7 @@ from sliprow.extraction.card.title import is_job_title
 from sliprow.extraction.card.vocabulary import (
     BUSINESS_WORDS,
     CONNECTORS,
+    DEPARTMENTS,
     IDENTIFIER_LABELS,
     LEGAL_FORMS,
     SLOGAN_WORDS,
@@ -25,22 +27,28 @@ from sliprow.extraction.card.vocabulary import (
 
 MIN_SCORE = 0.4
 MAX_LINE_COUNT = 3
+REGISTRATION_NUMBER = re.compile(r"\([^()]*\d{5}[^()]*\)")
 
 
 def find_companies(segments: Sequence[Segment], evidence: CardEvidence) -> list[Candidate]:
     """Return the possible company names, the likeliest first."""
     usable = [segment for segment in segments if _can_be_company(segment.text)]
     candidates = (
-        Candidate(join_segments(lines).text.strip(" ,:-–"), _score_lines(lines, evidence), lines)
+        Candidate(_join_text(lines), _score_lines(lines, evidence), lines)
         for first in usable
         for lines in _list_stacks(first, usable)
     )
     return rank_candidates(candidates, MIN_SCORE)
 
 
+def _join_text(lines: Sequence[Segment]) -> str:
+    return REGISTRATION_NUMBER.sub("", join_segments(lines).text).strip(" ,:-–")
+
+
 def _can_be_company(text: str) -> bool:
-    is_identifier = IDENTIFIER_LABELS.occurs_in(text) and re.search(r"\d{3}", text)
-    return re.search(r"[^\W\d]", text) is not None and not is_identifier
+    name = REGISTRATION_NUMBER.sub("", text)
+    is_identifier = IDENTIFIER_LABELS.occurs_in(name) and re.search(r"\d{3}", name)
+    return re.search(r"[^\W\d]", name) is not None and not is_identifier
 
 
 def _list_stacks(first: Segment, segments: Sequence[Segment]) -> Iterator[tuple[Segment, ...]]:
@@ -63,15 +71,21 @@ def _is_descriptor(text: str) -> bool:
 def _score_lines(lines: Sequence[Segment], evidence: CardEvidence) -> float:
     area = join_segments(lines)
     text = area.text
+    word_count = len(text.split())
     weighted_evidence = [
         (has_legal_form(text), 4),
         (evidence.match_domain(text), 3.5),
         (BUSINESS_WORDS.occurs_in(text), 1.5),
         (evidence.measure_prominence(area), 1.5),
+        (evidence.address is not None and is_below(evidence.address, area), 1.5),
         (_is_descriptor(text), -1),
-        (SLOGAN_WORDS.occurs_in(text), -1.5),
+        (
+            SLOGAN_WORDS.occurs_in(text),
+            -0.5 if word_count <= 4 and BUSINESS_WORDS.occurs_in(text) else -2.5,
+        ),
         (is_job_title(text), -2),
-        (len(text.split()) > 6, -1.5),
+        (DEPARTMENTS.occurs_in(BUSINESS_WORDS.remove_from(text)), -1),
+        (word_count > 6, -1.5),
         (len(squash_text(text)) < 3, -1.5),
         (text.count(",") > 1 or text.endswith(("!", "...")), -1.5),
         (area.confidence < 0.8, -1),

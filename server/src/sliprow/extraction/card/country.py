@@ -6,6 +6,7 @@ from functools import cache
 
 import phonenumbers
 from babel import Locale
+from babel.core import get_global
 
 from sliprow.extraction.card.internet import get_host
 from sliprow.extraction.card.vocabulary import fold_text
@@ -53,6 +54,7 @@ def infer_regions(texts: Sequence[str], internet_addresses: Sequence[str]) -> li
             for match in phonenumbers.PhoneNumberMatcher(whole_text, None)
         ),
         *(_get_domain_region(address) for address in internet_addresses),
+        *(_find_city(text) for text in texts),
     ]
     return [r for r in dict.fromkeys(regions) if r and r in phonenumbers.SUPPORTED_REGIONS]
 
@@ -61,6 +63,12 @@ def find_country_name(text: str) -> str | None:
     """Return the code of the country whose name ends `text`, as it ends an address."""
     last_part = fold_text(re.split(r"[,\d]| [-–] ", text)[-1])
     return _load_country_names().get(last_part)
+
+
+def _find_city(text: str) -> str | None:
+    """Return the country of the major city that ends `text`, apart from its postal code."""
+    parts = re.split(r"[,\d]+| [-–] ", text.rstrip("0123456789 ."))
+    return _load_city_names().get(fold_text(parts[-1])) if re.search(r"[,\d]", text) else None
 
 
 def _get_domain_region(address: str) -> str | None:
@@ -79,3 +87,15 @@ def _load_country_names() -> dict[str, str]:
         if region in phonenumbers.SUPPORTED_REGIONS
     }
     return names | COUNTRY_ABBREVIATIONS
+
+
+@cache
+def _load_city_names() -> dict[str, str]:
+    """Time zones are named after major cities, and CLDR has their countries and translations."""
+    names = {}
+    for zone, region in get_global("zone_territories").items():
+        names[fold_text(zone.rpartition("/")[2])] = region
+        for language in COUNTRY_NAME_LANGUAGES:
+            if city := Locale(language).time_zones.get(zone, {}).get("city"):
+                names[fold_text(city)] = region
+    return names

@@ -22,6 +22,7 @@ class CardEvidence:
     domain_names: Sequence[str]
     """The registered names of the card's own domains, without mail providers."""
     body_text_height: float
+    address: Segment | None
 
     def measure_prominence(self, segment: Segment) -> float:
         """Return 0 for the size of the contact details, up to 1 for twice that size."""

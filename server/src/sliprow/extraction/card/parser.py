@@ -44,7 +44,7 @@ def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardField
     websites, segments = find_websites(segments)
     internet_addresses = [*rank_candidates(websites), *emails]
     regions = infer_regions([s.text for s in segments], [a.value for a in internet_addresses])
-    numbers = find_phones(segments, [*regions, region] if region else regions)
+    numbers = find_phones(segments, [region] if region and not regions else regions)
     segments = [segment for segment in numbers.remainder if not is_label(segment.text)]
     addresses = find_addresses(segments)
     segments = _remove_segments(segments, *addresses)
@@ -56,6 +56,7 @@ def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardField
         mailboxes=list_personal_mailboxes(emails),
         domain_names=[squash_text(get_domain_name(address.value)) for address in own_domains],
         body_text_height=median_low(segment.text_height for segment in body_text),
+        address=addresses[0].area if addresses else None,
     )
     full_name, title, company = _choose_identity(segments, evidence, own_domains)
     return CardFields(

@@ -27,9 +27,10 @@ from sliprow.extraction.card.vocabulary import (
     SLOGAN_WORDS,
     fold_text,
     squash_text,
+    starts_with_family_name,
 )
 
-MIN_SCORE = 1.0
+MIN_SCORE = 1.1
 SCORE_BY_WORD_COUNT = {1: -1.0, 2: 1.0, 3: 0.8, 4: 0.3, 5: -0.5}
 NAME_WORD = re.compile(r"[(\"“]?[^\W\d_]+(?:[-'’.][^\W\d_]+)*[.,)\"”]?")
 
@@ -40,12 +41,13 @@ def find_names(segments: Sequence[Segment], evidence: CardEvidence) -> list[Cand
     candidates = []
     for lines in _list_arrangements(segments):
         area = join_segments(lines)
-        name = _remove_credentials(area.text)
+        printed_name = _remove_credentials(area.text)
+        name = _restore_space(printed_name, evidence)
         text_score = _score_text(name, evidence)
         if text_score is None:
             continue
         score = text_score + _score_position(area, titles) + evidence.measure_prominence(area)
-        score += 1.5 * (name != area.text) - 0.5 * (len(lines) - 1)
+        score += 1.5 * (printed_name != area.text) - 0.5 * (len(lines) - 1)
         candidates.append(Candidate(name, score, lines))
     return rank_candidates(candidates, MIN_SCORE)
 
@@ -73,6 +75,22 @@ def _remove_credentials(text: str) -> str:
     while len(words) > 2 and squash_text(words[-1]) in CREDENTIALS and not words[-1].istitle():
         words.pop()
     return " ".join(words)
+
+
+def _restore_space(text: str, evidence: CardEvidence) -> str:
+    """Split a word such as "JOHNDOE", where a change of weight or colour replaced the space."""
+    if not text.isalpha() or not text.isascii() or text.istitle() or text.lower() in GIVEN_NAMES:
+        return text
+    for index in range(len(text) - 3, 2, -1):
+        given_name, family_name = text[:index].lower(), text[index:].lower()
+        is_confirmed = (
+            text[index:].istitle()
+            or family_name in FAMILY_NAMES
+            or {given_name, given_name[0] + family_name} & set(evidence.mailboxes)
+        )
+        if given_name in GIVEN_NAMES and is_confirmed:
+            return f"{text[:index]} {text[index:]}"
+    return text
 
 
 def _score_text(name: str, evidence: CardEvidence) -> float | None:
@@ -120,8 +138,7 @@ def _score_cjk_name(name: str) -> float | None:
         terms.occurs_in(characters) for terms in (JOB_TITLES, BUSINESS_WORDS, DEPARTMENTS)
     ):
         return None
-    has_family_name = any(characters[:length] in FAMILY_NAMES for length in (1, 2, 3))
-    return 0.5 + 3 * has_family_name + (" " in name)
+    return 0.5 + 3 * starts_with_family_name(characters) + (" " in name)
 
 
 def _score_position(area: Segment, titles: Sequence[Segment]) -> float:

@@ -1,14 +1,14 @@
 """Finds phone numbers, tells them from fax and registration numbers, and formats them as E.164."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 import phonenumbers
 
 from sliprow.extraction.card.candidates import Candidate
 from sliprow.extraction.card.country import POSTAL_CODES
-from sliprow.extraction.card.segments import Segment, is_label, split_segment
+from sliprow.extraction.card.segments import Segment, is_below, is_label, split_segment
 from sliprow.extraction.card.vocabulary import (
     FAX_LABELS,
     IDENTIFIER_LABELS,
@@ -23,6 +23,7 @@ MIN_UNLABELLED_DIGIT_COUNT = 9
 
 DIGIT_RUN = re.compile(r"(?:\( ?)?(?:\+ ?)?\(?\d(?:[ ()./–—-]{0,3}\d)+")
 EXTENSION = re.compile(r"[ ,(]*(?:ext|extn|x|poste|ramal|int|转|分機|内線)[.: ]*\d{1,5}\)?", re.I)
+ZIP_PLUS_FOUR = re.compile(r"(?<=[A-Za-z]{2} )\d{5}-\d{4}$")
 TRAILING_LABEL = re.compile(r" ?\(([^\W\d]+)\.?\)")
 DATE_OR_HOURS = re.compile(
     r"\d\d?[./]\d\d?[./](?:19|20)\d\d|\d\d?\.[03]0 ?[-–] ?\d\d?\.[03]0|(?:19|20)\d\d ?[-–] ?20\d\d"
@@ -38,7 +39,7 @@ class PhoneSearch:
     remainder: list[Segment] = field(default_factory=list)
 
 
-def find_phones(segments: Iterable[Segment], regions: Sequence[str]) -> PhoneSearch:
+def find_phones(segments: Sequence[Segment], regions: Sequence[str]) -> PhoneSearch:
     """Read each number in the first of `regions` where it is valid, or keep it as printed."""
     search = PhoneSearch()
     for segment in segments:
@@ -46,6 +47,7 @@ def find_phones(segments: Iterable[Segment], regions: Sequence[str]) -> PhoneSea
         spans = [span for run in DIGIT_RUN.finditer(text) for span in _split_run(text, *run.span())]
         taken_spans = []
         for (start, end), label in zip(spans, _read_labels(text, spans), strict=True):
+            label = label or _find_label_above(segment, segments)
             if not _is_phone_number(text[start:end], label, text):
                 continue
             value, score = _format_number(text[start:end], regions)
@@ -62,8 +64,8 @@ def _count_digits(text: str) -> int:
 
 
 def _mask_postal_codes(text: str) -> str:
-    for region in ("US", "JP", "BR", "PT"):
-        text = POSTAL_CODES[region].sub(lambda match: "_" * len(match.group()), text)
+    for pattern in (ZIP_PLUS_FOUR, *(POSTAL_CODES[region] for region in ("US", "JP", "BR", "PT"))):
+        text = pattern.sub(lambda match: "_" * len(match.group()), text)
     return text
 
 
@@ -102,6 +104,12 @@ def _read_labels(text: str, spans: Sequence[Span]) -> list[str]:
             own_label = TRAILING_LABEL.sub("", gap)
             labels.append(own_label if re.search(r"\w", own_label) or not labels else labels[-1])
     return [re.sub(r"(?i)\b(?:no|nr|number)\W*$", "", label) or label for label in labels]
+
+
+def _find_label_above(number: Segment, segments: Sequence[Segment]) -> str:
+    above = (other.text for other in segments if is_below(number, other, max_gap=0.6))
+    # A single letter above a number is more often a misread icon.
+    return next((text for text in above if len(text) > 1 and is_label(text)), "")
 
 
 def _list_gaps(text: str, spans: Sequence[Span]) -> list[str]:

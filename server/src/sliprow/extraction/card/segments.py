@@ -1,7 +1,6 @@
 """Cuts a card's text into segments that each hold one piece of information."""
 
 import re
-import unicodedata
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 
@@ -12,6 +11,7 @@ from sliprow.extraction.card.vocabulary import (
     JOB_TITLES,
     LEGAL_FORMS,
     PHONE_LABELS,
+    starts_with_family_name,
 )
 from sliprow.extraction.layout import Cell, build_lines
 from sliprow.extraction.text_box import TextBox
@@ -21,7 +21,14 @@ MAX_WORD_GAP = 0.6
 MAX_LABEL_GAP = 5.0
 MAX_LINE_GAP = 0.9
 
+FULL_WIDTH_TO_ASCII = {0x3000: 0x20} | {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
 SEPARATOR = re.compile(r"\s*[|•·●▪■◆]\s*|\s+//\s+")
+LETTER_SPACING = re.compile(r"(?<!\S)(?:[A-Za-z] ){2,}[A-Za-z](?!\S)")
+MISREAD_NUMBER = re.compile(r"\b(?=O*\d)(?:[\dO]{3,}\b|[\dO]{2}(?=[ ).-]+\d))")
+"""A number in which OCR may have read a zero as the letter O."""
+CJK_NAME = re.compile(
+    r"(?<!\S)[\u3400-\u9fff]{1,3}(?: ?[\u3040-\u30ff\u3400-\u9fff]{1,2}$|[\u3400-\u9fff](?= ))"
+)
 TITLE_SEPARATOR = re.compile(r"\s*,\s*|\s+(?:[-–—/@]|at)\s+")
 
 
@@ -63,7 +70,8 @@ def build_segments(boxes: Iterable[TextBox]) -> list[Segment]:
         for line in build_lines(boxes)
         for phrase in _join_cells(line.cells)
         for piece in split_segment(phrase, [m.span() for m in SEPARATOR.finditer(phrase.text)])
-        for part in _split_off_title(piece)
+        for clause in _split_off_title(piece)
+        for part in _split_off_cjk_name(clause)
     ]
 
 
@@ -126,7 +134,9 @@ def is_label(text: str) -> bool:
 
 
 def _convert_cell(cell: Cell) -> Segment:
-    text = unicodedata.normalize("NFKC", re.sub("[®™©]", "", cell.text)).strip()
+    text = re.sub("[®™©]", "", cell.text).translate(FULL_WIDTH_TO_ASCII).strip()
+    text = LETTER_SPACING.sub(lambda match: match.group().replace(" ", ""), text).replace("  ", " ")
+    text = MISREAD_NUMBER.sub(lambda match: match.group().replace("O", "0"), text)
     top = cell.middle - cell.height / 2
     return Segment(text, (cell.box,), cell.left, cell.right, top, top + cell.height, cell.height)
 
@@ -164,4 +174,13 @@ def _split_off_title(segment: Segment) -> list[Segment]:
             is_boundary = JOB_TITLES.occurs_in(after) and not DEPARTMENTS.occurs_in(before)
         if is_boundary:
             return split_segment(segment, [match.span()])
+    return [segment]
+
+
+def _split_off_cjk_name(segment: Segment) -> list[Segment]:
+    """Chinese and Japanese cards put only a space between a title and a name."""
+    if JOB_TITLES.occurs_in(segment.text):
+        for match in CJK_NAME.finditer(segment.text):
+            if starts_with_family_name(match.group()) and not JOB_TITLES.occurs_in(match.group()):
+                return split_segment(segment, [(match.start(),) * 2, (match.end(),) * 2])
     return [segment]

@@ -23,6 +23,7 @@ from sliprow.extraction.card.vocabulary import (
 
 MIN_SCORE = 1.0
 MAX_WORD_COUNT = 9
+AGENT_NOUN = re.compile(r"\w{3}(?:er|or|ar|ist|ant|ian|eur|rice|ora|ore|ista|erin)$")
 
 
 def is_job_title(text: str) -> bool:
@@ -45,17 +46,21 @@ def find_titles(segments: Sequence[Segment], name: Candidate | None) -> list[Can
 def _score_text(text: str) -> float:
     prose_penalty = 1.5 * SLOGAN_WORDS.occurs_in(CONNECTORS.remove_from(text))
     if is_job_title(text):
-        return 3 - prose_penalty
+        return 3 - prose_penalty - BUSINESS_WORDS.ends(text)
     if DEPARTMENTS.occurs_in(text):
         return 0.5 - prose_penalty
-    return -0.5 - prose_penalty - 0.4 * BUSINESS_WORDS.occurs_in(text)
+    if BUSINESS_WORDS.occurs_in(text):
+        return -0.9 - prose_penalty
+    return (0.2 if AGENT_NOUN.search(fold_text(text)) else -0.4) - prose_penalty
 
 
 def _score_position(segment: Segment, name: Candidate | None, segments: Sequence[Segment]) -> float:
     if name is None:
         return -1
+    if segment.text_height > 1.3 * name.area.text_height:
+        return -0.5
     if segment == find_next_line(name.area, segments, max_gap=1.2):
-        return 2 if segment.text_height < 1.1 * name.area.text_height else 1
+        return 2
     if is_right_of(segment, name.area) or is_right_of(name.area, segment):
         return 1.2
     return 1 if is_below(name.area, segment, 1.2) or is_below(segment, name.area, 3) else 0

@@ -91,3 +91,7 @@ NAME_PARTICLES = _read_words("name_particles")
 ROLE_MAILBOXES = _read_words("role_mailboxes")
 SOCIAL_NETWORKS = _read_words("social_networks")
 TOP_LEVEL_DOMAINS = _read_words("top_level_domains")
+
+
+def starts_with_family_name(cjk_text: str) -> bool:
+    return any(cjk_text[:length] in FAMILY_NAMES for length in (1, 2, 3))
