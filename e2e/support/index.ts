@@ -9,6 +9,7 @@ export { expect } from '@playwright/test';
 export { callFakeGoogle, GoogleLogin } from './fake-google';
 export { getSamplePath, Phone } from './phone';
 export { API_URL, APP_URL, FAKE_GOOGLE_URL } from './stack';
+export { enableContactsSync, enableMessageSync, getSyncSwitch } from './sync';
 
 interface Fixtures {
   /** A test login that no other test uses. */
