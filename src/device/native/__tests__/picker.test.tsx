@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { picker } from '../picker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const ASSET = { uri: 'file:///cache/a.heic', width: 3024, height: 4032, mimeType: 'image/heic' };
+const SOURCE_FILE = { uri: ASSET.uri, mimeType: 'image/heic' };
+
+it('returns no more images than the limit', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [ASSET, ASSET, ASSET] });
+  expect(await picker.pickImages(2)).toEqual([SOURCE_FILE, SOURCE_FILE]);
+});
+
+it('returns no document after a cancel', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await picker.pickDocuments()).toEqual([]);
+});
+
+it.each([
+  [{ canceled: false, assets: [ASSET] }, [SOURCE_FILE]],
+  [{ code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed to read a file' }, []],
+  [null, []],
+])('maps the pending result %j', async (result, expectedFiles) => {
+  getPendingResultAsync.mockResolvedValue(result);
+  expect(await picker.takePendingImages()).toEqual(expectedFiles);
+});
