@@ -16,6 +16,11 @@ export function selectAccountState(state: RootState): AccountState {
   return state.records.accountState.get('accountState') ?? DEFAULT_ACCOUNT_STATE;
 }
 
+/** The first read of the spreadsheet on this phone is running. */
+export function selectIsRestoring(state: RootState): boolean {
+  return state.sync.isRefreshing && selectAccountState(state).lastRefreshAt === null;
+}
+
 export function selectSyncSettings(state: RootState): SyncSettings {
   return state.records.syncSettings.get('syncSettings') ?? DEFAULT_SYNC_SETTINGS;
 }

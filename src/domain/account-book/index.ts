@@ -7,3 +7,4 @@ export { getMerchantKey } from './merchant-key';
 export * from './suggestions';
 export * from './totals';
 export * from './transaction';
+export * from './month-summary';

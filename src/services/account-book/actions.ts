@@ -1,7 +1,10 @@
+import { updateSyncSettings } from '@/data/database';
+
 import type { AccountContext } from '../context';
 import { changeTransaction, type TransactionChanges } from './bookkeeping';
 import { type BookEditor, editBook } from './editor';
 import { confirmPair, rejectPair } from './links';
+import { enqueueAllTransactions } from './rows';
 
 function writeBook(account: AccountContext, change: (editor: BookEditor) => void): Promise<void> {
   return account.database.write((writer) => editBook(writer, change));
@@ -32,4 +35,12 @@ export function rejectMatch(
   alertId: string,
 ): Promise<void> {
   return writeBook(account, (editor) => rejectPair(editor, receiptId, alertId));
+}
+
+/** Switching on writes every transaction, including those booked while it was off. */
+export function setAccountBookEnabled(account: AccountContext, isEnabled: boolean): Promise<void> {
+  return account.database.write((writer) => {
+    updateSyncSettings(writer, { accountBookEnabled: isEnabled });
+    if (isEnabled) enqueueAllTransactions(writer);
+  });
 }

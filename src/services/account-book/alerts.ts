@@ -1,4 +1,4 @@
-import type { RecordWriter } from '@/data/database';
+import type { RecordReader, RecordWriter } from '@/data/database';
 import {
   type AlertMessage,
   createAlertEntry,
@@ -28,6 +28,18 @@ function addAlertEntry(editor: BookEditor, entry: BookEntry): void {
   editor.put(otherEnds.length > 0 ? { ...entry, type: 'transfer' } : entry);
 }
 
+/** The entry that `message` would become. Null unless it reports a transaction in a known currency. */
+export function readAlertEntry(
+  reader: RecordReader,
+  message: AlertMessage,
+  region: string | null,
+): BookEntry | null {
+  const alert = parseBankAlert({ ...message, region });
+  if (!alert?.currency) return null;
+  const category = chooseCategory(reader, { merchant: alert.merchant ?? '', items: [] });
+  return createAlertEntry(message, { ...alert, currency: alert.currency }, category);
+}
+
 /** Books the bank alerts among `messages`, whose bodies are masked. Known ids are skipped. */
 export function applyMessages(
   writer: RecordWriter,
@@ -37,13 +49,8 @@ export function applyMessages(
   editBook(writer, (editor) => {
     for (const message of messages) {
       if (writer.get('bookEntries', message.id)) continue;
-      const alert = parseBankAlert({ ...message, region });
-      if (!alert?.currency) continue;
-      const category = chooseCategory(writer, { merchant: alert.merchant ?? '', items: [] });
-      addAlertEntry(
-        editor,
-        createAlertEntry(message, { ...alert, currency: alert.currency }, category),
-      );
+      const entry = readAlertEntry(writer, message, region);
+      if (entry) addAlertEntry(editor, entry);
     }
   });
 }

@@ -1,5 +1,5 @@
-export { confirmMatch, editTransaction, rejectMatch } from './actions';
-export { applyMessages } from './alerts';
+export { confirmMatch, editTransaction, rejectMatch, setAccountBookEnabled } from './actions';
+export { applyMessages, readAlertEntry } from './alerts';
 export { getBookkeeping, type TransactionChanges } from './bookkeeping';
 export { applyReceipt, removeReceipt } from './receipts';
 export { enqueueAllTransactions, enqueueTransaction } from './rows';

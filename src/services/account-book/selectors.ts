@@ -11,12 +11,11 @@ import {
   MATCH_WINDOW_DAYS,
   type Suggestion,
   type Transaction,
+  type TransactionsByMonth,
 } from '@/domain/account-book';
 import { addDays, getMonthRange, type MonthKey } from '@/domain/dates';
 
 type Entries = Collections['bookEntries'];
-
-export type TransactionsByMonth = Readonly<Record<MonthKey, Transaction[] | undefined>>;
 
 function selectEntries(state: RootState): Entries {
   return state.records.bookEntries;

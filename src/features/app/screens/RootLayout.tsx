@@ -50,6 +50,7 @@ export function RootLayout(): ReactElement {
             <Stack.Screen name="captures/[id]" />
             <Stack.Screen name="spending" />
             <Stack.Screen name="transactions/[id]" />
+            <Stack.Screen name="paste-message" options={formOptions} />
             <Stack.Screen name="settings/spreadsheet" options={formOptions} />
             <Stack.Screen name="settings/export" options={formOptions} />
             <Stack.Screen name="settings/permissions" />

@@ -1,0 +1,1 @@
+export { PasteMessageScreen as default } from '@/features/spending';

@@ -1,0 +1,91 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { selectIsRestoring } from '@/data/selectors';
+import {
+  getMonthlyTotals,
+  type MonthSummary,
+  type Suggestion,
+  type Transaction,
+} from '@/domain/account-book';
+import { getMonthKey, getMonthRange, isIsoDate, type MonthKey } from '@/domain/dates';
+import type { Amount } from '@/domain/money';
+import { useAppSelector, useToday } from '@/hooks';
+import { selectSuggestions, selectTransactionsByMonth } from '@/services/account-book';
+
+import {
+  buildListItems,
+  type ListItem,
+  matchesFilter,
+  NO_FILTER,
+  type TransactionFilter,
+} from '../list-items';
+import { useMonthSummary } from './useMonthSummary';
+
+export interface SpendingModel {
+  isBookEmpty: boolean;
+  isRestoring: boolean;
+  summary: MonthSummary;
+  /** The current month and those that have transactions, newest first. */
+  months: MonthKey[];
+  monthlyTotals: { month: MonthKey; total: Amount }[];
+  suggestions: Suggestion[];
+  /** The month's transactions in the shown currency, before filtering. */
+  transactions: Transaction[];
+  items: ListItem[];
+  filter: TransactionFilter;
+  selectMonth(month: MonthKey): void;
+  selectCurrency(currency: string): void;
+  changeFilter(changes: Partial<TransactionFilter>): void;
+}
+
+export function useSpending(): SpendingModel {
+  const today = useToday();
+  const { date = today } = useLocalSearchParams<{ date?: string }>();
+  const month = getMonthKey(isIsoDate(date) ? date : today);
+  const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const book = useAppSelector(selectTransactionsByMonth);
+  const suggestions = useAppSelector((state) => selectSuggestions(state, month));
+  const isRestoring = useAppSelector(selectIsRestoring);
+  const summary = useMonthSummary(month, chosenCurrency);
+  const { currency } = summary;
+
+  const transactions = useMemo(
+    () => book[month]?.filter((transaction) => transaction.currency === currency) ?? [],
+    [book, month, currency],
+  );
+  const items = useMemo(
+    () =>
+      buildListItems(
+        transactions.filter((item) => matchesFilter(item, filter)),
+        currency,
+      ),
+    [transactions, filter, currency],
+  );
+
+  function changeFilter(changes: Partial<TransactionFilter>): void {
+    setFilter((previous) => ({ ...previous, ...changes }));
+  }
+
+  return {
+    isBookEmpty: Object.keys(book).length === 0,
+    isRestoring,
+    summary,
+    months: [...new Set([getMonthKey(today), month, ...Object.keys(book)])].sort().reverse(),
+    monthlyTotals: getMonthlyTotals(book, month, currency, today),
+    suggestions,
+    transactions,
+    items,
+    filter,
+    changeFilter,
+    selectMonth(nextMonth) {
+      router.setParams({ date: getMonthRange(nextMonth).from });
+      changeFilter({ category: null });
+    },
+    selectCurrency(nextCurrency) {
+      setChosenCurrency(nextCurrency);
+      changeFilter({ category: null });
+    },
+  };
+}
