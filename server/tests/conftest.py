@@ -13,6 +13,7 @@ from dev.background_server import find_free_port, serve_in_thread
 from dev.canned_extractor import CannedExtractor
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.fake_google.app import FakeGoogle, build_fake_endpoints
+from dev.fake_google.sheets.state import SheetsSettings
 from dev.mail_catcher import MailCatcher
 from dev.settings import create_dev_settings
 from sliprow.app import create_app
@@ -20,6 +21,7 @@ from sliprow.context import Dependencies
 from sliprow.jobs.models import PendingJob
 from sliprow.migrations import upgrade_database
 from sliprow.settings import DatabaseSettings
+from tests.support.spreadsheets import GoogleLogin, create_sheet
 from tests.support.users import sign_in
 
 
@@ -43,7 +45,9 @@ def empty_database_url():
 
 @pytest.fixture(scope="session")
 def fake_google():
-    return FakeGoogle()
+    fake = FakeGoogle()
+    fake.sheets.settings = SheetsSettings(user_quota=1_000_000, project_quota=1_000_000)
+    return fake
 
 
 @pytest.fixture(scope="session")
@@ -129,3 +133,14 @@ def user(client):
 @pytest.fixture
 def other_user(client):
     return sign_in(client)
+
+
+@pytest.fixture
+def google(user, fake_google_url):
+    return GoogleLogin(fake_google_url, user.email)
+
+
+@pytest.fixture
+def sheet(client, user, fake_google_url):
+    """A new spreadsheet, linked to `user`."""
+    return create_sheet(client, user, fake_google_url)

@@ -6,6 +6,10 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.fake_google.consent import CONSENT_PATH, create_consent_router
 from dev.fake_google.oauth import create_oauth_router
 from dev.fake_google.oauth_state import OAuthState
+from dev.fake_google.sheets.api import create_api_router
+from dev.fake_google.sheets.control import create_control_router
+from dev.fake_google.sheets.pages import create_pages_router
+from dev.fake_google.sheets.state import SheetsState
 from sliprow.google_endpoints import GoogleEndpoints
 
 
@@ -14,6 +18,7 @@ class FakeGoogle:
 
     def __init__(self) -> None:
         self.oauth = OAuthState()
+        self.sheets = SheetsState()
         self.app = FastAPI(openapi_url=None)
         # The app's control panel calls /control/* from its own origin.
         self.app.add_middleware(
@@ -21,6 +26,9 @@ class FakeGoogle:
         )
         self.app.include_router(create_consent_router(self.oauth))
         self.app.include_router(create_oauth_router(self.oauth))
+        self.app.include_router(create_api_router(self.sheets, self.oauth))
+        self.app.include_router(create_control_router(self.sheets))
+        self.app.include_router(create_pages_router(self.sheets))
 
 
 def build_fake_endpoints(base_url: str) -> GoogleEndpoints:

@@ -50,6 +50,22 @@ class ErrorCode(StrEnum):
     EXTRACTION_TIMEOUT = "extraction_timeout", HTTPStatus.GATEWAY_TIMEOUT
 
     # Sheets and exports
+    SPREADSHEET_NOT_LINKED = "spreadsheet_not_linked", HTTPStatus.CONFLICT
+    SPREADSHEET_CHANGED = "spreadsheet_changed", HTTPStatus.CONFLICT
+    SPREADSHEET_NOT_FOUND = "spreadsheet_not_found", HTTPStatus.NOT_FOUND
+    SPREADSHEET_ACCESS_DENIED = "spreadsheet_access_denied", HTTPStatus.FORBIDDEN
+    SPREADSHEET_LINK_INVALID = "spreadsheet_link_invalid", HTTPStatus.BAD_REQUEST
+    SPREADSHEET_LINK_PUBLISHED = "spreadsheet_link_published", HTTPStatus.BAD_REQUEST
+    SPREADSHEET_UNSUPPORTED = "spreadsheet_unsupported", HTTPStatus.BAD_REQUEST
+    SPREADSHEET_FULL = "spreadsheet_full", HTTPStatus.CONFLICT
+    SPREADSHEET_BUSY = "spreadsheet_busy", HTTPStatus.SERVICE_UNAVAILABLE
+    SPREADSHEET_WRITE_REJECTED = "spreadsheet_write_rejected", HTTPStatus.BAD_GATEWAY
+    TAB_CONFLICT = "tab_conflict", HTTPStatus.CONFLICT
+    RANGE_PROTECTED = "range_protected", HTTPStatus.CONFLICT
+    ROW_NOT_FOUND = "row_not_found", HTTPStatus.NOT_FOUND
+    GOOGLE_QUOTA_EXCEEDED = "google_quota_exceeded", HTTPStatus.TOO_MANY_REQUESTS
+    GOOGLE_API_DISABLED = "google_api_disabled", HTTPStatus.SERVICE_UNAVAILABLE
+    EXPORT_NOT_FOUND = "export_not_found", HTTPStatus.NOT_FOUND
 
 
 class ErrorResponse(ApiModel):

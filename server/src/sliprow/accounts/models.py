@@ -17,7 +17,6 @@ class Account(Base):
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
     spreadsheet_id: Mapped[str | None]
-    is_spreadsheet_app_created: Mapped[bool] = mapped_column(default=False)
 
     encrypted_refresh_token: Mapped[str]
     encrypted_access_token: Mapped[str | None]

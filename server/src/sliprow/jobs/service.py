@@ -13,6 +13,7 @@ from sliprow.jobs.models import PendingJob
 class JobName(StrEnum):
     """`sliprow.jobs.handlers` maps each name to its function."""
 
+    BUILD_EXPORT = "build_export"
     PURGE_ACCOUNT = "purge_account"
     SEND_MAIL = "send_mail"
 

@@ -1,0 +1,1 @@
+"""Reads and writes the user's spreadsheet. docs/spreadsheet.md describes the format."""
