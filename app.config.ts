@@ -32,6 +32,7 @@ const PERMISSION_REASONS = {
 // Libraries and the prebuild template declare these. The app writes no contact, and the system
 // photo picker needs no storage permission on any Android version.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VIDEO',

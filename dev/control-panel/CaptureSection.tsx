@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { FAKE_GOOGLE_URL } from '../addresses';
 import { updatePhoneState } from '../phone-state';
@@ -6,6 +6,7 @@ import { DEFAULT_CAMERA_SAMPLE, getSampleUri, IMAGE_SAMPLE_NAMES, SAMPLE_NAMES }
 import { fetchBlob } from '../stand-ins/blobs';
 import { Section, Select, usePhoneState, type SectionProps } from './fields';
 
+const EXTRACTION_MODE_URL = `${FAKE_GOOGLE_URL}/control/extraction`;
 const EXTRACTION_MODES = ['real', 'canned', 'error'] as const;
 
 type ExtractionMode = (typeof EXTRACTION_MODES)[number];
@@ -15,8 +16,14 @@ export function CaptureSection({ getControls }: SectionProps): ReactElement {
   const [sharedSample, setSharedSample] = useState(DEFAULT_CAMERA_SAMPLE);
   const [extractionMode, setExtractionMode] = useState<ExtractionMode>('real');
 
+  useEffect(() => {
+    void fetch(EXTRACTION_MODE_URL)
+      .then((response) => response.json())
+      .then(({ mode }) => setExtractionMode(mode));
+  }, []);
+
   async function changeExtractionMode(mode: ExtractionMode): Promise<void> {
-    await fetch(`${FAKE_GOOGLE_URL}/control/extraction`, {
+    await fetch(EXTRACTION_MODE_URL, {
       method: 'PUT',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ mode }),

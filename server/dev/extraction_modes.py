@@ -18,9 +18,10 @@ class ExtractionMode(BaseModel):
 class ExtractionModes:
     def __init__(self) -> None:
         self._mode_by_email: dict[str, ExtractionMode] = {}
+        self._default_mode = ExtractionMode()
 
     def get_mode(self, email: str) -> ExtractionMode:
-        return self._mode_by_email.get(email.lower(), ExtractionMode())
+        return self._mode_by_email.get(email.lower(), self._default_mode)
 
     def override_extractor(self, api: FastAPI) -> None:
         async def select_extractor(request: Request, account: CurrentAccount) -> Extractor:
@@ -35,15 +36,25 @@ class ExtractionModes:
         api.dependency_overrides[get_extractor] = select_extractor
 
     def create_router(self) -> APIRouter:
-        router = APIRouter(prefix="/control/logins/{email}/extraction")
+        router = APIRouter(prefix="/control")
 
-        @router.get("")
+        @router.get("/logins/{email}/extraction")
         async def get_extraction_mode(email: str) -> ExtractionMode:
             return self.get_mode(email)
 
-        @router.put("")
+        @router.put("/logins/{email}/extraction")
         async def set_extraction_mode(email: str, body: ExtractionMode) -> ExtractionMode:
             self._mode_by_email[email.lower()] = body
+            return body
+
+        @router.get("/extraction")
+        async def get_default_extraction_mode() -> ExtractionMode:
+            return self._default_mode
+
+        @router.put("/extraction")
+        async def set_default_extraction_mode(body: ExtractionMode) -> ExtractionMode:
+            """Apply to every login without a mode of its own."""
+            self._default_mode = body
             return body
 
         return router
