@@ -7,6 +7,7 @@ from urllib.parse import parse_qsl, urlsplit
 
 import httpx
 
+from sliprow.accounts.models import Account
 from sliprow.auth.sign_in import compute_code_challenge
 
 REDIRECT_URI = "sliprow://auth"
@@ -63,3 +64,15 @@ def sign_in(client, email=None):
     email = email or create_email()
     result = client.post("/auth/google", json=authorize(client, email)).raise_for_status().json()
     return User(uuid.UUID(result["profile"]["id"]), email, result["token"])
+
+
+def load_account(context, user):
+    """Return None once the account is purged."""
+    with context.session_factory() as session:
+        return session.get(Account, user.id)
+
+
+def delete_account(client, user, clear_rows=False):
+    """Return the status: "deleting" or "deleted"."""
+    response = client.delete("/account", params={"clearRows": clear_rows}, headers=user.headers)
+    return response.raise_for_status().json()["status"]

@@ -1,11 +1,13 @@
 """The privacy page and the page behind a row's ImageLink."""
 
+from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
 from sliprow.context import Context, DatabaseSession
+from sliprow.exports.service import EXPORT_LIFETIME
 from sliprow.media.links import find_linked_media, split_link_tokens
 from sliprow.media.service import create_media_not_found_error, read_media
 from sliprow.pages.rendering import render_page
@@ -19,7 +21,7 @@ def show_privacy_page(context: Context) -> HTMLResponse:
         "privacy.html",
         contact_email=context.settings.contact_email,
         unsaved_media_retention_days=context.settings.unsaved_media_retention_days,
-        export_lifetime_hours=24,
+        export_lifetime_hours=EXPORT_LIFETIME // timedelta(hours=1),
     )
 
 

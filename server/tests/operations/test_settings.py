@@ -1,0 +1,58 @@
+import pytest
+from click.testing import CliRunner
+from cryptography.fernet import Fernet
+
+from sliprow.cli import main
+from sliprow.settings import Settings
+
+ENVIRONMENT = {
+    "DATABASE_URL": "postgresql://localhost/sliprow",
+    "PUBLIC_URL": "https://sliprow.example/",
+    "GOOGLE_CLIENT_ID": "client-id",
+    "GOOGLE_CLIENT_SECRET": "client-secret",
+    "SESSION_SECRET": "s" * 32,
+    "TOKEN_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
+    "CELERY_BROKER_URL": "redis://localhost",
+    "MEDIA_STORE_URL": "file:///var/lib/sliprow",
+    "SMTP_URL": "smtps://localhost",
+    "MAIL_SENDER": "no-reply@sliprow.example",
+    "CONTACT_EMAIL": "privacy@sliprow.example",
+}
+
+
+def run_serve_command(**changes):
+    return CliRunner().invoke(main, ["serve"], env=ENVIRONMENT | changes)
+
+
+def test_lists_are_read_from_comma_separated_variables(monkeypatch):
+    for name, value in (ENVIRONMENT | {"APP_REDIRECT_URIS": "a://auth, b://auth"}).items():
+        monkeypatch.setenv(name, value)
+
+    assert Settings().app_redirect_uris == ["a://auth", "b://auth"]
+
+
+@pytest.mark.parametrize("name", ENVIRONMENT)
+def test_server_refuses_to_start_without_a_required_variable(name):
+    result = run_serve_command(**{name: None})
+
+    assert result.exit_code == 1
+    assert f"{name}: Field required" in result.output
+
+
+@pytest.mark.parametrize("name", ["PUBLIC_URL", "APP_REDIRECT_URIS", "CORS_ORIGINS"])
+def test_server_refuses_to_start_with_an_http_address(name):
+    result = run_serve_command(**{name: "http://sliprow.example"})
+
+    assert result.exit_code == 1
+    assert "must use https" in result.output
+
+
+@pytest.mark.parametrize(
+    "name",
+    ["SESSION_SECRET", "TOKEN_ENCRYPTION_KEYS", "DATABASE_URL", "SMTP_URL", "MEDIA_STORE_URL"],
+)
+def test_invalid_value_is_named_but_not_printed(name):
+    result = run_serve_command(**{name: "hunter2"})
+
+    assert f"{name}: " in result.output
+    assert "hunter2" not in result.output
