@@ -1,0 +1,12 @@
+import { getNamedPeriod } from '..';
+
+test.each([
+  ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],
+  ['lastMonth', '2027-01-31', '2026-12-01', '2026-12-31'],
+  ['lastQuarter', '2027-03-31', '2026-10-01', '2026-12-31'],
+  ['lastQuarter', '2027-04-01', '2027-01-01', '2027-03-31'],
+  ['thisYear', '2027-06-15', '2027-01-01', '2027-12-31'],
+  ['lastYear', '2027-12-31', '2026-01-01', '2026-12-31'],
+])('%s on %s runs from %s to %s', (name, today, from, to) => {
+  expect(getNamedPeriod(name, today)).toEqual({ from, to });
+});

@@ -1,0 +1,44 @@
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { updateAccountState } from '@/data/database';
+import { connectivityChanged, outboxPaused } from '@/data/sync-slice';
+import { saveCard } from '@/testing/capture-fixtures';
+import { createAppWrapper } from '@/testing/render-with-app';
+import { createTestApp } from '@/testing/test-app';
+
+import { SyncBanner } from '../components/SyncBanner';
+
+function renderBanner(app) {
+  return renderRouter({ index: SyncBanner }, { wrapper: createAppWrapper(app) });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('offline, it counts what is waiting', async () => {
+  const { app, account } = await createTestApp();
+  await saveCard(account, 'card-1');
+  app.store.dispatch(connectivityChanged(false));
+  await renderBanner(app);
+  expect(screen.getByText('1 item will sync when you reconnect.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['signInExpired', 'Sign in again'],
+  ['accessLost', 'Relink'],
+  ['unreachable', 'Try again'],
+  ['storageFull', 'Try again'],
+])('the pause %s offers %j', async (reason, action) => {
+  const { app } = await createTestApp();
+  app.store.dispatch(outboxPaused({ reason, resumeAt: null }));
+  await renderBanner(app);
+  expect(screen.getByRole('button', { name: action })).toBeOnTheScreen();
+});
+
+test('an unreadable row is reported by its number', async () => {
+  const { app, account } = await createTestApp();
+  await account.database.write((writer) =>
+    updateAccountState(writer, { unreadableRows: [{ target: 'Receipts', row: 7 }] }),
+  );
+  await renderBanner(app);
+  expect(screen.getByText(/Receipts row 7/)).toBeOnTheScreen();
+});
