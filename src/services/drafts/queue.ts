@@ -33,13 +33,16 @@ function pauseReading(account: AccountContext, pause: ReadingPause, error: unkno
   // Signing in again resumes the drafts; until then every request would fail.
   if (pause === 'signInExpired') return;
   const delayMs = (error instanceof ApiError && error.retryAfterMs) || DEFAULT_PAUSE_MS;
-  const timer = setTimeout(() => startReading(account), delayMs);
+  clearTimeout(resumeTimers.get(account));
+  const timer = setTimeout(() => runUnattended(account.device, resumeDrafts(account)), delayMs);
   resumeTimers.set(account, timer);
   account.signal.addEventListener('abort', () => clearTimeout(timer));
 }
 
 /** The open draft comes first. Conversion needs no network, so it goes on during a pause. */
-function findNextDraft({ store }: AccountContext): Draft | undefined {
+function findNextDraft({ store, signal }: AccountContext): Draft | undefined {
+  // After a sign-out the store can hold another account's drafts.
+  if (signal.aborted) return undefined;
   const state = store.getState();
   const isPaused = selectReadingPause(state) !== null;
   const pendingDrafts = selectDrafts(state).filter(
@@ -84,17 +87,19 @@ async function runQueue(account: AccountContext): Promise<void> {
   }
 }
 
-/** Converts, uploads and extracts the pending drafts, one at a time. Resolves once it is idle or paused. */
-export function resumeDrafts(account: AccountContext): Promise<void> {
-  return account.getMutex('draftQueue').runExclusive(async () => {
-    if (account.signal.aborted) return;
-    clearTimeout(resumeTimers.get(account));
-    account.store.dispatch(readingPauseChanged(null));
-    await runQueue(account);
-  });
+function enterQueue(account: AccountContext): Promise<void> {
+  return account.getMutex('draftQueue').runExclusive(() => runQueue(account));
 }
 
-/** Starts the queue without waiting for it. The drafts themselves record the results. */
+/** Ends a pause and works through the pending drafts. Resolves once none is left or it pauses again. */
+export async function resumeDrafts(account: AccountContext): Promise<void> {
+  if (account.signal.aborted) return;
+  clearTimeout(resumeTimers.get(account));
+  account.store.dispatch(readingPauseChanged(null));
+  await enterQueue(account);
+}
+
+/** Starts the queue without waiting for it. A pause stays, so a batch cannot flood a busy server. */
 export function startReading(account: AccountContext): void {
-  void runUnattended(account.device, resumeDrafts(account));
+  void runUnattended(account.device, enterQueue(account));
 }

@@ -31,11 +31,11 @@ describe('moveEdges', () => {
     });
   });
 
-  it('keeps the minimum size after any drags', () => {
+  it('keeps the minimum size after any drags', async () => {
     const property = fc.property(draggedRegions, ({ left, top, right, bottom }) => {
       expect(Math.min(right - left, bottom - top)).toBeGreaterThan(MIN_REGION_FRACTION - 1e-9);
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });
 
@@ -55,7 +55,7 @@ describe('rotateCrop', () => {
 });
 
 describe('toPixelRectangle', () => {
-  it('stays inside the image and is never empty', () => {
+  it('stays inside the image and is never empty', async () => {
     const property = fc.property(draggedRegions, sizes, (region, size) => {
       const { x, y, width, height } = toPixelRectangle(region, size);
 
@@ -63,7 +63,7 @@ describe('toPixelRectangle', () => {
       expect(x + width).toBeLessThanOrEqual(size.width);
       expect(y + height).toBeLessThanOrEqual(size.height);
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });
 
@@ -76,14 +76,14 @@ describe('getStoredSize', () => {
     expect(getStoredSize({ width: 1500, height: 15_000 }).width).toBeGreaterThanOrEqual(700);
   });
 
-  it('respects both limits for any size', () => {
+  it('respects both limits for any size', async () => {
     const property = fc.property(sizes, (size) => {
       const { width, height } = getStoredSize(size);
 
       expect(width * height).toBeLessThanOrEqual(MAX_PIXEL_COUNT);
       expect(Math.max(width, height)).toBeLessThanOrEqual(MAX_SIDE_LENGTH);
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });
 
