@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from sliprow.extraction.layout import Cell, Line
+from sliprow.extraction.receipt.locale_facts import groups_digits_with_spaces
 from sliprow.extraction.receipt.text import CJK_RANGE
 
 MAX_INTEGER_DIGITS = 9
@@ -39,13 +40,14 @@ _MISREAD_AMOUNT = re.compile(
     r"(?:(?<![A-Za-z])|(?<=RM))(?=[\w.,]{0,6}\d)[\dOoDIlBS]{1,4}[.,][\dOoDCQUIlBS]{2}(?![a-z\d])"
 )
 _SPACED_DECIMALS = re.compile(r"(?<![\d.,])(\d[\d.,]*?) ?([.,]) ?(\d{2,3})(?=\D{0,5}$)")
-_LOST_SEPARATOR = re.compile(r"^(\D{0,3}\d{1,4})[ :](\d\d)$")
+_LOST_SEPARATOR = re.compile(r"^(\D{0,3}\d{1,4})[ -](\d\d)$")
+_LOST_DECIMALS = re.compile(r"(?<![\d.,])(\d{1,4}[.,])$")
 _DASH_DECIMALS = re.compile(r"(?<=\d)[.,:] ?-{1,2}(?!\d)|(?<=\d)/[-=]")
 _SPACED_GROUPS = re.compile(r"(?<![\w.,])\d{1,3}(?: \d{3})+(?=(?:[.,]\d{2,3})?\D{0,6}$)")
 _NUMBER = re.compile(r"(?<![\d])(?:\d+(?:[.,']\d+)*|(?<![\w.])\.\d\d(?!\d))")
 _NOT_MONEY_BEFORE = re.compile(r"(?:\d[/:-]|#|(?<![A-Za-z])[Nn][Oo°º][.: ]{0,3})$")
 _NOT_MONEY_AFTER = re.compile(
-    r"[/:-]\d| ?%|(?i: ?(?:kg|gm?|ml|cl|lt?r|cm|mm|oz|lbs?|pcs?|[ap]m|uhr)\b)|[a-z]{4}|[年月日点個个件]"
+    r"[/:-]\d| ?%(?! ?\d+(?:[.,]\d)?$)|%|(?i: ?(?:kg|gm?|ml|cl|lt?r|cm|mm|oz|lbs?|pcs?|[ap]m|uhr)\b)|[a-z]{4}|[年月日点個个件]"
 )
 _MINUS_BEFORE = re.compile(r"(?:^|[^\w-]|(?<=[A-Z]{2}))(?:-(?:[^\w ]|[A-Z]{1,3} ?)?|^- |[▲△])$")
 _SIGN_BEFORE = re.compile(r"(?:[$€£¥₡-₿฿]|\b(?:Rs|Rp|RM|RP|RS)\.?) ?$")
@@ -54,9 +56,10 @@ _LINE_END_PRICE = re.compile(r"(?<![\d/:.,-])\d[\d.,']*?(?:[.,](\d{1,3}))?(?: ?[
 
 
 def detect_number_format(
-    lines: Sequence[Line], currency_decimal_count: int, groups_with_spaces: bool
+    lines: Sequence[Line], currency_decimal_count: int, country: str
 ) -> NumberFormat:
     """Choose the decimal count by the numbers that end lines: tills often omit unused decimals."""
+    groups_with_spaces = groups_digits_with_spaces(country)
     matches = [_LINE_END_PRICE.search(repair_numbers(line.text)) for line in lines]
     fraction_lengths = [len(match[1] or "") for match in matches if match]
     one_count, two_count, three_count = (fraction_lengths.count(length) for length in (1, 2, 3))
@@ -111,7 +114,7 @@ def parse_number(text: str, decimal_count: int) -> tuple[Decimal, int] | None:
 def _repair_cell(cell: Cell, line: Line, number_format: NumberFormat) -> str:
     text = repair_numbers(cell.text)
     if number_format.decimal_count == 2 and cell is not line.cells[0]:
-        text = _LOST_SEPARATOR.sub(lambda m: m[0] if ":" in m[0] else f"{m[1]}.{m[2]}", text)
+        text = _LOST_DECIMALS.sub(r"\g<1>00", _LOST_SEPARATOR.sub(r"\1.\2", text))
     if number_format.groups_with_spaces:
         text = _SPACED_GROUPS.sub(lambda match: match[0].replace(" ", "'"), text)
     return text

@@ -68,7 +68,7 @@ _PATTERNS: list[tuple[re.Pattern[str], Evidence]] = [
         for country, patterns in COUNTRY_DATA["marks"].items()
     ),
     *(
-        (_compile_words(clue["pattern"]), (clue["countries"], CLUE_SCORE))
+        (_compile_words(clue["pattern"]), (clue["countries"], clue["score"]))
         for clue in COUNTRY_DATA["clues"]
     ),
 ]
@@ -109,7 +109,7 @@ def _find_language_evidence(language_scores: dict[str, float]) -> Iterator[Evide
     best_score = max(language_scores.values(), default=0)
     for code, score in sorted(language_scores.items()):
         if score >= max(1, best_score * 0.6):
-            weight = min(MAX_LANGUAGE_SCORE, best_score + 0.6) * score / best_score
+            weight = min(MAX_LANGUAGE_SCORE, best_score + 0.3) * score / best_score
             yield LANGUAGES[code].countries, weight
 
 

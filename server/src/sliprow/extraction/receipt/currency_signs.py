@@ -15,7 +15,22 @@ from sliprow.extraction.receipt.locale_facts import COUNTRIES
 OLDEST_CURRENCY_DAY = date(2010, 1, 1)
 # ISO 4217 codes that are far more often a word or an abbreviation on a receipt.
 WORD_LIKE_CODES = frozenset(
-    ("ALL", "AMD", "BAM", "BOB", "BSD", "BTN", "CUP", "CUC", "GEL", "MOP", "PEN", "PKR", "SOS")
+    (
+        "ALL",
+        "AMD",
+        "BAM",
+        "BHD",
+        "BOB",
+        "BSD",
+        "BTN",
+        "CUP",
+        "CUC",
+        "GEL",
+        "MOP",
+        "PEN",
+        "PKR",
+        "SOS",
+    )
 ) | frozenset(("STD", "STN", "SVC", "TOP", "TRY", "CDF", "ERN", "MRO", "RUB", "SLL", "TMT", "LTL"))
 
 

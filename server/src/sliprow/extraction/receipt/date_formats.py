@@ -30,7 +30,8 @@ class PrintedDate:
 
 
 _YEAR = r"(?P<y>(?:19|20)\d\d(?!:)|\d\d(?![\d:])|\d\d(?=\d\d:\d\d))"
-_MONTH_NAME = r"(?P<name>[^\W\d_][^\W\d_]?[^\W_]?[^\W\d_]{1,9}|[A-Z0][a-zA-Z][01])"
+# Digits stand for misread letters in "0ct", "N0V" and "Ju1".
+_MONTH_NAME = r"(?P<name>[^\W\d_]{3,12}|0[^\W\d_]{2,8}|[^\W\d_]0[^\W\d_]{1,7}|Ju1)"
 _NUMERIC = re.compile(
     r"(?<![\d])(?P<a>\d{1,4})(?P<s> ?[./-] ?)(?P<b>\d\d?)(?P<t> ?[./,-] ?)"
     r"(?P<c>(?:19|20|25)\d\d(?!:\d\d(?!:?\d))|\d\d?(?![\d:])|\d\d(?=\d?\d:\d\d))"
@@ -39,7 +40,7 @@ _CJK = re.compile(r"(?P<era>令和|R)? ?(?P<y>\d{1,4}) ?年 ?(?P<m>\d\d?) ?月 ?
 _WORDED = re.compile(r"(?i)(?P<d>\d\d?) ?th[aá]ng ?(?P<m>\d\d?),? ?(?:n[aă]m)? ?(?P<y>\d{4})")
 _NAMED = (
     re.compile(
-        rf"(?<![\d:])(?P<d>\d\d?)(?i:st|nd|rd|th|er| de)?[ ./-]{{0,2}}{_MONTH_NAME}"
+        rf"(?<!\d)(?<!\d:)(?P<d>\d\d?)(?i:st|nd|rd|th|er| de)?[ ./-]{{0,2}}{_MONTH_NAME}"
         rf"(?i: del?)?[ .,/'’`-]{{0,3}}{_YEAR}"
     ),
     re.compile(
@@ -51,7 +52,8 @@ _NAMED = (
     ),
 )
 _UNSEPARATED = re.compile(
-    r"(?<![\w/-])(?:(?P<a>\d\d)[ 7]?(?P<b>\d\d)[ 7/]?(?P<c>20\d\d)|(?P<y>20\d\d) ?(?P<m>\d\d) ?(?P<d>\d\d))(?![\w/-])"
+    r"(?<![\w/-])(?:(?P<a>\d\d)[ 7]?(?P<b>\d\d)[ 7/]?(?P<c>20\d\d)|(?P<y>20\d\d) ?(?P<m>\d\d) ?(?P<d>\d\d))(?![\w-])"
+    r"|(?P<e>\d\d)/(?P<f>\d\d)/(?P<g>20\d\d)"
 )
 _MISREAD_DIGIT = re.compile(r"(?<=[\d/.-])[OoIl](?=[\d/])|(?<![A-Za-z])[Oo](?=\d[/.-])")
 _DIGIT_LOOKALIKES = str.maketrans("OoIl", "0011")
@@ -96,7 +98,7 @@ def _find_worded_dates(text: str, language_codes: Iterable[str]) -> Iterator[Pri
 
 def _find_unseparated_dates(text: str) -> Iterator[PrintedDate]:
     for match in _UNSEPARATED.finditer(text):
-        parts = match.group("a", "b", "c") if match["a"] else match.group("y", "m", "d")
+        parts = [part for part in match.groups() if part]
         yield PrintedDate(_list_readings(*parts), "", False, match.start())
 
 

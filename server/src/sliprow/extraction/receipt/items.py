@@ -1,16 +1,22 @@
 """Chooses the purchases that add up to what the summary says."""
 
 from collections.abc import Collection, Iterator, Sequence
+from dataclasses import replace
 from decimal import Decimal
 from itertools import combinations
 
 from sliprow.extraction.fields import LineItem, LineItemsField
 from sliprow.extraction.receipt.amounts import format_amount
-from sliprow.extraction.receipt.item_rows import Purchase
+from sliprow.extraction.receipt.purchases import Purchase
+from sliprow.extraction.receipt.roles import Role
+from sliprow.extraction.receipt.rows import Row, list_entries
+from sliprow.extraction.receipt.text import restore_greek
 from sliprow.extraction.text_box import merge_bounding_boxes
 
+SUM_ROLES = (Role.SUBTOTAL, Role.TOTAL)
 RECONCILED_CONFIDENCE = 0.9
 UNRECONCILED_CONFIDENCE = 0.45
+MAX_HEADER_PURCHASES = 6
 # With more purchases, some pair matches the difference by chance.
 MAX_PURCHASES_FOR_PAIRS = 20
 
@@ -19,6 +25,9 @@ def choose_items(
     purchases: Sequence[Purchase], expected_sums: Collection[Decimal], decimal_count: int
 ) -> LineItemsField:
     """Return `purchases` without the few rows, if any, that keep them from an expected sum."""
+    if all(purchase.value < 0 for purchase in purchases):
+        # A refund: its total is reported without the sign, so its items are too.
+        purchases = [replace(purchase, value=-purchase.value) for purchase in purchases]
     full_sum = sum(purchase.value for purchase in purchases)
     excluded = next(
         (
@@ -39,11 +48,17 @@ def choose_items(
     )
 
 
+def list_expected_sums(summary: Sequence[Row], total: Decimal | None, tax: Decimal) -> set[Decimal]:
+    """Return the amounts that the items may add up to."""
+    sums = {entry.value for entry in list_entries(summary) if entry.role in SUM_ROLES}
+    return (sums | {total, total - tax} if total else sums) - {Decimal(0)}
+
+
 def _list_exclusions(count: int) -> Iterator[Sequence[int]]:
     """Yield the sets of indexes that may not be purchases, the likeliest first."""
     yield ()
     yield from (range(start, count) for start in range(count - 1, 0, -1))
-    yield from (range(end) for end in range(1, min(count, 6)))
+    yield from (range(end) for end in range(1, min(count // 2 + 1, MAX_HEADER_PURCHASES)))
     if count > 2:
         yield from combinations(range(count), 1)
     if 3 < count <= MAX_PURCHASES_FOR_PAIRS:
@@ -52,7 +67,7 @@ def _list_exclusions(count: int) -> Iterator[Sequence[int]]:
 
 def _convert_to_item(purchase: Purchase, decimal_count: int) -> LineItem:
     return LineItem(
-        name=purchase.name,
+        name=restore_greek(purchase.name),
         qty=float(purchase.quantity),
         amount=format_amount(purchase.value, decimal_count),
     )

@@ -14,6 +14,7 @@ from sliprow.extraction.receipt.vocabulary import (
 )
 
 SHORT_TERM_WEIGHT = 0.25
+MIN_FOREIGN_SCORE = 1.5
 # Shops name themselves in any language ("Trattoria"), so these say nothing about the receipt's.
 NAME_CONCEPTS = {Concept.BUSINESS, Concept.LEGAL_FORM, Concept.WALLET}
 
@@ -40,3 +41,15 @@ def score_languages(lines: Sequence[Line]) -> dict[str, float]:
         for code in _LANGUAGES_BY_KEY.get(term.key, ()):
             scores[code] += 1 if is_distinctive(term.spelling) else SHORT_TERM_WEIGHT
     return dict(scores)
+
+
+def select_languages(scores: dict[str, float], country: str) -> list[str]:
+    """Return the languages that are clearly printed or spoken in `country`, the likeliest first."""
+    best_score = max(scores.values(), default=0)
+    codes = [
+        code
+        for code, language in LANGUAGES.items()
+        if scores.get(code, 0) >= max(MIN_FOREIGN_SCORE, 0.6 * best_score)
+        or (country in language.countries and scores.get(code, 0) >= 0.3 * best_score)
+    ]
+    return sorted(codes, key=lambda code: scores.get(code, 0), reverse=True)

@@ -1,162 +1,94 @@
-"""Chooses the merchant's name by position, size, wording and repetition."""
+"""Chooses the merchant's name."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from statistics import median
 
 from rapidfuzz import fuzz
 
 from sliprow.extraction.fields import TextField
-from sliprow.extraction.receipt.merchant_names import Name, list_names
-from sliprow.extraction.receipt.rows import Row
-from sliprow.extraction.receipt.text import build_key, count_letters
-from sliprow.extraction.receipt.vocabulary import Concept, Vocabulary
+from sliprow.extraction.receipt.merchant_features import (
+    MIN_STEM_SIMILARITY,
+    Page,
+    describe_page,
+    score_placement,
+    score_wording,
+    share_stem,
+)
+from sliprow.extraction.receipt.merchant_names import NAME_SUFFIXES, Name, list_names
+from sliprow.extraction.receipt.rows import list_entries
+from sliprow.extraction.receipt.sections import Sections
+from sliprow.extraction.receipt.vocabulary import Vocabulary
 from sliprow.extraction.text_box import merge_bounding_boxes
 
-WEIGHTS = {
-    "rank": -0.7,
-    "size": 1.5,
-    "legal_form": 2.5,
-    "business": 1.2,
-    "greeted": 2.5,
-    "repeated": 1.2,
-    "domain": 1.5,
-    "heading": -5.0,
-    "address": -3.0,
-    "digits": -5.0,
-    "short": -1.5,
-    "sentence": -1.5,
-    "lower_case": -1.5,
-    "illegible": -6.0,
-    "above_address": 0.7,
-    "below_address": -1.5,
-    "columns": -1.0,
-}
-MAX_RANK = 8
-MIN_SCORE = -4.0
+# A name loses this much for each plausible name above it, and a little for any other row.
+RANK_PENALTY = 0.7
+ROW_PENALTY = 0.1
+MAX_POSITION_PENALTY = 3.5
+PLAUSIBLE_WORDING_SCORE = -1.0
+
+MIN_SCORE = -3.5
 CERTAIN_SCORE = 0.0
 CERTAIN_LEAD = 0.5
 MIN_OCR_CONFIDENCE = 0.9
-
-_DOMAIN = re.compile(r"(?i)(?:www\.|@|//)([a-z\d-]{3,})\.|([a-z\d-]{4,})\.com\b")
-_BOILERPLATE = {
-    Concept.HEADING,
-    Concept.DATE,
-    Concept.TOTAL,
-    Concept.COLUMN,
-    Concept.TAX,
-    Concept.CASH,
-    Concept.CARD,
-    Concept.SUBTOTAL,
-    Concept.AMOUNT,
-    Concept.TERMINAL,
-    Concept.GREETING,
-    Concept.COUNT,
-    Concept.PAID,
-    Concept.CHANGE,
-}
+MAX_ALTERNATIVES = 3
 
 
 @dataclass(frozen=True, slots=True)
-class Page:
-    """What a name is compared with."""
-
-    rows: Sequence[Row]
-    keys: Sequence[str]
-    domain_keys: Sequence[str]
-    text_height: float
-    address_index: int | None
+class Candidate:
+    name: Name
+    score: float
 
 
-def choose_merchant(rows: Sequence[Row], vocabulary: Vocabulary) -> TextField:
-    names = list_names(rows, vocabulary)
-    if not names:
+def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
+    rows = [*sections.header, *sections.table, *sections.summary]
+    page = describe_page(rows, len(sections.header))
+    table_indexes = {row.index for row in sections.table}
+    names = [
+        name
+        for name in list_names(rows, vocabulary)
+        if name.rows[0].index not in table_indexes or name.label.has(*NAME_SUFFIXES)
+    ]
+    candidates = [item for item in _rank_names(names, page) if item.score >= MIN_SCORE]
+    if not candidates:
         return TextField()
-    ranked = sorted(_score_names(names, rows), key=lambda pair: pair[0], reverse=True)
-    best_score, best = ranked[0]
-    if best_score < MIN_SCORE:
-        return TextField()
-    rivals = [(score, name) for score, name in ranked[1:] if not _are_similar(name, best)]
+    best = candidates[0]
+    name = _find_full_name(best.name, candidates, page)
+    rivals = [item.score for item in candidates[1:] if not share_stem(item.name.key, best.name.key)]
     is_certain = (
-        best_score >= CERTAIN_SCORE
-        and (not rivals or best_score - rivals[0][0] >= CERTAIN_LEAD)
-        and min(box.confidence for box in best.boxes) >= MIN_OCR_CONFIDENCE
-        and any(entry.is_clear for row in rows for entry in row.entries)
+        best.score >= CERTAIN_SCORE
+        and best.score - max(rivals, default=MIN_SCORE) >= CERTAIN_LEAD
+        and min(box.confidence for box in name.boxes) >= MIN_OCR_CONFIDENCE
+        # Any page has a first line; only on a receipt is it likely to be a merchant.
+        and any(entry.is_clear for entry in list_entries(rows))
     )
-    others = [name.text for score, name in ranked if score >= MIN_SCORE and name.text != best.text]
+    others = dict.fromkeys(item.name.text for item in candidates if item.name.text != name.text)
     return TextField(
-        value=best.text,
-        confidence=round(min(0.95, 0.7 + 0.05 * best_score), 2) if is_certain else 0.45,
-        bounding_box=merge_bounding_boxes(best.boxes),
-        alternatives=list(dict.fromkeys(others))[:3],
+        value=name.text,
+        confidence=round(min(0.95, 0.7 + 0.05 * best.score), 2) if is_certain else 0.45,
+        bounding_box=merge_bounding_boxes(name.boxes),
+        alternatives=list(others)[:MAX_ALTERNATIVES],
     )
 
 
-def _score_names(names: Sequence[Name], rows: Sequence[Row]) -> list[tuple[float, Name]]:
-    page = Page(
-        rows=rows,
-        keys=[build_key(row.text) for row in rows],
-        domain_keys=[build_key(m[1] or m[2]) for row in rows for m in _DOMAIN.finditer(row.text)],
-        text_height=median(row.line.height for row in rows),
-        address_index=next((row.index for row in rows if _is_address(row)), None),
-    )
-    scored = []
-    plausible_indexes: set[int] = set()
+def _rank_names(names: Sequence[Name], page: Page) -> list[Candidate]:
+    candidates = []
+    rank = 0
     for name in names:
-        features = _measure_features(name, page)
-        score = sum(WEIGHTS[feature] * value for feature, value in features.items())
-        rank = sum(index < name.rows[0].index for index in plausible_indexes)
-        rank = min(MAX_RANK, rank + name.rows[0].index * 0.15)
-        scored.append((score + WEIGHTS["rank"] * rank, name))
-        if score > -1:
-            plausible_indexes.add(name.rows[0].index)
-    return scored
+        wording_score = score_wording(name)
+        penalty = min(MAX_POSITION_PENALTY, RANK_PENALTY * rank + ROW_PENALTY * name.rows[0].index)
+        candidates.append(Candidate(name, wording_score + score_placement(name, page) - penalty))
+        rank += wording_score > PLAUSIBLE_WORDING_SCORE
+    return sorted(candidates, key=lambda candidate: candidate.score, reverse=True)
 
 
-def _measure_features(name: Name, page: Page) -> dict[str, float]:
-    key = build_key(name.text)
-    first, last = name.rows[0].index, name.rows[-1].index
-    letter_count = count_letters(name.text)
-    other_keys = [*page.keys[:first], *page.keys[last + 1 :]]
-    boilerplate_length = sum(len(t.key) for t in name.label.terms if t.concepts & _BOILERPLATE)
-    has_digit = any(map(str.isdigit, name.text))
-    has_legal_form = name.label.has(Concept.LEGAL_FORM)
-    height = max(row.line.height for row in name.rows)
-    return {
-        "size": max(-0.5, min(1.0, height / page.text_height - 1)),
-        "legal_form": has_legal_form,
-        "business": name.label.has(Concept.BUSINESS) and not has_legal_form,
-        "greeted": name.is_greeted,
-        "repeated": len(key) >= 4 and any(key[:12] in other for other in other_keys),
-        "domain": any(_share_stem(key, domain) for domain in page.domain_keys),
-        "heading": min(1.0, 2 * boilerplate_length / max(len(key), 1))
-        * (0.4 if has_legal_form else 1),
-        "address": name.label.has(Concept.ADDRESS) * (1 if has_digit else 0.4),
-        "digits": min(1.0, 1.5 * sum(map(str.isdigit, name.text)) / letter_count),
-        "short": max(0, 4 - letter_count),
-        "sentence": len(name.text.split()) > 6
-        or name.text.endswith(("!", "?"))
-        or ":" in name.text,
-        "lower_case": name.text.islower() and " " in name.text,
-        "illegible": max(0.0, 0.95 - min(box.confidence for box in name.boxes)),
-        "above_address": page.address_index is not None and 0 < page.address_index - last <= 2,
-        "below_address": page.address_index is not None and first > page.address_index,
-        "columns": len(name.rows[0].line.cells) > 1,
-    }
-
-
-def _is_address(row: Row) -> bool:
-    return (
-        row.label.has(Concept.ADDRESS)
-        and not row.label.has(Concept.LEGAL_FORM)
-        and any(map(str.isdigit, row.text))
-    )
-
-
-def _share_stem(key: str, domain_key: str) -> bool:
-    return min(len(key), len(domain_key)) >= 4 and fuzz.partial_ratio(key, domain_key) >= 88
-
-
-def _are_similar(first: Name, second: Name) -> bool:
-    return _share_stem(build_key(first.text), build_key(second.text))
+def _find_full_name(name: Name, candidates: Sequence[Candidate], page: Page) -> Name:
+    """Prefer the business name that a logo abbreviates: plain print is read more reliably."""
+    if name.label.has(*NAME_SUFFIXES):
+        return name
+    for candidate in candidates:
+        other = candidate.name
+        is_extension = fuzz.ratio(other.key[: len(name.key)], name.key) >= MIN_STEM_SIMILARITY
+        is_in_header = other.rows[0].index < page.header_row_count
+        if is_extension and is_in_header and other.label.has(*NAME_SUFFIXES):
+            return other
+    return name

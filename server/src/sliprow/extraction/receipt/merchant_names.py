@@ -5,19 +5,22 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sliprow.extraction.receipt.rows import Row
-from sliprow.extraction.receipt.text import build_key, count_letters
+from sliprow.extraction.receipt.text import build_key, count_letters, restore_greek
 from sliprow.extraction.receipt.vocabulary import Concept, Label, Vocabulary
 from sliprow.extraction.text_box import TextBox
 
-HEADER_ROW_COUNT = 14
 MAX_NAME_ROWS = 3
 MAX_NAME_LENGTH = 80
+MIN_NAME_LETTERS = 2
 NAME_SUFFIXES = {Concept.LEGAL_FORM, Concept.BUSINESS}
 
-# A registration, branch or phone number after the name.
-_TRAILING_NUMBER = re.compile(r"\s*(?:[(（][^)]*\d{4}.*|#\s*\d.*|\s[A-Z]{0,2}\d{4}[\d\w ()-]*)$")
-_DECORATION = " *-=_~#:,;|·•®©™@!"
-_WEB_ADDRESS = re.compile(r"(?i)www\.|https?:|\w@\w|\.com\b")
+# A registration, branch or phone number around the name.
+_LEADING_NUMBER = re.compile(r"^#\d+ ")
+_TRAILING_NUMBER = re.compile(
+    r"\s*(?:[(（][^)]*\d{4}.*|#\s*\d.*|(?:[ ,-]+[A-Za-z.]{2,6} ?: ?|\s)[A-Z]{0,2}\d{4}[\w ()./-]*)$"
+)
+_DECORATION = " *-=_~#:,;|·•®©™@!<>"
+_WEB_ADDRESS = re.compile(r"(?i)www\.|https?:|\w@[\w-]+\.|\.com\b")
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,12 +31,16 @@ class Name:
     is_greeted: bool
 
     @property
+    def key(self) -> str:
+        return build_key(self.text)
+
+    @property
     def boxes(self) -> list[TextBox]:
         return [box for row in self.rows for box in row.line.boxes]
 
 
 def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
-    """Return the header's lines, and later lines that greet or name a company, top to bottom."""
+    """Return the unpriced lines of `rows`, with wrapped names joined, from top to bottom."""
     names = []
     index = 0
     while index < len(rows):
@@ -41,55 +48,64 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
         text = " ".join(row.line.text for row in name_rows)
         text, is_greeted = _remove_greeting(text, name_rows[0].label)
         is_greeted |= index > 0 and _ends_with_greeting(rows[index - 1])
-        text = _TRAILING_NUMBER.sub("", text).strip(_DECORATION)
-        is_expected = (
-            index < HEADER_ROW_COUNT or is_greeted or rows[index].label.has(Concept.LEGAL_FORM)
-        )
-        is_priced = any(
-            price.value % 1 or len(rows[index].line.cells) > 1 for price in rows[index].prices
-        )
-        if (
-            is_expected
-            and not is_priced
-            and count_letters(text) >= 2
-            and not _WEB_ADDRESS.search(text)
-        ):
-            text = text[:MAX_NAME_LENGTH]
-            names.append(Name(text, vocabulary.read_label(text), name_rows, is_greeted))
+        text = _remove_numbers(text).strip(_DECORATION)[:MAX_NAME_LENGTH]
+        is_text = count_letters(text) >= MIN_NAME_LETTERS and not _WEB_ADDRESS.search(text)
+        if is_text and not _is_priced(rows[index]):
+            label = vocabulary.read_label(text)
+            names.append(Name(restore_greek(text), label, name_rows, is_greeted))
         index += len(name_rows)
     return names
 
 
+def _remove_numbers(text: str) -> str:
+    return _TRAILING_NUMBER.sub("", _LEADING_NUMBER.sub("", text))
+
+
+def _is_priced(row: Row) -> bool:
+    """A whole number right after a name is more often a branch than a price."""
+    return any(
+        not row.text[p.start : p.end].isdigit() or len(row.line.cells) > 1 for p in row.prices
+    )
+
+
 def _collect_name_rows(rows: Sequence[Row], start: int) -> Sequence[Row]:
     end = start + 1
-    while end < min(start + MAX_NAME_ROWS, len(rows), HEADER_ROW_COUNT) and _continues_name(
-        rows[end - 1], rows[end]
-    ):
+    last_end = min(start + MAX_NAME_ROWS, len(rows))
+    while end < last_end and _continues_name(rows[end - 1], rows[end]):
         end += 1
     return rows[start:end]
 
 
 def _continues_name(upper: Row, lower: Row) -> bool:
     """Return whether `lower` is the rest of a name that was wrapped or stacked as a logo."""
-    for row in (upper, lower):
-        if (
-            row.label.has(Concept.HEADING, Concept.ADDRESS, Concept.GREETING)
-            or count_letters(row.text) < 3
-        ):
-            return False
-    if upper.label.has(Concept.LEGAL_FORM) or re.search(r"\d\d", upper.text):
+    if not (_is_name_part(upper) and _is_name_part(lower)) or re.search(r"\d{3}", upper.text):
         return False
-    heights = sorted((upper.line.height, lower.line.height))
-    if lower.line.middle - upper.line.middle > 1.6 * heights[1]:
+    smaller, larger = sorted((upper.line.height, lower.line.height))
+    gap = lower.line.middle - upper.line.middle
+    if upper.label.has(Concept.LEGAL_FORM) or not 0 < gap < 1.7 * larger:
         return False
-    suffix_length = sum(
+    lower_text = _remove_numbers(lower.text)
+    own_length = len(build_key(re.sub(r"\(.*?\)", "", lower_text))) - sum(
         len(term.key) for term in lower.label.terms if term.concepts & NAME_SUFFIXES
     )
-    is_only_suffix = suffix_length >= 0.8 * len(build_key(_TRAILING_NUMBER.sub("", lower.text)))
-    is_stacked = heights[0] > 0.75 * heights[1] and all(
-        row.text.isalpha() and row.text.isupper() for row in (upper, lower)
+    has_suffix = lower.label.has(*NAME_SUFFIXES)
+    is_same_font = smaller > 0.8 * larger
+    is_stacked = is_same_font and all(row.text.isalpha() for row in (upper, lower))
+    is_open = upper.text.endswith("&") or upper.text.count("(") > upper.text.count(")")
+    is_dependent = lower_text.startswith("&") or (has_suffix and own_length <= 2)
+    starts_with_suffix = has_suffix and build_key(lower_text).startswith(lower.label.terms[0].key)
+    is_wrapped = starts_with_suffix and is_same_font and "(" in lower_text
+    return (
+        is_open
+        or is_dependent
+        or is_wrapped
+        or (is_stacked and upper.text.isupper() == lower.text.isupper())
     )
-    return is_only_suffix or is_stacked or upper.text.endswith("&") or lower.text.startswith("&")
+
+
+def _is_name_part(row: Row) -> bool:
+    is_other_text = row.label.has(Concept.HEADING, Concept.ADDRESS, Concept.GREETING, Concept.CASH)
+    return count_letters(row.text) >= 3 and not is_other_text and not _is_priced(row)
 
 
 def _remove_greeting(text: str, label: Label) -> tuple[str, bool]:

@@ -48,16 +48,20 @@ def _combine_scores(scores: Sequence[float]) -> float:
 def _find_mentions(row: Row, total: Decimal | None) -> Iterator[tuple[str, float]]:
     for entry in row.entries:
         method = _name_method(entry.label)
-        if method and entry.role is not Role.NOTE and entry.value > 0:
-            if entry.value == total or (entry.is_clear and entry.value > (total or 0)):
+        if method and entry.role is not Role.NOTE and entry.prices[0].value > 0:
+            values = [price.value for price in entry.prices]
+            if total in values or (entry.is_clear and entry.value > (total or 0)):
                 yield method, PAYS_TOTAL_SCORE
             elif entry.is_clear:
                 yield method, MENTION_SCORE
         if entry.role is Role.CHANGE and entry.is_clear and entry.value > 0:
             yield CASH, CERTAIN_SCORE
     method = _name_method(row.label)
-    if method and not row.entries and row.label.coverage >= MIN_CLEAR_COVERAGE:
-        yield method, CERTAIN_SCORE if row.label.has(Concept.PAID) else MENTION_SCORE
+    if method and not row.entries and not row.label.has(Concept.NOTE):
+        if row.label.has(Concept.PAID) and row.label.coverage >= MIN_CLEAR_COVERAGE / 2:
+            yield method, CERTAIN_SCORE
+        elif row.label.coverage >= MIN_CLEAR_COVERAGE:
+            yield method, MENTION_SCORE
     if row.label.has(Concept.TERMINAL) or _MASKED_CARD_NUMBER.search(row.text):
         yield CARD, MENTION_SCORE
 

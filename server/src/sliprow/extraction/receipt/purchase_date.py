@@ -79,7 +79,7 @@ def choose_date(
 def _interpret_date(
     printed: PrintedDate, row: Row, rows: Sequence[Row], country: CountryGuess, latest: date
 ) -> Mention:
-    orders = _rank_orders(printed, country.code)
+    orders = _rank_orders(printed, row, country.code)
     readings = {order: printed.readings[order] for order in orders if order in printed.readings}
     days = list(dict.fromkeys(day for day in readings.values() if day <= latest))
     if DateOrder.YEAR_FIRST is not orders[0] and len(days) > 1:
@@ -90,10 +90,16 @@ def _interpret_date(
     return Mention(days, is_order_certain, _score_context(printed, row, rows), row)
 
 
-def _rank_orders(printed: PrintedDate, country: str) -> list[DateOrder]:
+def _rank_orders(printed: PrintedDate, row: Row, country: str) -> list[DateOrder]:
     customary = get_date_order(country)
     if customary is DateOrder.MONTH_FIRST and printed.separator == ".":
         customary = DateOrder.DAY_FIRST
+    if (
+        has_mixed_date_order(country)
+        and printed.separator == "/"
+        and _TWELVE_HOUR_TIME.search(row.text)
+    ):
+        customary = DateOrder.MONTH_FIRST
     return list(dict.fromkeys([customary, *DateOrder]))
 
 

@@ -2,13 +2,20 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from decimal import Decimal
+from itertools import takewhile
 
+from sliprow.extraction.receipt.currency_signs import remove_currency_signs
 from sliprow.extraction.receipt.roles import Role
-from sliprow.extraction.receipt.rows import Row
+from sliprow.extraction.receipt.rows import MIN_CLEAR_COVERAGE, Entry, Row
+from sliprow.extraction.receipt.text import build_key, count_letters
 from sliprow.extraction.receipt.vocabulary import Concept
 
-SUMMARY_ROLES = (Role.SUBTOTAL, Role.TOTAL, Role.PAYMENT, Role.CHANGE, Role.COUNT, Role.TAX)
+CLOSING_ROLES = (Role.SUBTOTAL, Role.TOTAL, Role.PAYMENT, Role.CHANGE)
+# These also occur between items, so they end the table only if no items follow.
+INTERLEAVED_ROLES = (Role.TAX, Role.COUNT, Role.FEE, Role.TIP, Role.ROUNDING, Role.TOTAL)
 TABLE_HEADING_CONCEPTS = {Concept.COLUMN, Concept.COUNT, Concept.AMOUNT, Concept.TOTAL}
+FIRM_TOTAL_CONCEPTS = {Concept.TOTAL, Concept.SUBTOTAL, Concept.DUE}
 
 
 @dataclass(frozen=True, slots=True)
@@ -19,15 +26,8 @@ class Sections:
 
 
 def split_sections(rows: Sequence[Row]) -> Sections:
-    first_price_index = next((row.index for row in rows if _is_item_like(row)), None)
-    if first_price_index is None:
-        start = next((row.index for row in rows if _is_summary(row)), len(rows))
-        return Sections(rows[:start], [], rows[start:])
-    end = next((row.index for row in rows[first_price_index:] if _is_summary(row)), len(rows))
-    heading_indexes = [row.index for row in rows[:end] if is_table_heading(row)]
-    start = heading_indexes[0] + 1 if heading_indexes else first_price_index
-    if heading_indexes and not any(row.entries for row in rows[start:end]):
-        start = first_price_index
+    start = _find_table_start(rows)
+    end = _find_table_end(rows, start)
     return Sections(rows[:start], rows[start:end], rows[end:])
 
 
@@ -36,39 +36,74 @@ def is_table_heading(row: Row) -> bool:
     return not row.numbers and len(heading_terms) >= 2 and row.label.coverage >= 0.5
 
 
-def _is_item_like(row: Row) -> bool:
-    return (
-        bool(row.entries)
-        and not any(entry.is_clear for entry in row.entries)
-        and not is_boilerplate(row)
-    )
-
-
 def is_boilerplate(row: Row) -> bool:
     """Return whether `row` is a labelled reference, such as "Table 12" or "Tel. 01.45.67"."""
     concepts = (Concept.HEADING, Concept.DATE, Concept.ADDRESS)
-    is_price_apart = bool(row.entries) and row.prices[-1].cell is not row.line.cells[0]
-    return row.label.has(*concepts) and (row.label.coverage >= 0.6 or not is_price_apart)
-
-
-def _is_summary(row: Row) -> bool:
-    return any(
-        (entry.is_clear and entry.role in SUMMARY_ROLES and not _is_item_tax(row, entry.role))
-        or (entry.role in (Role.TOTAL, Role.SUBTOTAL) and _ends_with_total(row))
-        for entry in row.entries
+    return row.label.has(*concepts) and (
+        row.label.coverage >= MIN_CLEAR_COVERAGE or not _has_price_column(row)
     )
 
 
-def _is_item_tax(row: Row, role: Role) -> bool:
-    """Return whether the label is a unit or a tax code amid an item's numbers: "2 PCS 1.50"."""
-    return role in (Role.COUNT, Role.TAX) and (
-        len(row.entries) > 1 or (role is Role.COUNT and row.text[0].isdigit())
-    )
+def _find_table_start(rows: Sequence[Row]) -> int:
+    """Return the row after the column headings, else the first item, else the first sum."""
+    first_item_index = None
+    for row in rows:
+        if is_table_heading(row):
+            return row.index + 1
+        if _is_item_like(row):
+            first_item_index = row.index if first_item_index is None else first_item_index
+            if _has_price_column(row) and not row.text[row.prices[-1].start :].isdigit():
+                break
+        elif _is_closing(row) and row.prices[-1].value > 0:
+            return row.index if first_item_index is None else first_item_index
+    return len(rows) if first_item_index is None else first_item_index
 
 
-def _ends_with_total(row: Row) -> bool:
-    """Return whether the label is like "Dine-in total", unlike "Total care mouthwash"."""
-    last_term = row.entries[-1].label.terms[-1:] or row.entries[0].label.terms
-    is_total = bool(last_term[-1].concepts & {Concept.TOTAL, Concept.SUBTOTAL, Concept.DUE})
-    words = row.text[: row.prices[0].start].casefold().strip(" :$€£")
-    return is_total and words.endswith(last_term[-1].spelling)
+def _find_table_end(rows: Sequence[Row], start: int) -> int:
+    item_values: list[Decimal] = []
+    for row in rows[start:]:
+        if _is_closing(row) or _is_unlabelled_sum(row, item_values):
+            return row.index
+        if _has_clear_role(row, INTERLEAVED_ROLES):
+            following = takewhile(lambda other: not _is_closing(other), rows[row.index + 1 :])
+            if not any(_is_item_like(other) and _has_words(other) for other in following):
+                return row.index
+            if not any(map(_is_closing, rows[row.index + 1 :])):
+                return row.index
+        elif row.entries:
+            item_values.append(row.prices[-1].signed_value)
+    return len(rows)
+
+
+def _has_price_column(row: Row) -> bool:
+    return bool(row.entries) and row.prices[-1].cell is not row.line.cells[0]
+
+
+def _has_words(row: Row) -> bool:
+    return count_letters(remove_currency_signs(row.text)) > 1
+
+
+def _has_clear_role(row: Row, roles: Sequence[Role]) -> bool:
+    return any(entry.is_clear and entry.role in roles for entry in row.entries[:1])
+
+
+def _is_item_like(row: Row) -> bool:
+    return bool(row.entries) and not row.entries[0].is_clear and not is_boilerplate(row)
+
+
+def _is_unlabelled_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
+    is_sum = len(item_values) >= 2 and [p.value for p in row.prices] == [sum(item_values)]
+    return is_sum and not _has_words(row)
+
+
+def _is_closing(row: Row) -> bool:
+    return any(entry.role in CLOSING_ROLES and _has_firm_label(row, entry) for entry in row.entries)
+
+
+def _has_firm_label(row: Row, entry: Entry) -> bool:
+    """Accept "Total" and "Dine-in total", but neither "Total care mouthwash" nor "Amount"."""
+    last_term = entry.label.terms[-1]
+    if entry.is_clear:
+        return entry.role is not Role.TOTAL or entry.label.has(*FIRM_TOTAL_CONCEPTS)
+    label_key = build_key(remove_currency_signs(row.text[: entry.prices[0].start]))
+    return bool(last_term.concepts & FIRM_TOTAL_CONCEPTS) and label_key.endswith(last_term.key)

@@ -10,11 +10,13 @@ from sliprow.extraction.fields import TextField
 from sliprow.extraction.receipt.amounts import format_amount
 from sliprow.extraction.receipt.arithmetic import MAX_TAX_RATE, find_tax_splits
 from sliprow.extraction.receipt.roles import Role
-from sliprow.extraction.receipt.rows import Row, list_entries
+from sliprow.extraction.receipt.rows import Entry, Row, list_entries
 from sliprow.extraction.receipt.vocabulary import Concept
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 MAX_COMPONENT_COUNT = 8
+# These are percentages of the subtotal too.
+UNTAXED_ROLES = (Role.TIP, Role.FEE, Role.DISCOUNT)
 # How many rows below a heading with a tax term belong to its table.
 TABLE_ROW_COUNT = 5
 
@@ -56,6 +58,8 @@ def read_tax(rows: Sequence[Row], total: Decimal | None, decimal_count: int) -> 
 def _read_components(
     row: Row, rows_above: Sequence[Row], total: Decimal | None
 ) -> list[TaxComponent]:
+    if any(entry.is_clear and entry.role in UNTAXED_ROLES for entry in row.entries[:1]):
+        return []
     splits = find_tax_splits([row])
     if splits:
         return [TaxComponent(splits[0].tax, True, row)]
@@ -63,8 +67,16 @@ def _read_components(
     rated = _find_rated_tax(row, total) if is_in_table or "%" in row.text else None
     if rated is not None:
         return [TaxComponent(rated, True, row)]
-    labelled = [entry for entry in row.entries if entry.role is Role.TAX]
+    values = sorted(price.value for price in row.prices)
+    if is_in_table and len(values) == 2 and sum(values) == total:
+        return [TaxComponent(values[0], True, row)]
+    labelled = [entry for entry in row.entries if _is_labelled_tax(entry)]
     return [TaxComponent(min(p.value for p in entry.prices), False, row) for entry in labelled]
+
+
+def _is_labelled_tax(entry: Entry) -> bool:
+    """Also accept "total incl. VAT": `read_tax` drops it if its amount is the total's."""
+    return entry.role is Role.TAX or (entry.role is Role.TOTAL and entry.label.has(Concept.TAX))
 
 
 def _find_rated_tax(row: Row, total: Decimal | None) -> Decimal | None:

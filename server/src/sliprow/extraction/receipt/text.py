@@ -15,6 +15,9 @@ _DIGIT_LOOKALIKES = str.maketrans("015", "ols")
 _MISREAD_DIGITS = re.compile(
     r"(?<![\d.,])[015]{1,2}(?=[A-Za-z]{2})|(?<=[A-Za-z])[015](?=[A-Za-z])|(?<=[a-z])1{1,2}\b"
 )
+_GREEK_CAPITALS = str.maketrans("ABEZHIKMNOPTYX∑∩", "ΑΒΕΖΗΙΚΜΝΟΡΤΥΧΣΠ")
+_GREEK_LETTER = re.compile("[Α-Ω∑]")
+_GREEK_WORD = re.compile(r"(?<!\w)[ABEZHIKMNOPTYXΑ-Ω∑∩]+(?!\w)")
 _ACCENTS = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(rf"[{CJK_RANGE}]|[^\W\d_{CJK_RANGE}]+")
 
@@ -36,3 +39,10 @@ def build_key(text: str) -> str:
 def count_letters(text: str) -> int:
     """Count letters, with a Chinese or Japanese character as two, since it is a whole syllable."""
     return sum(map(str.isalpha, text)) + len(CJK_PATTERN.findall(text))
+
+
+def restore_greek(text: str) -> str:
+    """Respell the Latin lookalikes in a Greek `text`, in words that have no other Latin letter."""
+    if not _GREEK_LETTER.search(text):
+        return text
+    return _GREEK_WORD.sub(lambda match: match[0].translate(_GREEK_CAPITALS), text)

@@ -1,7 +1,7 @@
 """Finds the receipt terms of `data/languages/` in text."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import lru_cache
@@ -80,7 +80,8 @@ class Label:
 class Vocabulary:
     """A set of terms, matched longest first and across spaces ("SUB TOTAL", "V.A.T.")."""
 
-    def __init__(self, entries: Iterable[tuple[str, Concept]]) -> None:
+    def __init__(self, entries: Iterable[tuple[str, Concept]], own_keys: Set[str]) -> None:
+        """Only the terms of `own_keys` are also matched when misread."""
         spellings: dict[str, str] = {}
         concepts: dict[str, set[Concept]] = defaultdict(set)
         for spelling, concept in entries:
@@ -89,7 +90,9 @@ class Vocabulary:
             concepts[key].add(concept)
         self._terms = {key: Term(key, spellings[key], frozenset(concepts[key])) for key in concepts}
         self._prefixes = {key[:end] for key in concepts for end in range(1, len(key) + 1)}
-        self._distinctive_keys = [key for key in concepts if len(key) >= MIN_DISTINCTIVE_LETTERS]
+        self._distinctive_keys = [
+            key for key in concepts if len(key) >= MIN_DISTINCTIVE_LETTERS and key in own_keys
+        ]
 
     def read_label(self, text: str, *, allow_misreadings: bool = False) -> Label:
         words = split_words(text)
@@ -166,7 +169,7 @@ def build_vocabulary(language_codes: frozenset[str]) -> Vocabulary:
         for spelling, concept in _list_entries(LANGUAGES.keys())
         if is_distinctive(spelling) and _build_term_key(spelling) not in own_keys
     ]
-    return Vocabulary([*own_entries, *foreign_entries])
+    return Vocabulary([*own_entries, *foreign_entries], own_keys)
 
 
 def _list_entries(language_codes: Iterable[str]) -> list[tuple[str, Concept]]:

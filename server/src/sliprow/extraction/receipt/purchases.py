@@ -1,0 +1,136 @@
+"""Reads the item table into purchases, each with a name, a quantity and an amount."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from statistics import median_high
+
+from sliprow.extraction.receipt.amounts import Amount
+from sliprow.extraction.receipt.item_names import (
+    LEADING_QUANTITY,
+    QUANTITY,
+    UNIT,
+    read_name,
+    read_wrapped_name,
+)
+from sliprow.extraction.receipt.roles import Role
+from sliprow.extraction.receipt.rows import Row
+from sliprow.extraction.receipt.sections import Sections, is_boilerplate, is_table_heading
+from sliprow.extraction.receipt.text import count_letters
+
+PRODUCT_TOLERANCE = Decimal("0.015")
+# How far a line total may end before the price column, as a share of the table's width.
+MAX_COLUMN_OFFSET = 0.25
+NAME_SEARCH_ROW_COUNT = 2
+
+_MULTIPLICATION = re.compile(rf"(?<![\w.,]){QUANTITY} ?(?:{UNIT}\.? ?)?[xX*@à] ?\D{{0,4}}(?=\d)")
+_QUANTITY_IN_TEXT = re.compile(rf"(?<![\d.,]){QUANTITY}(?!\d)")
+
+
+@dataclass(frozen=True, slots=True)
+class Purchase:
+    name: str
+    quantity: Decimal
+    value: Decimal
+    row: Row
+
+
+def read_purchases(sections: Sections) -> list[Purchase]:
+    priced_rows = _select_price_column([row for row in sections.table if _has_line_total(row)])
+    priced_indexes = {row.index for row in priced_rows}
+    # The first item's name may be above its price, where the header seems to end.
+    unpriced_rows = {
+        row.index: row
+        for row in (*sections.header[-1:], *sections.table)
+        if row.index not in priced_indexes and not is_table_heading(row)
+    }
+    purchases = []
+    are_names_above = False
+    for row in priced_rows:
+        above, below = (_list_neighbours(row, unpriced_rows, step) for step in (-1, 1))
+        names_above, names_below = _select_named(above), _select_named(below)
+        if row is priced_rows[0]:
+            are_names_above = bool(names_above)
+        if read_name(row):
+            name = read_wrapped_name(row, _select_named(above[:1]), _select_named(below[:1]))
+        else:
+            preferred = names_above if are_names_above else names_below
+            name_rows = preferred or names_above or names_below
+            name = max(map(read_name, name_rows), key=count_letters, default="")
+        quantity = _read_quantity(row, [*above[:1], *below[:1]])
+        purchases.append(Purchase(name, quantity, _read_signed_value(row), row))
+    return purchases
+
+
+def _has_line_total(row: Row) -> bool:
+    """Return whether `row` ends with a charge, unlike "2 x 0.69" or "was 5.99"."""
+    if not row.entries or any(entry.role is Role.NOTE and entry.is_clear for entry in row.entries):
+        return False
+    if row.entries[0].is_clear and row.entries[0].role is Role.TAX and len(row.prices) == 1:
+        return False
+    price = row.prices[-1]
+    multiplication = _MULTIPLICATION.search(row.text)
+    is_unit_price = (
+        (multiplication is not None and multiplication.end() == price.start and not read_name(row))
+        or row.text[: price.start].rstrip(" $€£").endswith("@")
+        or re.match(r"(?i)[ $€£]*(?:[A-Z]{3})?/", row.text[price.end :])
+    )
+    return price.value > 0 and not is_unit_price and count_letters(row.text[price.end :]) <= 6
+
+
+def _select_price_column(rows: Sequence[Row]) -> list[Row]:
+    """Drop rows whose last number ends far from the others': it is a size or a unit price."""
+    if not rows:
+        return []
+    column_right = median_high(row.prices[-1].cell.right for row in rows)
+    table_width = column_right - min(row.line.left for row in rows)
+    is_columnar = sum(len(row.line.cells) > 1 for row in rows) * 2 >= len(rows)
+    limit = column_right - MAX_COLUMN_OFFSET * table_width
+    return [row for row in rows if not is_columnar or row.prices[-1].cell.right >= limit]
+
+
+def _list_neighbours(row: Row, unpriced_rows: dict[int, Row], step: int) -> list[Row]:
+    """Return the unpriced rows next to `row` in the direction of `step`, the nearest first."""
+    neighbours: list[Row] = []
+    while len(neighbours) < NAME_SEARCH_ROW_COUNT:
+        index = row.index + step * (len(neighbours) + 1)
+        if index not in unpriced_rows:
+            break
+        neighbours.append(unpriced_rows[index])
+    return neighbours
+
+
+def _select_named(rows: Sequence[Row]) -> list[Row]:
+    return [row for row in rows if read_name(row) and not is_boilerplate(row)]
+
+
+def _read_signed_value(row: Row) -> Decimal:
+    entry = row.entries[-1]
+    is_discount = entry.amount.is_negative or (entry.role is Role.DISCOUNT and entry.is_clear)
+    return -entry.value if is_discount else entry.value
+
+
+def _read_quantity(row: Row, adjacent_rows: Sequence[Row]) -> Decimal:
+    """Prefer the factor that gives the line's total, on its row or on an adjacent one."""
+    for candidate in (row, *adjacent_rows):
+        quantity = _find_factor(candidate, row.prices[-1])
+        if quantity:
+            return quantity
+    leading = LEADING_QUANTITY.match(row.text)
+    return (leading and Decimal(leading[1].replace(",", "."))) or Decimal(1)
+
+
+def _find_factor(row: Row, line_total: Amount) -> Decimal | None:
+    unit_prices = [number for number in row.numbers if number is not line_total]
+    # In "2 x 1.50" either number is a factor of 3.00; the price is the well-formed, later one.
+    for unit_price in sorted(unit_prices, key=lambda n: (n.is_well_formed, n.start), reverse=True):
+        for match in _QUANTITY_IN_TEXT.finditer(row.text):
+            quantity = Decimal(match[1].replace(",", "."))
+            error = abs(quantity * unit_price.value - line_total.value)
+            is_third_number = match.start() not in (unit_price.start, line_total.start) or (
+                line_total not in row.numbers and match.start() != unit_price.start
+            )
+            if is_third_number and error <= PRODUCT_TOLERANCE:
+                return quantity
+    return None
