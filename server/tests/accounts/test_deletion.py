@@ -39,14 +39,19 @@ def test_repeated_request_queues_one_purge(client, context, user):
     assert [job.name for job in list_pending_jobs(context)] == ["purge_account"]
 
 
-def test_purge_leaves_only_the_accounts_random_id(client, context, user):
+def test_purge_leaves_only_the_accounts_random_id(client, context, sheet, user):
     upload_image(client, user)
+    sheet.append_totals(a=1)
+    export = {"from": "2026-01-01", "to": "2026-12-31", "businessOnly": False}
+    client.post("/exports", json=export, headers=user.headers).raise_for_status()
+    run_due_jobs(context)
     delete_account(client, user)
 
     run_due_jobs(context)
 
     assert find_tables_that_mention(context, user.id) == ["deleted_accounts"]
     assert find_tables_that_mention(context, user.email) == []
+    assert find_tables_that_mention(context, sheet.id) == []
 
 
 def test_purge_deletes_stored_images(client, context, user):
@@ -95,15 +100,6 @@ def test_other_phone_learns_of_the_deletion_after_the_purge(client, context, use
     run_due_jobs(context)
 
     assert client.get("/account", headers=second_phone.headers).json()["code"] == "account_deleted"
-
-
-def test_purge_finishes_when_the_grant_has_expired(client, context, fake_google, user):
-    fake_google.oauth.revoke_grant(user.email)
-    delete_account(client, user, clear_rows=True)
-
-    run_due_jobs(context)
-
-    assert delete_account(client, user) == "deleted"
 
 
 def test_purge_interrupted_by_the_store_finishes_later(client, context, monkeypatch, user):

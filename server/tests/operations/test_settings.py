@@ -1,37 +1,24 @@
 import pytest
 from click.testing import CliRunner
-from cryptography.fernet import Fernet
 
 from sliprow.cli import main
 from sliprow.settings import Settings
-
-ENVIRONMENT = {
-    "DATABASE_URL": "postgresql://localhost/sliprow",
-    "PUBLIC_URL": "https://sliprow.example/",
-    "GOOGLE_CLIENT_ID": "client-id",
-    "GOOGLE_CLIENT_SECRET": "client-secret",
-    "SESSION_SECRET": "s" * 32,
-    "TOKEN_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-    "CELERY_BROKER_URL": "redis://localhost",
-    "MEDIA_STORE_URL": "file:///var/lib/sliprow",
-    "SMTP_URL": "smtps://localhost",
-    "MAIL_SENDER": "no-reply@sliprow.example",
-    "CONTACT_EMAIL": "privacy@sliprow.example",
-}
+from tests.support.processes import PRODUCTION_ENVIRONMENT
 
 
 def run_serve_command(**changes):
-    return CliRunner().invoke(main, ["serve"], env=ENVIRONMENT | changes)
+    return CliRunner().invoke(main, ["serve"], env=PRODUCTION_ENVIRONMENT | changes)
 
 
 def test_lists_are_read_from_comma_separated_variables(monkeypatch):
-    for name, value in (ENVIRONMENT | {"APP_REDIRECT_URIS": "a://auth, b://auth"}).items():
+    for name, value in PRODUCTION_ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
+    monkeypatch.setenv("APP_REDIRECT_URIS", "a://auth, b://auth")
 
     assert Settings().app_redirect_uris == ["a://auth", "b://auth"]
 
 
-@pytest.mark.parametrize("name", ENVIRONMENT)
+@pytest.mark.parametrize("name", PRODUCTION_ENVIRONMENT)
 def test_server_refuses_to_start_without_a_required_variable(name):
     result = run_serve_command(**{name: None})
 
