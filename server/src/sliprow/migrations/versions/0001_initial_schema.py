@@ -155,6 +155,7 @@ def upgrade() -> None:
         sa.Column("spreadsheet_id", sa.Text(), nullable=False),
         sa.Column("recreated_targets", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("displaced_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("reported_request_hash", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["accounts.id"],
