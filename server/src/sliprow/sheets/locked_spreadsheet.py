@@ -107,6 +107,7 @@ class LockedSpreadsheet:
         if new_ids := set(row_ids):
             for link in self._get_links():
                 link.displaced_ids = sorted(new_ids.union(link.displaced_ids))
+                link.reported_request_hash = None
 
     def _get_links(self) -> Sequence[SpreadsheetLink]:
         query = select(SpreadsheetLink).where(SpreadsheetLink.spreadsheet_id == self.state.id)

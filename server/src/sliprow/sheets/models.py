@@ -59,14 +59,23 @@ class SpreadsheetLink(Base):
     )
     recreated_targets: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     displaced_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # Identifies the request whose response last carried `displaced_ids`.
+    reported_request_hash: Mapped[str | None]
 
     def take_recreated_targets(self) -> list[Target]:
         targets, self.recreated_targets = self.recreated_targets, []
         return [Target(target) for target in targets]
 
-    def take_displaced_ids(self) -> list[str]:
-        row_ids, self.displaced_ids = self.displaced_ids, []
-        return row_ids
+    def acknowledge_displaced_ids(self, request_hash: str) -> None:
+        """A different request shows that the response arrived; a repeated one, that it was lost."""
+        if self.reported_request_hash not in (None, request_hash):
+            self.displaced_ids = []
+            self.reported_request_hash = None
+
+    def report_displaced_ids(self, request_hash: str) -> list[str]:
+        if self.displaced_ids:
+            self.reported_request_hash = request_hash
+        return self.displaced_ids
 
 
 class RowOwner(Base):

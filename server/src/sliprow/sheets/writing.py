@@ -1,5 +1,7 @@
 """Append, update and clear: from a request's records to its response."""
 
+import hashlib
+import json
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from typing import Any
@@ -71,7 +73,7 @@ def write_records(
         outcome = writer.write_rows(records.values, can_insert=can_insert)
         return [build_result(record.id, records, outcome) for record in request.records]
 
-    return run_write(context, user_session, request.spreadsheet_id, request.target, write)
+    return run_write(context, user_session, request, write)
 
 
 def clear_records(
@@ -87,7 +89,7 @@ def clear_records(
             for id_ in request.ids
         ]
 
-    return run_write(context, user_session, request.spreadsheet_id, request.target, clear)
+    return run_write(context, user_session, request, clear)
 
 
 def encode_records(
@@ -130,14 +132,21 @@ def build_result(row_id: str, records: EncodedRecords, outcome: WriteOutcome) ->
     return RecordResult(id=row_id, row=outcome.row_numbers[row_id], error=None)
 
 
+def hash_request(request: AppendRequest | UpdateRequest | ClearRequest) -> str:
+    """Hash the kind of request and its ids, which a retry repeats. Values are left out."""
+    row_ids = request.ids if isinstance(request, ClearRequest) else [record.id for record in request.records]
+    return hashlib.sha256(json.dumps([type(request).__name__, row_ids]).encode()).hexdigest()
+
+
 def run_write(
     context: AppContext,
     user_session: UserSession,
-    spreadsheet_id: str,
-    target: Target,
+    request: AppendRequest | UpdateRequest | ClearRequest,
     write: Callable[[LockedSpreadsheet], list[RecordResult]],
 ) -> WriteResponse:
     """Call `write` under the spreadsheet's lock, and tell the account's other phones."""
+    spreadsheet_id, target = request.spreadsheet_id, request.target
+    request_hash = hash_request(request)
 
     def run(client: GoogleClient) -> WriteResponse:
         with lock_spreadsheet(context, spreadsheet_id) as session:
@@ -146,6 +155,8 @@ def run_write(
             state = get_spreadsheet_state(session, spreadsheet_id)
             if state.is_trashed:
                 raise create_trashed_error()
+            link = session.get_one(SpreadsheetLink, (account.id, spreadsheet_id))
+            link.acknowledge_displaced_ids(request_hash)
             marker_id = state.marker_id
             results = write(LockedSpreadsheet(client, session, state))
             if state.marker_id != marker_id:
@@ -153,13 +164,12 @@ def run_write(
             if any(result.error is None for result in results):
                 event = RowsChangedEvent(target=target)
                 publish_event(session, account.id, event, excluded_session_id=user_session.id)
-            link = session.get_one(SpreadsheetLink, (account.id, spreadsheet_id))
             return WriteResponse(
                 row=results[0].row,
                 sheet_id=state.tabs[target].sheet_id if target in state.tabs else None,
                 results=results,
                 recreated_targets=link.take_recreated_targets(),
-                displaced_ids=link.take_displaced_ids(),
+                displaced_ids=link.report_displaced_ids(request_hash),
             )
 
     require_linked(user_session.account, spreadsheet_id)
