@@ -1,12 +1,37 @@
 import type { RecordWriter } from '@/data/database';
-import type { OutboxJob } from '@/domain/records';
+import type { CaptureImage, OutboxJob } from '@/domain/records';
 
 import type { AccountContext } from '../context';
+import { getErrorCode, type FailureCode } from '../errors';
 import { uploadImage } from '../images';
 import { enqueueMediaDeletion } from './enqueue';
 
+const FILE_REFUSALS: FailureCode[] = [
+  'body_too_large',
+  'file_empty',
+  'file_too_large',
+  'not_an_image',
+  'too_many_pixels',
+];
+
 function isImageLinkWritten({ target, op }: OutboxJob): boolean {
   return op === 'append' && target !== 'Messages' && target !== 'Contacts';
+}
+
+/**
+ * Resolves with null if the server cannot use the file. Review has already said so, and the user
+ * saved the fields all the same: the row is written without this image, and the file stays.
+ */
+async function uploadUnlessRefused(
+  account: AccountContext,
+  image: CaptureImage,
+): Promise<string | null> {
+  try {
+    return await uploadImage(account, image);
+  } catch (error) {
+    if (FILE_REFUSALS.includes(getErrorCode(error))) return null;
+    throw error;
+  }
 }
 
 function storeMediaKey(
@@ -46,7 +71,8 @@ export async function uploadJobImages(
     if (image.mediaKey !== null) {
       mediaKeys.push(image.mediaKey);
     } else if (fileName !== null && (await account.device.files.exists(fileName))) {
-      const mediaKey = await uploadImage(account, image);
+      const mediaKey = await uploadUnlessRefused(account, image);
+      if (mediaKey === null) continue;
       await account.database.write((writer) =>
         storeMediaKey(writer, capture.id, fileName, mediaKey),
       );

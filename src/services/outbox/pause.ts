@@ -9,6 +9,8 @@ const PAUSE_REASONS: Partial<Record<FailureCode, PauseReason>> = {
   unreachable: 'unreachable',
   google_quota_exceeded: 'quota',
   rate_limited: 'quota',
+  spreadsheet_busy: 'quota',
+  google_api_disabled: 'unreachable',
   storage_full: 'storageFull',
   unauthenticated: 'signInExpired',
   google_access_expired: 'signInExpired',

@@ -13,15 +13,12 @@ const MAX_ATTEMPT_COUNT = 8;
 /** Refusals that sending the same request again cannot change. */
 const PERMANENT_FAILURES: FailureCode[] = [
   'body_too_large',
-  'file_empty',
-  'file_too_large',
-  'invalid_record',
   'invalid_request',
-  'not_an_image',
-  'protected_range',
+  'range_protected',
   'row_not_found',
+  'spreadsheet_full',
   'storage_limit_reached',
-  'too_many_pixels',
+  'tab_conflict',
 ];
 
 /** Returns the job after one more failed attempt. */

@@ -148,13 +148,13 @@ test('a rejected record does not fail its batch', async () => {
   const { account, server } = await createTestApp();
   await saveCard(account, 'c1');
   await saveCard(account, 'c2');
-  server.spreadsheet.recordErrors.set('c1', 'protected_range');
+  server.spreadsheet.recordErrors.set('c1', 'range_protected');
 
   await flushOutbox(account);
 
   expect(account.database.get('captures', 'c1')).toMatchObject({
     status: 'failed',
-    error: 'protected_range',
+    error: 'range_protected',
   });
   expect(account.database.get('captures', 'c2').status).toBe('synced');
 });
@@ -171,11 +171,21 @@ test('a record that makes the whole request invalid is isolated', async () => {
   expect(account.database.list('jobs')).toMatchObject([{ recordId: 'message-4' }]);
 });
 
-test('a refused image fails only its own capture', async () => {
+test('a file that the server cannot read does not keep its row from being written', async () => {
+  const { account, server } = await createTestApp();
+  await saveCard(account, 'c1', {}, [await createLocalImage(account)]);
+  server.interceptOnce('POST /media', () => refuse('not_an_image'));
+
+  await flushOutbox(account);
+
+  expect(server.spreadsheet.tabs.BusinessCards).toMatchObject([{ id: 'c1', mediaKeys: [] }]);
+});
+
+test('a failed upload holds back only its own capture', async () => {
   const { account, server } = await createTestApp();
   await saveCard(account, 'c1', {}, [await createLocalImage(account)]);
   await saveCard(account, 'c2', {}, [await createLocalImage(account)]);
-  server.interceptOnce('POST /media', () => refuse('not_an_image'));
+  server.interceptOnce('POST /media', () => refuse('timeout'));
 
   await flushOutbox(account);
 
