@@ -35,6 +35,7 @@ export async function createFiles(): Promise<Files> {
       uris.delete(fileName);
     },
     exists: async (fileName) => uris.has(fileName),
+    listFileNames: async () => [...uris.keys()],
     getUri: (fileName) => uris.get(fileName) ?? `blob:${location.origin}/${fileName}`,
     hash: async (fileName) => hashBytes(await (await readFile(fileName)).arrayBuffer(), 'hex'),
     createUploadPart: async (fileName, mimeType) =>

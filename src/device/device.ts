@@ -107,6 +107,7 @@ export interface Files {
   /** Does nothing if the file does not exist. */
   remove(fileName: string): Promise<void>;
   exists(fileName: string): Promise<boolean>;
+  listFileNames(): Promise<string[]>;
   /** A URI that an image view or `Images` can open. */
   getUri(fileName: string): string;
   /** A digest of the file's content. */

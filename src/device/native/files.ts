@@ -1,9 +1,16 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../device';
 
+/** A directory of its own, because native libraries also write to the documents directory. */
+function getDirectory(): Directory {
+  const directory = new Directory(Paths.document, 'captures');
+  if (!directory.exists) directory.create();
+  return directory;
+}
+
 function getFile(fileName: string): File {
-  return new File(Paths.document, fileName);
+  return new File(getDirectory(), fileName);
 }
 
 export const files: Files = {
@@ -20,6 +27,10 @@ export const files: Files = {
     if (file.exists) file.delete();
   },
   exists: async (fileName) => getFile(fileName).exists,
+  listFileNames: async () =>
+    getDirectory()
+      .list()
+      .map((entry) => entry.name),
   getUri: (fileName) => getFile(fileName).uri,
   hash: async (fileName) => getFile(fileName).digest('SHA-256'),
   // React Native's XMLHttpRequest streams a `{uri}` part from disk; the DOM types know only Blob.

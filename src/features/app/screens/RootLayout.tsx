@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'e
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components';
 import { selectAppStage, type AppStage } from '@/data/selectors';
@@ -35,43 +36,45 @@ export function RootLayout(): ReactElement {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
-      <ToastProvider>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            animation: isMotionReduced ? 'fade' : 'ios_from_right',
-          }}
-        >
-          <Stack.Protected guard={stage === 'home'} redirectTo={redirectTo}>
-            <Stack.Screen name="(tabs)" options={stageOptions} />
-            <Stack.Screen name="camera" options={formOptions} />
-            <Stack.Screen name="crop" options={formOptions} />
-            <Stack.Screen name="review/[id]" options={formOptions} />
-            <Stack.Screen name="captures/[id]" />
-            <Stack.Screen name="spending" />
-            <Stack.Screen name="transactions/[id]" />
-            <Stack.Screen name="paste-message" options={formOptions} />
-            <Stack.Screen name="settings/spreadsheet" options={formOptions} />
-            <Stack.Screen name="settings/export" options={formOptions} />
-            <Stack.Screen name="settings/permissions" />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'signedOut'} redirectTo={redirectTo}>
-            <Stack.Screen name="welcome" options={stageOptions} />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'spreadsheetSetup'} redirectTo={redirectTo}>
-            <Stack.Screen name="setup/spreadsheet" options={stageOptions} />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'permissionsSetup'} redirectTo={redirectTo}>
-            <Stack.Screen name="setup/permissions" options={stageOptions} />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'deletingAccount'} redirectTo={redirectTo}>
-            <Stack.Screen name="deleting-account" options={stageOptions} />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'unavailable'} redirectTo={redirectTo}>
-            <Stack.Screen name="unavailable" options={stageOptions} />
-          </Stack.Protected>
-        </Stack>
-      </ToastProvider>
+      <SafeAreaProvider>
+        <ToastProvider>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              animation: isMotionReduced ? 'fade' : 'ios_from_right',
+            }}
+          >
+            <Stack.Protected guard={stage === 'home'} redirectTo={redirectTo}>
+              <Stack.Screen name="(tabs)" options={stageOptions} />
+              <Stack.Screen name="camera" options={formOptions} />
+              <Stack.Screen name="crop" options={formOptions} />
+              <Stack.Screen name="review/[id]" options={formOptions} />
+              <Stack.Screen name="captures/[id]" />
+              <Stack.Screen name="spending" />
+              <Stack.Screen name="transactions/[id]" />
+              <Stack.Screen name="paste-message" options={formOptions} />
+              <Stack.Screen name="settings/spreadsheet" options={formOptions} />
+              <Stack.Screen name="settings/export" options={formOptions} />
+              <Stack.Screen name="settings/permissions" />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'signedOut'} redirectTo={redirectTo}>
+              <Stack.Screen name="welcome" options={stageOptions} />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'spreadsheetSetup'} redirectTo={redirectTo}>
+              <Stack.Screen name="setup/spreadsheet" options={stageOptions} />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'permissionsSetup'} redirectTo={redirectTo}>
+              <Stack.Screen name="setup/permissions" options={stageOptions} />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'deletingAccount'} redirectTo={redirectTo}>
+              <Stack.Screen name="deleting-account" options={stageOptions} />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'unavailable'} redirectTo={redirectTo}>
+              <Stack.Screen name="unavailable" options={stageOptions} />
+            </Stack.Protected>
+          </Stack>
+        </ToastProvider>
+      </SafeAreaProvider>
     </NavigationThemeProvider>
   );
 }
