@@ -1,9 +1,7 @@
 import { parseBankAlert } from '@/domain/bank-alerts';
 import type { MessageFilter } from '@/domain/records';
 
-import { isPhoneNumber, matchesSender } from './senders';
-
-const MIN_SUBSCRIBER_NUMBER_LENGTH = 10;
+import { matchesSender } from './senders';
 
 /** An inbox message whose one-time codes and card numbers are already masked. */
 export interface MaskedMessage {
@@ -14,13 +12,7 @@ export interface MaskedMessage {
 }
 
 export function isBankAlert({ sender, body }: MaskedMessage, region: string | null): boolean {
-  const alert = parseBankAlert({ sender, body, region });
-  if (!alert) return false;
-
-  // "I paid $20 at the bar" from a friend reads like an alert, but names no account or balance.
-  const isSubscriberNumber =
-    isPhoneNumber(sender) && sender.replace(/\D/g, '').length >= MIN_SUBSCRIBER_NUMBER_LENGTH;
-  return !isSubscriberNumber || alert.accountLast4 !== null || alert.balance !== null;
+  return parseBankAlert({ sender, body, region }) !== null;
 }
 
 export function matchesFilter(

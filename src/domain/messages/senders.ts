@@ -13,7 +13,7 @@ function cleanSender(text: string): string {
   return text.replace(BIDI_MARKS, '').trim();
 }
 
-export function isPhoneNumber(text: string): boolean {
+function isPhoneNumber(text: string): boolean {
   return PHONE_NUMBER.test(cleanSender(text));
 }
 

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectOutboxSummary, selectSyncSettings } from '@/data/selectors';
 import type { RootState } from '@/data/store';
 import { getCurrentFilter } from '@/domain/messages';
-import { REMOVED_MARKER, type MessageFilter } from '@/domain/records';
+import { REMOVED_MARKER, type MessageFilter, type SheetTarget } from '@/domain/records';
 
 /** Android's battery saving delays background work by hours; a whole day means that it stopped. */
 const MAX_BACKGROUND_GAP_MS = 24 * 60 * 60_000;
@@ -39,3 +39,12 @@ export const selectSyncedContactCount = createSelector(
   (contacts): number =>
     contacts.count(({ sheetRow, updatedAt }) => sheetRow !== null && updatedAt !== REMOVED_MARKER),
 );
+
+/** The error code of one of the failed jobs of `target`. */
+export function selectFailureCode(state: RootState, target: SheetTarget): string | null {
+  if (selectOutboxSummary(state).failed[target] === 0) return null;
+  const failedJob = state.records.jobs.find(
+    (job) => job.target === target && job.nextAttemptAt === null,
+  );
+  return failedJob?.error ?? null;
+}

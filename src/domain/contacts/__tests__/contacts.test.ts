@@ -70,13 +70,13 @@ describe('matchContacts', () => {
     expect(findRows([createContact('31', 'Ben', ['222'])], [removedRow])).toEqual([undefined]);
   });
 
-  it('uses every row exactly once, as a match or as unmatched', () => {
+  it('uses every row exactly once, as a match or as unmatched', async () => {
     const contactArgs = fc.tuple(
       fc.constantFrom('1', '2', '3'),
       fc.constantFrom('Ana', 'Ben'),
       fc.subarray(['111', '222', '333']),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(contactArgs), fc.array(contactArgs), (contactsArgs, rowsArgs) => {
         const rows = rowsArgs.map((args) => createRow(...args));
         const contacts = contactsArgs.map((args) => createContact(...args));

@@ -29,10 +29,10 @@ describe('matchesSender', () => {
     expect(matchesSender(entry, sender, 'US')).toBe(false);
   });
 
-  it('matches a number however its digits are grouped', () => {
+  it('matches a number however its digits are grouped', async () => {
     const separator = fc.constantFrom('', ' ', '-', '.');
     const groupedDigits = fc.array(fc.tuple(fc.nat(9), separator), { minLength: 3, maxLength: 12 });
-    fc.assert(
+    await fc.assert(
       fc.property(groupedDigits, (pairs) => {
         const sender = pairs.map(([digit]) => digit).join('');
         expect(matchesSender(pairs.flat().join(''), sender, null)).toBe(true);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, Dialog } from '@/components';
 import { commonStrings } from '@/strings/common';
+import { getFailureMessage } from '@/strings/errors';
 import { syncStrings } from '@/strings/sync';
 
 import { useContactsCard } from '../hooks/useContactsCard';
@@ -46,6 +47,7 @@ export function ContactsCard(): ReactElement {
         <Banner
           tone="error"
           title={strings.formatFailed(card.failedCount)}
+          message={getFailureMessage(card.failureCode)}
           action={{ label: syncStrings.retry, onPress: card.retryFailed }}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Row, RowGroup } from '@/components';
 import { Text } from '@/design-system';
+import { getFailureMessage } from '@/strings/errors';
 import { syncStrings } from '@/strings/sync';
 
 import { useMessagesCard } from '../hooks/useMessagesCard';
@@ -56,7 +57,7 @@ export function MessagesCard(): ReactElement {
         <Banner
           tone="error"
           title={strings.formatFailed(card.failedCount)}
-          message={strings.formatFailedSenders(card.failedSenders)}
+          message={`${strings.formatFailedSenders(card.failedSenders)} ${getFailureMessage(card.failureCode)}`}
           action={{ label: syncStrings.retry, onPress: card.retryFailed }}
         />
       )}

@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 
-import { updateSyncSettings } from '@/data/database';
 import { selectSyncSettings } from '@/data/selectors';
 import { useAsyncAction } from '@/features/app';
 import { useAccount, useAppSelector } from '@/hooks';
-import { enqueueAllTransactions, selectTransactionCount } from '@/services/account-book';
+import { selectTransactionCount, setAccountBookEnabled } from '@/services/account-book';
 
 interface AccountBookCardModel {
   isOn: boolean;
@@ -17,11 +16,8 @@ interface AccountBookCardModel {
 export function useAccountBookCard(): AccountBookCardModel {
   const account = useAccount();
   const router = useRouter();
-  const setEnabled = useAsyncAction((accountBookEnabled: boolean) =>
-    account.database.write((writer) => {
-      updateSyncSettings(writer, { accountBookEnabled });
-      if (accountBookEnabled) enqueueAllTransactions(writer);
-    }),
+  const setEnabled = useAsyncAction((isEnabled: boolean) =>
+    setAccountBookEnabled(account, isEnabled),
   );
   return {
     isOn: useAppSelector((state) => selectSyncSettings(state).accountBookEnabled),

@@ -11,7 +11,7 @@ import { runUnattended } from '@/services/errors';
 import { retryFailedJobs } from '@/services/outbox';
 import { syncStrings } from '@/strings/sync';
 
-import { selectSyncedContactCount } from '../selectors';
+import { selectFailureCode, selectSyncedContactCount } from '../selectors';
 
 interface ContactsCardModel {
   permission: PermissionControls;
@@ -20,6 +20,7 @@ interface ContactsCardModel {
   syncedCount: number;
   lastSyncAt: string | null;
   failedCount: number;
+  failureCode: string | null;
   isConsentVisible: boolean;
   closeConsent(): void;
   agree(): void;
@@ -60,6 +61,7 @@ export function useContactsCard(): ContactsCardModel {
     syncedCount: useAppSelector(selectSyncedContactCount),
     lastSyncAt: lastContactsSyncAt,
     failedCount: useAppSelector((state) => selectOutboxSummary(state).failed.Contacts),
+    failureCode: useAppSelector((state) => selectFailureCode(state, 'Contacts')),
     isConsentVisible,
     closeConsent: () => setIsConsentVisible(false),
     agree: () => agree.run(),

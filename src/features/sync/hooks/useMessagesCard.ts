@@ -13,6 +13,7 @@ import { syncStrings } from '@/strings/sync';
 
 import {
   selectFailedSenders,
+  selectFailureCode,
   selectHasBackgroundStopped,
   selectLoggedMessageCount,
   selectMessageFilter,
@@ -28,6 +29,7 @@ interface MessagesCardModel {
   loggedCount: number;
   lastSyncAt: string | null;
   failedCount: number;
+  failureCode: string | null;
   failedSenders: string[];
   hasBackgroundStopped: boolean;
   isImportVisible: boolean;
@@ -64,6 +66,7 @@ export function useMessagesCard(): MessagesCardModel {
     loggedCount: useAppSelector(selectLoggedMessageCount),
     lastSyncAt: useAppSelector((state) => selectSyncSettings(state).lastSmsSyncAt),
     failedCount: useAppSelector((state) => selectOutboxSummary(state).failed.Messages),
+    failureCode: useAppSelector((state) => selectFailureCode(state, 'Messages')),
     failedSenders: useAppSelector(selectFailedSenders),
     hasBackgroundStopped: useAppSelector(selectHasBackgroundStopped),
     isImportVisible,
