@@ -87,7 +87,11 @@ export function assignLinks(candidates: readonly EntryPair[]): Map<string, Entry
   );
   const links = new Map<string, EntryLink>();
   for (const { receipt, alert } of selectBestPairs(candidates)) {
-    const isSingle = candidateCounts[receipt.id] === 1 && candidateCounts[alert.id] === 1;
+    // A rejected alert was a candidate too, so the one that remains is not the only one.
+    const isSingle =
+      candidateCounts[receipt.id] === 1 &&
+      candidateCounts[alert.id] === 1 &&
+      receipt.rejectedIds.length === 0;
     const wasMerged = isMerged(receipt) && receipt.link?.partnerId === alert.id;
     const status = isSingle || wasMerged ? 'matched' : 'ambiguous';
     links.set(receipt.id, { partnerId: alert.id, status });

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick, pickBy } from 'es-toolkit';
 
 import type { RecordReader, RecordWriter } from '@/data/database';
 import {
@@ -56,7 +56,10 @@ export function changeTransaction(
   const transaction = getTransaction(entries, id);
   if (!entry || !transaction) return;
   const partner = findMergedPartner(entries, entry);
-  const { merchant = entry.merchant, ...bookkeeping } = changes;
+  const { merchant = entry.merchant, ...bookkeeping } = pickBy(
+    changes,
+    (value, key) => value !== transaction[key],
+  );
   const { category = transaction.category, type = transaction.type } = bookkeeping;
 
   if (category !== transaction.category) {

@@ -21,7 +21,7 @@ export function getRow(entries: EntryLookup, id: string): TransactionRow | null 
     // The Summary tab must leave out what the app's total leaves out.
     type: transaction.isAwaitingMatch ? 'excluded' : transaction.type,
     category,
-    account,
+    account: account ?? '',
     business: transaction.isBusiness,
     note,
     sourceIds: getSourceIds(transaction),

@@ -1,4 +1,4 @@
-import { pick, uniq } from 'es-toolkit';
+import { isEqual, pick, uniq } from 'es-toolkit';
 
 import { getSyncSettings, type RecordReader, type RecordWriter } from '@/data/database';
 import {
@@ -41,7 +41,7 @@ function getMoneyValues(
   values: TransactionRow,
 ): Pick<BookEntry, 'date' | 'amount' | 'currency' | 'account'> {
   const amount = normalizeAmount(getAbsoluteAmount(values.amount), values.currency);
-  return { ...pick(values, ['date', 'currency', 'account']), amount };
+  return { date: values.date, currency: values.currency, account: values.account || null, amount };
 }
 
 function importEntry(
@@ -97,10 +97,14 @@ function adoptRow(editor: BookEditor, row: SheetRow): void {
   const { alert, isAwaitingMatch } = transaction;
   const moneyEntryId = alert?.id ?? id;
   const repeatIds = uniq([...(alert?.repeatIds ?? []), ...messageIds.slice(1)]);
-  const isMoneyChanged = getMoneyValues(values).amount !== transaction.amount;
-  // A retyped amount must not undo the match.
+  const money = getMoneyValues(values);
+  const isMoneyChanged = !isEqual(
+    money,
+    pick(transaction, ['date', 'amount', 'currency', 'account']),
+  );
+  // A retyped amount or date must not undo the match.
   if (alert && origin === 'receipt' && isMoneyChanged) confirmPair(editor, id, alert.id);
-  editor.update(moneyEntryId, { ...getMoneyValues(values), repeatIds });
+  editor.update(moneyEntryId, { ...money, repeatIds });
   editor.update(id, { hasRow: true });
   changeTransaction(editor, id, {
     ...pick(values, ['merchant', 'category', 'note']),
