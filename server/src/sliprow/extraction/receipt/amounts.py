@@ -1,6 +1,7 @@
 """Reads amounts of money in the number format of one receipt."""
 
 import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
@@ -10,6 +11,8 @@ from sliprow.extraction.receipt.locale_facts import groups_digits_with_spaces
 from sliprow.extraction.receipt.text import CJK_RANGE
 
 MAX_INTEGER_DIGITS = 9
+# Table, order and till numbers also end lines, but never outnumber real prices by more than this.
+MAX_INTEGERS_PER_PRICE = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,7 +46,9 @@ _SPACED_DECIMALS = re.compile(r"(?<![\d.,])(\d[\d.,]*?) ?([.,]) ?(\d{2,3})(?=\D{
 _LOST_SEPARATOR = re.compile(r"^(\D{0,3}\d{1,4})[ -](\d\d)$")
 _LOST_DECIMALS = re.compile(r"(?<![\d.,])(\d{1,4}[.,])$")
 _DASH_DECIMALS = re.compile(r"(?<=\d)[.,:] ?-{1,2}(?!\d)|(?<=\d)/[-=]")
-_SPACED_GROUPS = re.compile(r"(?<![\w.,])\d{1,3}(?: \d{3})+(?=(?:[.,]\d{2,3})?\D{0,6}$)")
+_SPACED_GROUPS = re.compile(
+    r"(?<![\d.,])(?<![^\W\d]{2})\d{1,3}(?: \d{3})+(?=(?:[.,]\d{2,3})?\D{0,6}$)"
+)
 _NUMBER = re.compile(r"(?<![\d])(?:\d+(?:[.,']\d+)*|(?<![\w.])\.\d\d(?!\d))")
 _NOT_MONEY_BEFORE = re.compile(r"(?:\d[/:-]|#|(?<![A-Za-z])[Nn][Oo°º][.: ]{0,3})$")
 _NOT_MONEY_AFTER = re.compile(
@@ -52,23 +57,33 @@ _NOT_MONEY_AFTER = re.compile(
 _MINUS_BEFORE = re.compile(r"(?:^|[^\w-]|(?<=[A-Z]{2}))(?:-(?:[^\w ]|[A-Z]{1,3} ?)?|^- |[▲△])$")
 _SIGN_BEFORE = re.compile(r"(?:[$€£¥₡-₿฿]|\b(?:Rs|Rp|RM|RP|RS)\.?) ?$")
 _LETTER_BEFORE = re.compile(rf"[^\W\d{CJK_RANGE}]$")
-_LINE_END_PRICE = re.compile(r"(?<![\d/:.,-])\d[\d.,']*?(?:[.,](\d{1,3}))?(?: ?[^\d%]{1,4})?$")
+# A number may be followed by a currency or a tax code, which some tills print as a digit.
+_LINE_END_NUMBER = re.compile(
+    r"(?<![\d/:.,-])\d[\d.,']*?(?:[.,](\d{1,3})(?: \d\d?)?)?(?: ?[^\d%]{1,4})?$"
+)
+_TAX_CODE = re.compile(r" [A-E]00$")
 
 
 def detect_number_format(
     lines: Sequence[Line], currency_decimal_count: int, country: str
 ) -> NumberFormat:
     """Choose the decimal count by the numbers that end lines: tills often omit unused decimals."""
-    groups_with_spaces = groups_digits_with_spaces(country)
-    matches = [_LINE_END_PRICE.search(repair_numbers(line.text)) for line in lines]
-    fraction_lengths = [len(match[1] or "") for match in matches if match]
-    one_count, two_count, three_count = (fraction_lengths.count(length) for length in (1, 2, 3))
-    if currency_decimal_count == 3 and three_count >= two_count:
-        return NumberFormat(3, groups_with_spaces)
-    if one_count > max(two_count, three_count, 1):
-        return NumberFormat(1, groups_with_spaces)
-    has_decimals = two_count > three_count and two_count * 8 >= fraction_lengths.count(0)
-    return NumberFormat(2 if has_decimals else 0, groups_with_spaces)
+    counts = Counter(_count_last_decimals(repair_numbers(line.text)) for line in lines)
+    if currency_decimal_count == 3 and counts[3] >= counts[2]:
+        decimal_count = 3
+    elif counts[1] > max(counts[2], counts[3], 1):
+        decimal_count = 1
+    elif counts[2] > counts[3] and counts[2] * MAX_INTEGERS_PER_PRICE >= counts[0]:
+        decimal_count = 2
+    else:
+        decimal_count = 0
+    return NumberFormat(decimal_count, groups_digits_with_spaces(country))
+
+
+def _count_last_decimals(text: str) -> int | None:
+    """Return how many digits follow the last separator of the number that ends `text`."""
+    match = _LINE_END_NUMBER.search(text)
+    return len(match[1] or "") if match else None
 
 
 def repair_numbers(text: str) -> str:
@@ -112,7 +127,7 @@ def parse_number(text: str, decimal_count: int) -> tuple[Decimal, int] | None:
 
 
 def _repair_cell(cell: Cell, line: Line, number_format: NumberFormat) -> str:
-    text = repair_numbers(cell.text)
+    text = _TAX_CODE.sub("", repair_numbers(cell.text))
     if number_format.decimal_count == 2 and cell is not line.cells[0]:
         text = _LOST_DECIMALS.sub(r"\g<1>00", _LOST_SEPARATOR.sub(r"\1.\2", text))
     if number_format.groups_with_spaces:

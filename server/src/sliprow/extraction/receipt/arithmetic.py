@@ -46,7 +46,9 @@ def _follow_base(base: Decimal, later_entries: Sequence[Entry]) -> Iterator[Step
             used = _find_adjustments(adjustments, entry.value - base)
             if used:
                 yield Step(base, used, entry)
-        if entry.role in ADJUSTMENT_ROLES and 0 < entry.value != base:
+        # On curled paper a tax can line up with the label of the total below it.
+        is_misplaced = entry.role is Role.TOTAL and entry.value <= base * MAX_TAX_RATE
+        if (entry.role in ADJUSTMENT_ROLES or is_misplaced) and 0 < entry.value != base:
             adjustments.append(entry)
         if len(adjustments) > MAX_ADJUSTMENT_COUNT:
             return

@@ -1,7 +1,7 @@
 """Infers the country from what a receipt prints, with the phone's region as a weaker hint."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Callable, Hashable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
@@ -10,14 +10,16 @@ from babel import Locale
 
 from sliprow.extraction.layout import Line
 from sliprow.extraction.receipt.currency_signs import COUNTRIES_BY_CURRENCY, CurrencySign
-from sliprow.extraction.receipt.locale_facts import COUNTRIES, COUNTRY_DATA, get_locale
+from sliprow.extraction.receipt.locale_facts import COUNTRIES, COUNTRY_DATA
 from sliprow.extraction.receipt.text import strip_accents
 from sliprow.extraction.receipt.vocabulary import LANGUAGES
 
 MARK_SCORE = 3.0
 CLUE_SCORE = 2.0
 HINT_SCORE = 1.5
+LOCAL_SIGN_SCORE = 0.8
 MAX_LANGUAGE_SCORE = 4.0
+MIN_PRINTED_SCORE = 1.0
 # Breaks ties in favour of the first country of a list, which is the most likely one.
 FIRST_COUNTRY_BONUS = 0.1
 DEFAULT_COUNTRY = "US"
@@ -40,7 +42,7 @@ class CountryGuess:
 
         The result is zero if nothing that is printed points to this country.
         """
-        if self.printed_scores.get(self.code, 0) < 1:
+        if self.printed_scores.get(self.code, 0) < MIN_PRINTED_SCORE:
             return 0.0
         fact = get_fact(self.code)
         rivals = sorted([*self.printed_scores, self.hint or self.code], key=self.get_score)
@@ -53,13 +55,12 @@ def _compile_words(pattern: str) -> re.Pattern[str]:
 
 
 def _index_country_names() -> dict[str, str]:
-    """Map the English and the native name of each country that the data files know to its code."""
-    known = {*COUNTRY_DATA["marks"], *(c for item in LANGUAGES.values() for c in item.countries)}
-    return {
-        strip_accents(locale.territories[country]).upper(): country
-        for country in sorted(known)
-        for locale in (Locale("en"), get_locale(country))
-    }
+    """Map the English and the native name of each country to its code."""
+    names = {Locale("en").territories[country]: country for country in sorted(COUNTRIES)}
+    for language in LANGUAGES.values():
+        territories = Locale(language.code).territories
+        names |= {territories[country]: country for country in language.countries}
+    return {strip_accents(name).upper(): country for name, country in names.items()}
 
 
 _PATTERNS: list[tuple[re.Pattern[str], Evidence]] = [
@@ -73,7 +74,8 @@ _PATTERNS: list[tuple[re.Pattern[str], Evidence]] = [
     ),
 ]
 _COUNTRIES_BY_NAME = _index_country_names()
-_COUNTRY_NAME = _compile_words("|".join(map(re.escape, _COUNTRIES_BY_NAME)))
+# A country ends an address; elsewhere it is a name or a dish ("China Garden", "Roast turkey").
+_ADDRESS_END = re.compile(r"(?:^|[,-] ?|\d )([A-Z][A-Z ]+?)[ \d.]*$", re.MULTILINE)
 _PRICE = re.compile(r"\d[.,]\d\d\b")
 _DOMAIN_SUFFIX = re.compile(r"(?:WWW\.|@|//)[A-Z\d.-]{3,}\.([A-Z]{2})(?![A-Z\d.])")
 _INTERNATIONAL_PHONE = re.compile(r"\+ ?\d[\d ()./-]{7,18}\d")
@@ -102,7 +104,14 @@ def infer_country(
             scores[country] += score
     hint = region.upper() if region and region.upper() in COUNTRIES else None
     guess = CountryGuess(hint or DEFAULT_COUNTRY, dict(scores), hint)
-    return CountryGuess(max([guess.code, *scores], key=guess.get_score), dict(scores), hint)
+    return CountryGuess(
+        max(
+            [guess.code, *(c for c in scores if scores[c] >= MIN_PRINTED_SCORE)],
+            key=guess.get_score,
+        ),
+        dict(scores),
+        hint,
+    )
 
 
 def _find_language_evidence(language_scores: dict[str, float]) -> Iterator[Evidence]:
@@ -114,11 +123,9 @@ def _find_language_evidence(language_scores: dict[str, float]) -> Iterator[Evide
 
 
 def _find_currency_evidence(signs: Iterable[CurrencySign]) -> Iterator[Evidence]:
-    printed_codes = [sign.codes for sign in signs if not sign.is_local]
-    for codes in dict.fromkeys(printed_codes):
-        countries = [country for code in codes for country in _list_users(code)]
-        is_repeated = printed_codes.count(codes) > 1
-        yield list(dict.fromkeys(countries)), MARK_SCORE if is_repeated else CLUE_SCORE
+    for (codes, is_local), count in Counter((sign.codes, sign.is_local) for sign in signs).items():
+        countries = list(dict.fromkeys(country for code in codes for country in _list_users(code)))
+        yield countries, LOCAL_SIGN_SCORE if is_local else MARK_SCORE if count > 1 else CLUE_SCORE
 
 
 def _list_users(currency: str) -> list[str]:
@@ -131,7 +138,11 @@ def _find_pattern_evidence(text: str) -> Iterator[Evidence]:
 
 
 def _find_name_evidence(text: str) -> Iterator[Evidence]:
-    named = {_COUNTRIES_BY_NAME[name] for name in _COUNTRY_NAME.findall(text)}
+    named = {
+        _COUNTRIES_BY_NAME[name]
+        for name in _ADDRESS_END.findall(text)
+        if name in _COUNTRIES_BY_NAME
+    }
     suffixes = {"GB" if suffix == "UK" else suffix for suffix in _DOMAIN_SUFFIX.findall(text)}
     for country in (*sorted(named), *sorted(suffixes & COUNTRIES)):
         yield [country], CLUE_SCORE

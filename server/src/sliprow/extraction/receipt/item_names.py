@@ -16,8 +16,9 @@ UNIT = r"(?i:kg|g|lbs?|l|pcs?|pk|pkt|ea|each|stk?|un|und|unit|x|[个個点份件
 LEADING_QUANTITY = re.compile(r"^(\d{1,2}(?:[.,]\d{1,3})?)(?: ?[xX*] |[xX*](?=[A-Z])| (?=\S))")
 _LEADING_CODE = re.compile(r"^(?:[A-Z] |\d{1,3} (?=\d{5}))?\d{4,}[ -]*")
 _TRAILING_NOISE = re.compile(
-    rf" ?\d{{8,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$|[%*]\d\d?$| \d\d?%$"
+    rf" ?\d{{8,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$| %\d*$| \d\d?%$"
 )
+_TRAILING_SIGN = re.compile(r"(?: (?:R|Rp|RM|Rs\.?|kr))?[ *$€£¥₹]*$")
 _UNITS = re.compile(rf"(?<![A-Za-z]){UNIT}(?![A-Za-z])")
 _PADDING = " -*:.#@=($€£¥"
 _OPEN_ENDINGS = (",", "&", "+", "/", "-", " with", " and")
@@ -25,7 +26,7 @@ _OPEN_ENDINGS = (",", "&", "+", "/", "-", " with", " and")
 
 def read_name(row: Row) -> str:
     """Return the words of `row` without codes, quantities and prices, or "" if it has none."""
-    text = row.text[: _find_numeric_columns(row)].rstrip(" $€£¥")
+    text = _TRAILING_SIGN.sub("", row.text[: _find_numeric_columns(row)])
     text = LEADING_QUANTITY.sub("", _LEADING_CODE.sub("", text))
     name = _TRAILING_NOISE.sub("", _LEADING_CODE.sub("", text)).strip(_PADDING)
     letter_count = count_letters(_UNITS.sub("", remove_currency_signs(name)))
@@ -84,4 +85,6 @@ def _is_cut_off(row: Row, row_below: Row) -> bool:
     later_cells = [other for other in row.line.cells if other.left > cell.left]
     word_width = (len(row_below.text.split()[0]) + 2) * _measure_character_width(cell)
     is_full = bool(later_cells) and cell.right + word_width > later_cells[0].left
-    return cell.text.endswith(_OPEN_ENDINGS) or (is_full and not row_below.numbers)
+    return cell.text.endswith(_OPEN_ENDINGS) or (
+        is_full and not row_below.numbers and not row_below.label.concepts
+    )

@@ -35,7 +35,7 @@ BOILERPLATE = {
 _DOMAIN = re.compile(r"(?i)(?:www\.|@|//)([a-z\d-]{3,})\.|([a-z\d-]{4,})\.com\b")
 # A postal code beside a town, or a house number at either end of a street.
 _ADDRESS = re.compile(
-    r"(?:^|[ ,])\d{4,6}(?: [^\W\d]|$)|^\d{2,5},? [^\W\d]|[^\W\d],? \d{1,3}[a-z]?,"
+    r"(?:^|[ ,])\d{4,6}(?: [^\W\d]|$)|^\d{2,5},? [^\W\d]|[^\W\d],? \d{1,3}[a-z]?,|[a-z] \d{1,3}[a-z]?$"
 )
 _PHONE = re.compile(r"\d{2,4}\)?[ ./-]\d{3,4}[ .-]?\d{2,4}")
 
@@ -87,7 +87,7 @@ def score_wording(name: Name) -> float:
         - 4.0 * (len(set(name.key)) * 5 < key_length and len(set(name.key)) < 4)
         - 2.0 * (is_sentence and not has_legal_form)
         - 1.5 * (":" in text or len(words) > 8)
-        - 12.0 * max(0.0, 0.95 - min(box.confidence for box in name.boxes))
+        - 9.0 * max(0.0, 0.95 - min(box.confidence for box in name.boxes))
     )
 
 
@@ -119,9 +119,9 @@ def share_stem(first_key: str, second_key: str) -> bool:
 
 
 def _is_address(row: Row) -> bool:
-    if row.label.has(Concept.LEGAL_FORM, Concept.BUSINESS) or row.label.has(Concept.HEADING):
+    if row.index == 0 or row.label.has(Concept.LEGAL_FORM, Concept.BUSINESS, Concept.HEADING):
         return False
-    has_digit = any(map(str.isdigit, row.text))
+    has_digit = bool(re.search(r"(?<![A-Za-z])\d", row.text))
     has_words = count_letters(row.text) >= 4
     return (
         has_words

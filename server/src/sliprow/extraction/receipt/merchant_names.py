@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.text import build_key, count_letters, restore_greek
@@ -12,6 +13,8 @@ from sliprow.extraction.text_box import TextBox
 MAX_NAME_ROWS = 3
 MAX_NAME_LENGTH = 80
 MIN_NAME_LETTERS = 2
+# In text heights.
+COLUMN_GAP = 3.0
 NAME_SUFFIXES = {Concept.LEGAL_FORM, Concept.BUSINESS}
 
 # A registration, branch or phone number around the name.
@@ -45,7 +48,7 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
     index = 0
     while index < len(rows):
         name_rows = _collect_name_rows(rows, index)
-        text = " ".join(row.line.text for row in name_rows)
+        text = " ".join(_select_column(row, vocabulary) for row in name_rows)
         text, is_greeted = _remove_greeting(text, name_rows[0].label)
         is_greeted |= index > 0 and _ends_with_greeting(rows[index - 1])
         text = _remove_numbers(text).strip(_DECORATION)[:MAX_NAME_LENGTH]
@@ -55,6 +58,20 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
             names.append(Name(restore_greek(text), label, name_rows, is_greeted))
         index += len(name_rows)
     return names
+
+
+def _select_column(row: Row, vocabulary: Vocabulary) -> str:
+    """Return the column of `row` that is likeliest a name, as in "Acme Ltd      INVOICE 12"."""
+    columns = [[row.line.cells[0]]]
+    for previous, cell in pairwise(row.line.cells):
+        if cell.left - previous.right > COLUMN_GAP * min(cell.height, previous.height):
+            columns.append([])
+        columns[-1].append(cell)
+    texts = [" ".join(cell.text for cell in column) for column in columns]
+    if len(texts) == 1 or texts[0].endswith(":") or texts[1].startswith(":"):
+        return row.line.text
+    is_title = vocabulary.read_label(texts[0]).coverage == 1 and row.label.has(Concept.LEGAL_FORM)
+    return texts[1] if is_title or count_letters(texts[0]) < MIN_NAME_LETTERS else texts[0]
 
 
 def _remove_numbers(text: str) -> str:
@@ -104,7 +121,8 @@ def _continues_name(upper: Row, lower: Row) -> bool:
 
 
 def _is_name_part(row: Row) -> bool:
-    is_other_text = row.label.has(Concept.HEADING, Concept.ADDRESS, Concept.GREETING, Concept.CASH)
+    is_address = row.label.has(Concept.ADDRESS) and not row.label.has(Concept.BUSINESS)
+    is_other_text = is_address or row.label.has(Concept.HEADING, Concept.GREETING, Concept.CASH)
     return count_letters(row.text) >= 3 and not is_other_text and not _is_priced(row)
 
 

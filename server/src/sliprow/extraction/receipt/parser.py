@@ -52,7 +52,7 @@ def parse_receipt(boxes: Sequence[TextBox], region: str | None, today: date) -> 
     total = choose_total(sections, sum((purchase.value for purchase in purchases), Decimal(0)))
     total_value = total.entry.value if total else None
     total_line = lines[total.entry.row_index] if total else None
-    tax = read_tax(sections.summary, total_value, decimal_count)
+    tax = read_tax(sections, total_value, decimal_count)
     expected_sums = list_expected_sums(sections.summary, total_value, Decimal(tax.value or 0))
     purchase_date = choose_date(rows, country, language_codes, today)
     day = date.fromisoformat(purchase_date.value) if purchase_date.value else today

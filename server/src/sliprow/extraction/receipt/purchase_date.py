@@ -11,7 +11,8 @@ from sliprow.extraction.receipt.country import CountryGuess
 from sliprow.extraction.receipt.date_formats import PrintedDate, find_printed_dates
 from sliprow.extraction.receipt.locale_facts import DateOrder, get_date_order, has_mixed_date_order
 from sliprow.extraction.receipt.rows import Row
-from sliprow.extraction.receipt.vocabulary import Concept
+from sliprow.extraction.receipt.text import CJK_PATTERN
+from sliprow.extraction.receipt.vocabulary import Concept, Vocabulary, build_vocabulary
 from sliprow.extraction.text_box import TextBox, merge_bounding_boxes
 
 WELL_FORMED_SCORE = 2.0
@@ -42,8 +43,11 @@ def choose_date(
 ) -> TextField:
     # The phone's time zone may be a day ahead of the server's.
     latest = today + timedelta(days=1)
+    vocabulary = build_vocabulary(frozenset(language_codes))
     mentions = [
-        _interpret_date(printed, row, rows, country, latest)
+        _interpret_date(
+            printed, row, _score_context(printed, row, rows, vocabulary), country, latest
+        )
         for row in rows
         for printed in find_printed_dates(row.text, language_codes)
         if min(printed.readings.values()) <= latest
@@ -77,7 +81,7 @@ def choose_date(
 
 
 def _interpret_date(
-    printed: PrintedDate, row: Row, rows: Sequence[Row], country: CountryGuess, latest: date
+    printed: PrintedDate, row: Row, score: float, country: CountryGuess, latest: date
 ) -> Mention:
     orders = _rank_orders(printed, row, country.code)
     readings = {order: printed.readings[order] for order in orders if order in printed.readings}
@@ -87,7 +91,7 @@ def _interpret_date(
         days = [day for day in days if day != readings.get(DateOrder.YEAR_FIRST)] or days
     is_customary = readings.get(orders[0]) == days[0]
     is_order_certain = len(days) == 1 or (is_customary and _is_order_known(printed, row, country))
-    return Mention(days, is_order_certain, _score_context(printed, row, rows), row)
+    return Mention(days, is_order_certain, score, row)
 
 
 def _rank_orders(printed: PrintedDate, row: Row, country: str) -> list[DateOrder]:
@@ -112,17 +116,27 @@ def _is_order_known(printed: PrintedDate, row: Row, country: CountryGuess) -> bo
     return not is_us_style or get_date_order(country.code) is DateOrder.MONTH_FIRST
 
 
-def _score_context(printed: PrintedDate, row: Row, rows: Sequence[Row]) -> float:
+def _find_label_text(printed: PrintedDate, row: Row, rows: Sequence[Row]) -> str:
+    """Return the words between the date and the number before it, or an unfinished row above."""
+    words = re.split(r"\d{2}", row.text[: printed.start])[-1]
+    if printed.start == 0 and row.index > 0:
+        words = re.split(r"\d{2}", rows[row.index - 1].text)[-1]
+    # Chinese and Japanese put "until" after the date.
+    return f"{words} {' '.join(CJK_PATTERN.findall(row.text[printed.start :]))}"
+
+
+def _score_context(
+    printed: PrintedDate, row: Row, rows: Sequence[Row], vocabulary: Vocabulary
+) -> float:
+    label = vocabulary.read_label(_find_label_text(printed, row, rows))
     nearby_rows = rows[max(row.index - 1, 0) : row.index + 2]
-    is_other_date = row.label.has(Concept.OTHER_DATE) or (
-        printed.start == 0 and nearby_rows[0].label.has(Concept.OTHER_DATE)
-    )
+    is_other_date = label.has(Concept.OTHER_DATE)
     has_time = bool(_TIME.search(row.text))
     is_time_nearby = any(_TIME.search(other.text) for other in nearby_rows)
     return (
         WELL_FORMED_SCORE * printed.is_well_formed
         + TIME_SCORE * (has_time + is_time_nearby) / 2
-        + LABEL_SCORE * row.label.has(Concept.DATE)
+        + LABEL_SCORE * label.has(Concept.DATE)
         + OTHER_DATE_SCORE * is_other_date
         + PRICED_ROW_SCORE * (bool(row.entries) and not has_time)
     )

@@ -65,7 +65,10 @@ def read_purchases(sections: Sections) -> list[Purchase]:
 
 def _has_line_total(row: Row) -> bool:
     """Return whether `row` ends with a charge, unlike "2 x 0.69" or "was 5.99"."""
-    if not row.entries or any(entry.role is Role.NOTE and entry.is_clear for entry in row.entries):
+    if not row.entries:
+        return False
+    is_note = any(entry.role is Role.NOTE and entry.is_clear for entry in row.entries)
+    if is_note and not row.prices[-1].is_negative:
         return False
     if row.entries[0].is_clear and row.entries[0].role is Role.TAX and len(row.prices) == 1:
         return False
@@ -102,7 +105,12 @@ def _list_neighbours(row: Row, unpriced_rows: dict[int, Row], step: int) -> list
 
 
 def _select_named(rows: Sequence[Row]) -> list[Row]:
-    return [row for row in rows if read_name(row) and not is_boilerplate(row)]
+    """Return the rows that only name something. One with a zero price is an item of its own."""
+    return [
+        row
+        for row in rows
+        if read_name(row) and not is_boilerplate(row) and all(p.value for p in row.prices[-1:])
+    ]
 
 
 def _read_signed_value(row: Row) -> Decimal:

@@ -92,8 +92,12 @@ def _split_entries(
     entries: list[Entry] = []
     label_start = 0
     for price in prices:
-        label = _read_nearest_label(text[label_start : price.start], vocabulary)
+        label_text = text[label_start : price.start]
+        label = _read_nearest_label(label_text, vocabulary)
         role = classify_label(label)
+        if role is Role.COUNT and label.has(Concept.TOTAL) and re.search(r"\d", label_text):
+            # In "Total items 3 47.70" the count comes first, so the price is their sum.
+            role = Role.SUBTOTAL
         label_start = price.end
         if entries and role is Role.UNKNOWN:
             last = entries.pop()
@@ -114,7 +118,7 @@ def _read_nearest_label(text: str, vocabulary: Vocabulary) -> Label:
     label = vocabulary.read_label(text, allow_misreadings=True)
     if label.has(Concept.COUNT):
         last_part = vocabulary.read_label(re.split(r"\d", text)[-1], allow_misreadings=True)
-        if classify_label(last_part) is not Role.UNKNOWN:
+        if classify_label(last_part) not in (Role.UNKNOWN, Role.COUNT):
             return last_part
     return label
 

@@ -62,17 +62,20 @@ def _find_table_start(rows: Sequence[Row]) -> int:
 def _find_table_end(rows: Sequence[Row], start: int) -> int:
     item_values: list[Decimal] = []
     for row in rows[start:]:
-        if _is_closing(row) or _is_unlabelled_sum(row, item_values):
+        if _is_closing(row) or _repeats_item_sum(row, item_values):
             return row.index
-        if _has_clear_role(row, INTERLEAVED_ROLES):
-            following = takewhile(lambda other: not _is_closing(other), rows[row.index + 1 :])
-            if not any(_is_item_like(other) and _has_words(other) for other in following):
-                return row.index
-            if not any(map(_is_closing, rows[row.index + 1 :])):
+        if item_values and _has_clear_role(row, INTERLEAVED_ROLES):
+            if not _do_items_resume(rows[row.index + 1 :]):
                 return row.index
         elif row.entries:
             item_values.append(row.prices[-1].signed_value)
     return len(rows)
+
+
+def _do_items_resume(later_rows: Sequence[Row]) -> bool:
+    before_closing = list(takewhile(lambda row: not _is_closing(row), later_rows))
+    item_count = sum(_is_item_like(row) and _has_words(row) for row in before_closing)
+    return item_count > 0 and len(before_closing) < len(later_rows)
 
 
 def _has_price_column(row: Row) -> bool:
@@ -91,9 +94,15 @@ def _is_item_like(row: Row) -> bool:
     return bool(row.entries) and not row.entries[0].is_clear and not is_boilerplate(row)
 
 
-def _is_unlabelled_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
-    is_sum = len(item_values) >= 2 and [p.value for p in row.prices] == [sum(item_values)]
-    return is_sum and not _has_words(row)
+def _repeats_item_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
+    """Return whether `row` prints the sum of `item_values` and does not look like an item."""
+    if not row.entries or row.prices[-1].value != sum(item_values):
+        return False
+    entry = row.entries[-1]
+    if len(item_values) == 1:
+        return entry.is_clear and entry.role is not Role.DISCOUNT
+    is_bare = len(row.numbers) == 1 and not _has_words(row)
+    return is_bare or entry.role not in (Role.UNKNOWN, Role.DISCOUNT)
 
 
 def _is_closing(row: Row) -> bool:

@@ -11,6 +11,7 @@ from sliprow.extraction.receipt.amounts import format_amount
 from sliprow.extraction.receipt.arithmetic import MAX_TAX_RATE, find_tax_splits
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Entry, Row, list_entries
+from sliprow.extraction.receipt.sections import Sections
 from sliprow.extraction.receipt.vocabulary import Concept
 from sliprow.extraction.text_box import merge_bounding_boxes
 
@@ -32,8 +33,20 @@ class TaxComponent:
     row: Row
 
 
-def read_tax(rows: Sequence[Row], total: Decimal | None, decimal_count: int) -> TextField:
-    """Return the whole tax in `rows`, which are the summary of a receipt for `total`."""
+def read_tax(sections: Sections, total: Decimal | None, decimal_count: int) -> TextField:
+    """Return the whole tax from the summary or, failing that, from tax rows between the items."""
+    field = _read_tax_rows(sections.summary, total, decimal_count)
+    if field.value is not None:
+        return field
+    tax_rows = [
+        row
+        for row in (*sections.header, *sections.table)
+        if any(entry.is_clear and entry.role is Role.TAX for entry in row.entries)
+    ]
+    return _read_tax_rows([*tax_rows, *sections.summary], total, decimal_count)
+
+
+def _read_tax_rows(rows: Sequence[Row], total: Decimal | None, decimal_count: int) -> TextField:
     components = [
         component
         for index, row in enumerate(rows)
@@ -126,11 +139,22 @@ def _choose_components(
         for group in combinations([item for item in components if item.value], size)
     ]
     for component in sorted(components, key=lambda item: item.value, reverse=True):
-        if any(len(group) > 1 and _add_up(group) == component.value for group in groups):
+        is_sum = any(len(group) > 1 and _add_up(group) == component.value for group in groups)
+        if is_sum or (
+            component.row.label.has(Concept.TOTAL) and _is_largest(component, components)
+        ):
             return [component]
     if all(component.is_verified for component in components):
         return components
     return next((group for group in groups if _add_up(group) in differences), components)
+
+
+def _is_largest(component: TaxComponent, components: Sequence[TaxComponent]) -> bool:
+    """A row named "total tax" is the whole tax, unless each rate has such a row."""
+    others = [other for other in components if other is not component]
+    return all(
+        other.value < component.value and not other.row.label.has(Concept.TOTAL) for other in others
+    )
 
 
 def _add_up(components: Sequence[TaxComponent]) -> Decimal:
@@ -140,13 +164,13 @@ def _add_up(components: Sequence[TaxComponent]) -> Decimal:
 def _derive_tax(rows: Sequence[Row], total: Decimal | None, decimal_count: int) -> TextField:
     """Without a readable tax label, suggest the amount that leads from the subtotal to `total`."""
     entries = list_entries(rows)
-    subtotals = {entry.value for entry in entries if entry.role is Role.SUBTOTAL}
+    gaps = {total - entry.value for entry in entries if total and entry.role is Role.SUBTOTAL}
     for entry in entries:
-        if total and entry.role is Role.UNKNOWN and 0 < entry.value <= total * MAX_TAX_RATE:
-            if total - entry.value in subtotals:
-                return TextField(
-                    value=format_amount(entry.value, decimal_count),
-                    confidence=0.5,
-                    bounding_box=entry.amount.cell.box.bounding_box,
-                )
+        is_plausible = total and 0 < entry.value <= total * MAX_TAX_RATE
+        if is_plausible and entry.value in gaps and entry.role in (Role.UNKNOWN, Role.TOTAL):
+            return TextField(
+                value=format_amount(entry.value, decimal_count),
+                confidence=0.5,
+                bounding_box=entry.amount.cell.box.bounding_box,
+            )
     return TextField()

@@ -76,7 +76,9 @@ def choose_total(sections: Sections, item_sum: Decimal) -> Total | None:
     alternatives = [other.value for other in others if other.score > 0 or other.is_called_total]
     if confidence <= DOUBTFUL_CONFIDENCE:
         # The printed total may be illegible or cut off while the sums that give it are not.
-        alternatives += [*sorted(sums.net_payments), *([item_sum] if item_sum > 0 else [])]
+        alternatives += sorted(sums.net_payments)
+        if item_sum > 0 and not best.is_called_total:
+            alternatives.insert(0, item_sum)
     distinct = [value for value in dict.fromkeys(alternatives) if value != best.value]
     return Total(best.entry, confidence, distinct[:MAX_ALTERNATIVES])
 
