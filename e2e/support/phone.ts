@@ -66,13 +66,17 @@ export class Phone {
     await expect(this.page.getByRole('tablist')).toBeVisible();
   }
 
-  /** Screens that are behind the current one stay in the page, so only visible elements count. */
+  /** Screens that are behind the current one stay in the page, hidden or inert. */
+  filterOnScreen(locator: Locator): Locator {
+    return locator.and(this.page.locator(':not([inert] *)')).filter({ visible: true });
+  }
+
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true }).filter({ visible: true });
+    return this.filterOnScreen(this.page.getByRole('button', { name, exact: true }));
   }
 
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.filterOnScreen(this.page.getByText(text, { exact: true }));
   }
 
   press(name: string | RegExp): Promise<void> {
