@@ -25,21 +25,23 @@ CANNED_RECEIPT = ReceiptFields(
     merchant=TextField(
         value="Juniper Lane Cafe",
         confidence=0.95,
-        bounding_box=_create_box(0.2, 0.14, 0.59, 0.06),
+        bounding_box=_create_box(0.2, 0.126, 0.573, 0.072),
     ),
     date=TextField(
         value="2027-01-08",
         confidence=0.5,
-        bounding_box=_create_box(0.16, 0.32, 0.23, 0.04),
+        bounding_box=_create_box(0.146, 0.325, 0.245, 0.04),
         alternatives=["2027-01-03"],
     ),
     total=TextField(
-        value="18.40", confidence=0.98, bounding_box=_create_box(0.67, 0.61, 0.18, 0.05)
+        value="18.40", confidence=0.98, bounding_box=_create_box(0.679, 0.638, 0.179, 0.053)
     ),
     currency=TextField(value="USD", confidence=0.95),
-    tax=TextField(value="1.40", confidence=0.95, bounding_box=_create_box(0.76, 0.58, 0.09, 0.03)),
+    tax=TextField(
+        value="1.40", confidence=0.95, bounding_box=_create_box(0.755, 0.6, 0.098, 0.036)
+    ),
     payment_method=TextField(
-        value="card", confidence=0.95, bounding_box=_create_box(0.17, 0.69, 0.26, 0.04)
+        value="card", confidence=0.95, bounding_box=_create_box(0.156, 0.718, 0.27, 0.04)
     ),
     items=LineItemsField(
         value=[
@@ -48,42 +50,42 @@ CANNED_RECEIPT = ReceiptFields(
             LineItem(name="Scone", amount="3.75"),
         ],
         confidence=0.95,
-        bounding_box=_create_box(0.16, 0.41, 0.68, 0.12),
+        bounding_box=_create_box(0.149, 0.422, 0.698, 0.124),
     ),
 )
 
 CANNED_CARD = CardFields(
     full_name=TextField(
-        value="Maya Okafor", confidence=0.95, bounding_box=_create_box(0.17, 0.37, 0.31, 0.1)
+        value="Maya Okafor", confidence=0.95, bounding_box=_create_box(0.16, 0.377, 0.305, 0.098)
     ),
     company=TextField(
         value="Northlight Architects",
         confidence=0.5,
-        bounding_box=_create_box(0.24, 0.22, 0.31, 0.08),
+        bounding_box=_create_box(0.232, 0.229, 0.302, 0.072),
         alternatives=["Northlight"],
     ),
     title=TextField(
         value="Principal Architect",
         confidence=0.9,
-        bounding_box=_create_box(0.17, 0.46, 0.21, 0.06),
+        bounding_box=_create_box(0.16, 0.463, 0.212, 0.06),
     ),
     phones=TextListField(
-        value=["+14155550134"], confidence=0.95, bounding_box=_create_box(0.16, 0.6, 0.18, 0.05)
+        value=["+14155550134"], confidence=0.95, bounding_box=_create_box(0.154, 0.596, 0.185, 0.06)
     ),
     emails=TextListField(
         value=["maya@northlight.example"],
         confidence=0.95,
-        bounding_box=_create_box(0.16, 0.7, 0.26, 0.06),
+        bounding_box=_create_box(0.152, 0.701, 0.262, 0.055),
     ),
     address=TextField(
         value="210 Harbor Street, Suite 4, San Francisco, CA 94107",
         confidence=0.9,
-        bounding_box=_create_box(0.55, 0.62, 0.27, 0.11),
+        bounding_box=_create_box(0.546, 0.619, 0.263, 0.107),
     ),
     website=TextField(
         value="www.northlight.example",
         confidence=0.95,
-        bounding_box=_create_box(0.55, 0.72, 0.24, 0.06),
+        bounding_box=_create_box(0.544, 0.721, 0.238, 0.055),
     ),
 )
 

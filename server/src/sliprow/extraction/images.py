@@ -8,13 +8,15 @@ from typing import Literal
 import pillow_heif
 import pypdfium2
 from PIL import Image, ImageOps
+from PIL.ExifTags import Base
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
 MAX_SOURCE_PIXELS = 52_000_000
-MAX_PDF_PAGES = 10
-MAX_DECODED_PIXELS = 6_000_000
+MAX_PDF_PAGES = 5
+MAX_DECODED_PIXELS = 8_000_000
 """Larger images are scaled down; more pixels do not improve recognition."""
 MAX_DECODED_SIDE = 20_000
+REDUCED_BAND_HEIGHT = 256
 PDF_PAGE_WIDTH = 1400
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP", "TIFF")
 
@@ -79,16 +81,30 @@ def _decode_bitmap(content: bytes) -> Image.Image:
 
 
 def _scale_down(image: Image.Image) -> Image.Image:
-    scale = _compute_scale(image.width, image.height)
-    if scale >= 1:
+    """Shrink by a whole factor, which is both the sharpest and the cheapest way."""
+    factor = _compute_reduction(image)
+    if factor == 1:
         return image
-    size = (max(1, int(image.width * scale)), max(1, int(image.height * scale)))
     # For a JPEG, this makes the decoder itself skip resolution, which saves time and memory.
-    image.draft(None, size)
-    if image.mode in ("1", "P", "I;16"):
-        # Pillow cannot interpolate between the pixels of these modes.
-        image = _convert_to_rgb(image)
-    return image.resize(size, Image.Resampling.BILINEAR)
+    image.draft(None, (max(1, image.width // factor), max(1, image.height // factor)))
+    image.load()
+    scaled = _reduce_in_bands(image, _compute_reduction(image))
+    scaled.getexif()[Base.Orientation] = image.getexif().get(Base.Orientation, 1)
+    return scaled
+
+
+def _compute_reduction(image: Image.Image) -> int:
+    return math.ceil(1 / _compute_scale(image.width, image.height))
+
+
+def _reduce_in_bands(image: Image.Image, factor: int) -> Image.Image:
+    """Convert and shrink one band at a time, which avoids a second copy at full size."""
+    reduced = Image.new("RGB", (math.ceil(image.width / factor), math.ceil(image.height / factor)))
+    band_height = REDUCED_BAND_HEIGHT * factor
+    for top in range(0, image.height, band_height):
+        band = image.crop((0, top, image.width, min(image.height, top + band_height)))
+        reduced.paste(_convert_to_rgb(band).reduce(factor), (0, top // factor))
+    return reduced
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
@@ -126,5 +142,6 @@ def _render_pages(document: pypdfium2.PdfDocument) -> list[Image.Image]:
         raise ImageError("not_an_image", "The PDF has no page with an area.")
     width = max(size[0] for size in sizes)
     height = sum(size[1] for size in sizes)
-    scale = min(PDF_PAGE_WIDTH / width, _compute_scale(width, height))
+    # Each page's size is rounded up to whole pixels, which must not take the sum over the limit.
+    scale = min(PDF_PAGE_WIDTH / width, 0.99 * _compute_scale(width, height))
     return [page.render(scale=scale).to_pil().convert("RGB") for page in document]

@@ -8,8 +8,10 @@ from sliprow.extraction.card import parse_card
 from sliprow.extraction.fields import CardFields, DocumentKind, ReceiptFields
 from sliprow.extraction.images import decode_image
 from sliprow.extraction.ocr.models import OcrModels
-from sliprow.extraction.ocr.reader import read_text_boxes
+from sliprow.extraction.ocr.reader import read_page
 from sliprow.extraction.receipt import parse_receipt
+
+ILLEGIBLE_CONFIDENCE = 0.4
 
 
 class ExtractionPipeline:
@@ -26,11 +28,22 @@ class ExtractionPipeline:
         deadline: float = math.inf,
     ) -> ReceiptFields | CardFields:
         """Raises `ImageError`, or `TimeoutError` once `time.monotonic()` passes `deadline`."""
-        boxes = [
-            box
+        pages = [
+            read_page(self._models, decode_image(content), page_index, deadline)
             for page_index, content in enumerate(files)
-            for box in read_text_boxes(self._models, decode_image(content), page_index, deadline)
         ]
+        boxes = [box for page in pages for box in page.boxes]
+        fields: ReceiptFields | CardFields
         if kind == "card":
-            return parse_card(boxes, region)
-        return parse_receipt(boxes, region, datetime.now(UTC).date())
+            fields = parse_card(boxes, region)
+        else:
+            fields = parse_receipt(boxes, region, datetime.now(UTC).date())
+        return fields if all(page.is_legible for page in pages) else _flag_all_fields(fields)
+
+
+def _flag_all_fields(fields: ReceiptFields | CardFields) -> ReceiptFields | CardFields:
+    flagged = {
+        name: field.model_copy(update={"confidence": min(field.confidence, ILLEGIBLE_CONFIDENCE)})
+        for name, field in fields
+    }
+    return fields.model_copy(update=flagged)

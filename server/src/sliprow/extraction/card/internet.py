@@ -7,7 +7,7 @@ from phonenumbers import SUPPORTED_REGIONS
 from rapidfuzz.distance import Levenshtein
 
 from sliprow.extraction.card.candidates import Candidate
-from sliprow.extraction.card.segments import Segment, split_segment
+from sliprow.extraction.card.segments import Segment, is_label, split_segment
 from sliprow.extraction.card.vocabulary import (
     MAIL_PROVIDERS,
     ROLE_MAILBOXES,
@@ -33,9 +33,7 @@ WEBSITE = re.compile(
     re.IGNORECASE,
 )
 HANDLE = re.compile(r"(?<!\S)@[\w.]+")
-GLUED_LABEL = re.compile(
-    r"^(?:E-?[Mm]ail|E-?MAIL|Mail)[.-]?(?=[a-z]{3})|^E[.-]?(?=[a-z]{3}[^A-Z]*$)"
-)
+GLUED_LABEL = re.compile(r"^(?:E-?[Mm]ail|E-?MAIL)[.-]?(?=[a-z]{2})")
 
 CandidateBuilder = Callable[[re.Match[str], Segment], Candidate | None]
 
@@ -106,6 +104,14 @@ def _take_matches(
     return candidates, remainder
 
 
+def _repair_local_part(printed: str) -> str:
+    """Close the space in "jo. lind", but drop the word before it in "E. jo" and "Inc. jo"."""
+    first_word, _, rest = printed.partition(" ")
+    if rest and (is_label(first_word) or not first_word.islower()):
+        printed = rest
+    return GLUED_LABEL.sub("", printed).replace(" ", "").lower()
+
+
 def _repair_domain(printed: str) -> str:
     domain = re.sub(r"[ .,]+", ".", printed.lower())
     domain = domain if "." in domain else re.sub(r"com$", ".com", domain)
@@ -121,8 +127,7 @@ def _build_email(match: re.Match[str], segment: Segment) -> Candidate | None:
     domain = _repair_domain(match["domain"])
     if " " in match.group() and not _has_known_ending(domain):
         return None
-    local_part = re.sub(r"^[eE]\. | ", "", match["local"])
-    email = f"{GLUED_LABEL.sub('', local_part, count=1).lower()}@{domain}"
+    email = f"{_repair_local_part(match['local'])}@{domain}"
     is_plausible = _has_known_ending(domain) and email.isascii()
     is_unchanged = email == match.group().lower()
     return Candidate(email, (6 if is_unchanged else 3.5) if is_plausible else 2, (segment,))

@@ -100,9 +100,10 @@ def _read_labels(text: str, spans: Sequence[Span]) -> list[str]:
     for gap, (_, end) in zip(gaps, spans, strict=False):
         if trailing := TRAILING_LABEL.match(text, end):
             labels.append(trailing[1])
+        elif labels and not re.search(r"\w", gap):
+            labels.append(labels[-1])
         else:
-            own_label = TRAILING_LABEL.sub("", gap)
-            labels.append(own_label if re.search(r"\w", own_label) or not labels else labels[-1])
+            labels.append(TRAILING_LABEL.sub("", gap))
     return [re.sub(r"(?i)\b(?:no|nr|number)\W*$", "", label) or label for label in labels]
 
 

@@ -2,6 +2,7 @@
 
 from typing import NamedTuple
 
+import cv2
 import numpy as np
 from numpy.typing import NDArray
 from rapidocr import RapidOCR
@@ -39,6 +40,7 @@ class OcrModels:
     """Not thread-safe: RapidOCR keeps each call's options on the instance."""
 
     def __init__(self) -> None:
+        cv2.setNumThreads(1)
         self._engine = RapidOCR(params=_PARAMETERS)
         # RapidOCR loads each model on its first use.
         blank = np.full((LINE_HEIGHT, LINE_HEIGHT, 3), 255, np.uint8)

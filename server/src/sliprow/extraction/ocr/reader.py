@@ -2,36 +2,44 @@
 
 import math
 import time
+from dataclasses import dataclass
 
+import cv2
 import numpy as np
 from PIL import Image
 
 from sliprow.extraction.fields import BoundingBox
-from sliprow.extraction.ocr.detection import detect_text
-from sliprow.extraction.ocr.geometry import crop_line, scale_line, turn_image
+from sliprow.extraction.ocr.detection import detect_coarsely, refine_detection
+from sliprow.extraction.ocr.geometry import crop_line, turn_image
+from sliprow.extraction.ocr.legibility import is_page_legible
 from sliprow.extraction.ocr.models import Corners, OcrModels, Pixels
 from sliprow.extraction.ocr.orientation import estimate_quarter_turns
+from sliprow.extraction.ocr.recognition import PageRecognizer
 from sliprow.extraction.text_box import Quadrilateral, TextBox
 
 MIN_CONFIDENCE = 0.5
 
 
-def read_text_boxes(
+@dataclass(frozen=True)
+class PageText:
+    boxes: list[TextBox]
+    is_legible: bool
+
+
+def read_page(
     models: OcrModels, page: Image.Image, page_index: int = 0, deadline: float = math.inf
-) -> list[TextBox]:
-    """Return the text of the RGB image `page`, roughly from top to bottom."""
-    image: Pixels = np.ascontiguousarray(np.asarray(page)[:, :, ::-1])
-    all_corners = detect_text(models, image)
-    quarter_turns = estimate_quarter_turns(models, image, all_corners)
-    if quarter_turns:
-        image = turn_image(image, quarter_turns)
-        all_corners = detect_text(models, image)
-    readings = []
+) -> PageText:
+    """Raises `TimeoutError` once `time.monotonic()` passes `deadline`."""
+    image, quarter_turns, all_corners = _detect_upright(models, page)
+    recognizer = PageRecognizer(models)
+    readings, aspect_ratios = [], []
     for corners in all_corners:
         if time.monotonic() > deadline:
             raise TimeoutError
-        readings.append(models.recognize_line(scale_line(crop_line(image, corners))))
-    return [
+        line = crop_line(image, corners)
+        readings.append(recognizer.recognize_line(line))
+        aspect_ratios.append(line.shape[1] / line.shape[0])
+    boxes = [
         TextBox(
             text=reading.text,
             confidence=round(reading.confidence, 4),
@@ -42,6 +50,18 @@ def read_text_boxes(
         for corners, reading in zip(all_corners, readings, strict=True)
         if reading.text and reading.confidence >= MIN_CONFIDENCE
     ]
+    return PageText(boxes, is_page_legible(readings, aspect_ratios))
+
+
+def _detect_upright(models: OcrModels, page: Image.Image) -> tuple[Pixels, int, Corners]:
+    """Return the upright image, the quarter turns that made it, and its lines."""
+    image = np.asarray(cv2.cvtColor(np.asarray(page), cv2.COLOR_RGB2BGR), np.uint8)
+    corners = detect_coarsely(models, image)
+    quarter_turns = estimate_quarter_turns(models, image, corners)
+    if quarter_turns:
+        image = turn_image(image, quarter_turns)
+        corners = detect_coarsely(models, image)
+    return image, quarter_turns, refine_detection(models, image, corners)
 
 
 def _convert_to_quadrilateral(corners: Corners) -> Quadrilateral:

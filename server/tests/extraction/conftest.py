@@ -1,0 +1,8 @@
+import pytest
+
+from sliprow.extraction.pipeline import ExtractionPipeline
+
+
+@pytest.fixture(scope="session")
+def pipeline():
+    return ExtractionPipeline()
