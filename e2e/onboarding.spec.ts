@@ -17,9 +17,7 @@ test('Acceptance check 3: All permissions refused', async ({ phone, page }) => {
 
   await phone.openTab('Settings');
   await phone.press(/^Permissions/);
-  await expect(page.getByRole('switch', { checked: false }).filter({ visible: true })).toHaveCount(
-    4,
-  );
+  await expect(phone.filterOnScreen(page.getByRole('switch', { checked: false }))).toHaveCount(4);
 });
 
 test.describe('Welcome', () => {
@@ -77,25 +75,25 @@ test.describe('Spreadsheet Setup', () => {
   }
 
   test('a view-only spreadsheet asks for edit access', async ({ phone, google }) => {
-    const { id, url } = await new GoogleLogin(`owner-${google.email}`).createSpreadsheet();
+    const { id } = await new GoogleLogin(`owner-${google.email}`).createSpreadsheet();
     await callFakeGoogle('PATCH', `/control/spreadsheets/${id}`, {
       roles: { [google.email]: 'reader' },
     });
-    await submitSpreadsheetLink(phone, url);
+    await submitSpreadsheetLink(phone, id);
     await expect(phone.getText(/Ask its owner for edit access/)).toBeVisible();
   });
 
   test('an Excel file has to be converted', async ({ phone, google }) => {
-    const { url } = await google.createSpreadsheet({ isExcelFile: true });
-    await submitSpreadsheetLink(phone, url);
+    const { id } = await google.createSpreadsheet({ isExcelFile: true });
+    await submitSpreadsheetLink(phone, id);
     await expect(phone.getText(/Save as Google Sheets/)).toBeVisible();
   });
 
   test('a tab with other headers is reported and left alone', async ({ phone, google }) => {
-    const { url, tabs } = await google.createSpreadsheet({
+    const { id, tabs } = await google.createSpreadsheet({
       tabs: [{ kind: 'add_tab', tab: 'Receipts', rows: [['Shop', 'Price']] }],
     });
-    await submitSpreadsheetLink(phone, url);
+    await submitSpreadsheetLink(phone, id);
     await expect(phone.getText(/Rename that tab/)).toBeVisible();
     expect((await google.getSpreadsheet()).tabs).toEqual(tabs);
   });

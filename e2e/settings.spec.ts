@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { enterManually, getInput } from './support/capture';
 import { setUpWithRecords, submitSpreadsheetLink } from './support/existing-records';
 
 async function confirmDeleteAll(phone, { clearRows }) {
@@ -13,10 +14,9 @@ async function confirmDeleteAll(phone, { clearRows }) {
 /** Saves a receipt without a photo, which the server then records as written by this account. */
 async function saveManualReceipt(phone, merchant) {
   await phone.openTab('Capture');
-  await phone.press('Receipt');
-  await phone.press(/^Enter manually/);
-  await phone.page.getByRole('textbox', { name: 'Merchant' }).fill(merchant);
-  await phone.page.getByRole('textbox', { name: 'Total' }).fill('12.50');
+  await enterManually(phone, 'Receipt');
+  await getInput(phone, 'Merchant').fill(merchant);
+  await getInput(phone, 'Total').fill('12.50');
   await phone.press('Save');
   await expect(phone.getButton(new RegExp(`^${merchant}`))).toBeVisible();
 }
@@ -113,10 +113,10 @@ test.describe('The linked spreadsheet', () => {
     phone,
     google,
   }) => {
-    const { url } = await google.createSpreadsheet({ title: 'Next year' });
+    const { id } = await google.createSpreadsheet({ title: 'Next year' });
     await phone.openTab('Settings');
     await phone.press(/^Change spreadsheet/);
-    await submitSpreadsheetLink(phone, url);
+    await submitSpreadsheetLink(phone, id);
     await phone.press('Only new rows');
     await expect(phone.getText('Next year')).toBeVisible();
 

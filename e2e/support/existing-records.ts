@@ -37,7 +37,10 @@ export async function setUpWithRecords(
   });
   await phone.launch(state);
   await phone.signIn();
-  await submitSpreadsheetLink(phone, spreadsheet.url);
+  await submitSpreadsheetLink(
+    phone,
+    `https://docs.google.com/spreadsheets/d/${spreadsheet.id}/edit#gid=0`,
+  );
   await phone.press('Skip');
   await phone.openTab('History');
   await expect(phone.getText('4 captures')).toBeVisible();

@@ -16,7 +16,7 @@ interface SubjectProps {
 
 function Slip({ colors, ink }: SubjectProps): ReactElement {
   return (
-    <G>
+    <G transform="translate(8.8 11) scale(0.9)">
       <Path
         d="M62 14h52a6 6 0 0 1 6 6v66l-8-6-8 6-8-6-8 6-8-6-8 6-8-6-8 6V20a6 6 0 0 1 6-6z"
         fill={colors.raised}
@@ -127,9 +127,9 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
       <Svg width={WIDTH} height={HEIGHT}>
         <Circle cx={88} cy={72} r={68} fill={colors[tones[tone].tint]} />
         <Subject colors={colors} ink={ink} />
-        <Circle cx={136} cy={36} r={20} fill={ink} stroke={colors.page} strokeWidth={4} />
+        <Circle cx={132} cy={36} r={20} fill={ink} stroke={colors.page} strokeWidth={4} />
       </Svg>
-      <View style={{ position: 'absolute', left: 126, top: 26 }}>
+      <View style={{ position: 'absolute', left: 122, top: 26 }}>
         <BadgeGlyph size={20} color={colors.onAccent} strokeWidth={2.25} />
       </View>
     </View>

@@ -17,8 +17,12 @@ export const lightColors = {
   errorTint: '#FDECEC',
   info: '#1D5FAD',
   infoTint: '#E8F2FF',
-  /** The selected part of a segmented control, and paper in illustrations. */
+  /** The selected part of a segmented control, and surfaces in illustrations. */
   raised: '#FFFFFF',
+  /** A drawn paper slip and its print, the same in both modes. */
+  paper: '#FFFFFF',
+  paperInk: '#1A1A1E',
+  shadow: 'rgba(10, 10, 12, 0.16)',
   scrim: 'rgba(10, 10, 12, 0.5)',
   /** The camera, the crop screen and the image viewer are dark in both modes. */
   media: '#000000',

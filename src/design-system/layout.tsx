@@ -1,8 +1,11 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { radii, spacing, type Spacing } from './metrics';
 import { useTheme } from './theme';
+
+const paddings = StyleSheet.create(mapValues(spacing, (padding) => ({ padding })));
 
 export interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -24,12 +27,11 @@ export function Stack({
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
     gap: spacing[gap],
-    padding: padding && spacing[padding],
     alignItems: align,
     justifyContent: justify,
     flex,
   };
-  return <View style={[layout, style]} {...props} />;
+  return <View style={[layout, padding && paddings[padding], style]} {...props} />;
 }
 
 /** Lays out its children side by side, centred vertically. */

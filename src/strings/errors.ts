@@ -40,7 +40,7 @@ const messagesByCode: Record<string, string | undefined> = {
   spreadsheet_access_denied:
     'Your Google account can’t edit that spreadsheet. Ask its owner for edit access.',
   spreadsheet_not_linked: 'No spreadsheet is linked. Choose one in Settings.',
-  spreadsheet_link_invalid: 'That is not a Google Sheets link. Copy it again from Google Sheets.',
+  spreadsheet_link_invalid: 'That is not a Google Sheets link. Try copying it again.',
   spreadsheet_link_published:
     'That is a “Publish to web” link, which can’t be edited. Use Share, then Copy link.',
   spreadsheet_unsupported:

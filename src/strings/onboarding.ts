@@ -22,8 +22,9 @@ export const welcomeStrings = {
 
 export const setupStrings = {
   getStepLabel: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
-  spreadsheetTitle: 'Where should your rows go?',
-  spreadsheetMessage: 'It stays in your Google Drive, and you can change it later.',
+  spreadsheetTitle: 'Choose your spreadsheet',
+  spreadsheetMessage:
+    'Your rows go there. It stays in your own Google Drive, and you can change it later.',
   searching: {
     title: 'Finding your spreadsheet',
     message: 'You have used Sliprow before, so your records will come back from it.',
@@ -69,11 +70,11 @@ export const permissionStrings = {
   photos: { title: 'Photos', reason: 'To read the pictures that you choose, and no others.' },
   sms: {
     title: 'SMS',
-    reason: 'To log new texts, such as bank alerts, once you turn that on in Sync.',
+    reason: 'To log new texts, such as bank alerts, if you turn on their sync.',
   },
   contacts: {
     title: 'Contacts',
-    reason: 'To keep a copy of them in your spreadsheet, once you turn that on in Sync.',
+    reason: 'To keep a copy in your sheet, if you turn on their sync.',
   },
   statuses: {
     undetermined: 'Not asked',

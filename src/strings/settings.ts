@@ -9,7 +9,7 @@ export const settingsStrings = {
   relinkSpreadsheet: 'Relink spreadsheet',
   relinkSpreadsheetCaption: 'Syncing is paused until you do',
   export: 'Export for the accountant',
-  exportCaption: 'Receipts and their images, without your messages or contacts',
+  exportCaption: 'A ZIP of your receipts and their images',
   privacyGroup: 'Privacy',
   permissions: 'Permissions',
   getPermissionSummary: (names: string[]) =>

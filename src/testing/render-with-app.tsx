@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -18,7 +19,9 @@ export function UiProviders({ children }: { children: ReactNode }): ReactElement
   return (
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <ThemeProvider>
-        <ToastProvider>{children}</ToastProvider>
+        <GestureHandlerRootView>
+          <ToastProvider>{children}</ToastProvider>
+        </GestureHandlerRootView>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -50,7 +50,14 @@ function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => void }): 
     <Animated.View
       role="status"
       entering={FadeInUp.duration(motion.fade.duration)}
-      style={[styles.toast, { backgroundColor: colors[tint], borderColor: colors[ink] }]}
+      style={[
+        styles.toast,
+        {
+          backgroundColor: colors[tint],
+          borderColor: colors.divider,
+          boxShadow: `0 6px 20px ${colors.shadow}`,
+        },
+      ]}
     >
       <Icon name={toneIcons[tone]} size={18} color={ink} />
       <Text variant="small" weight="semibold" style={styles.message}>
@@ -106,8 +113,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    minHeight: 52,
-    paddingHorizontal: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.card,
   },

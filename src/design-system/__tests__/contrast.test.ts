@@ -25,6 +25,7 @@ const TEXT_PAIRS = [
   ['text', 'raised'],
   ['onAccent', 'accent'],
   ['onAccent', 'error'],
+  ['paperInk', 'paper'],
   ['onMedia', 'media'],
 ];
 

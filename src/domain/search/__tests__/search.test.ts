@@ -66,8 +66,8 @@ describe('search', () => {
     expect(findIds({ query: '.*' })).toEqual([]);
   });
 
-  test('a capture is found by its own merchant, whatever the text', () => {
-    fc.assert(
+  test('a capture is found by its own merchant, whatever the text', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (merchant) => {
         const captures = [createReceipt('id', { merchant })];
         expect(filterCaptures(captures, { ...EMPTY_FILTER, query: merchant })).toHaveLength(1);

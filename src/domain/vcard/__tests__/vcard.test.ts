@@ -51,8 +51,8 @@ describe('createVCard', () => {
     expect(listLines({ company: 'A\r\nTEL:1' })).toContain('ORG:A\\nTEL:1');
   });
 
-  test('keeps every line within 75 bytes', () => {
-    fc.assert(
+  test('keeps every line within 75 bytes', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), (address) => {
         const byteCounts = listLines({ address }).map((line) => Buffer.byteLength(line));
         expect(Math.max(...byteCounts)).toBeLessThanOrEqual(75);

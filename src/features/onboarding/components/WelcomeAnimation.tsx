@@ -45,10 +45,10 @@ function Slip({ time }: { time: SharedValue<number> }): ReactElement {
   return (
     <Animated.View style={[styles.slip, arrival]}>
       <Svg {...SLIP} style={styles.paper}>
-        <Path d={SLIP_PATH} fill={colors.raised} />
+        <Path d={SLIP_PATH} fill={colors.paper} />
       </Svg>
       <View style={styles.slipContent}>
-        <Text variant="small" weight="bold" align="center" maxScale={1}>
+        <Text variant="small" weight="bold" align="center" color="paperInk" maxScale={1}>
           {sample.merchant}
         </Text>
         {(['58%', '42%'] as const).map((width) => (
@@ -58,10 +58,10 @@ function Slip({ time }: { time: SharedValue<number> }): ReactElement {
           </Inline>
         ))}
         <Inline justify="space-between">
-          <Text variant="caption" weight="semibold" maxScale={1}>
+          <Text variant="caption" weight="semibold" color="paperInk" maxScale={1}>
             {sample.totalLabel}
           </Text>
-          <Text variant="amount" weight="bold" maxScale={1}>
+          <Text variant="amount" weight="bold" color="paperInk" isTabular={false} maxScale={1}>
             {sample.total}
           </Text>
         </Inline>

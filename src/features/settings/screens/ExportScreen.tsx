@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, EmptyState, Header, ProgressBar, Screen } from '@/components';
-import { useGoBack } from '@/hooks';
+import { Badge, Banner, Button, EmptyState, Header, ProgressBar, Screen } from '@/components';
+import { formatDate } from '@/domain/dates';
+import { useGoBack, useLocaleTag } from '@/hooks';
 import type { ExportInfo } from '@/services/exports';
 import { exportStrings as strings } from '@/strings/settings';
 
@@ -28,8 +29,9 @@ function ExportWarnings({ result }: { result: ExportInfo }): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const goBack = useGoBack();
+  const locale = useLocaleTag();
   const state = useExport();
-  const { canCreate, progress, result, create, share, startOver } = state;
+  const { request, canCreate, progress, result, create, share, startOver } = state;
   const header = <Header isForm title={strings.title} onBack={goBack} />;
 
   if (create.isRunning) {
@@ -71,7 +73,12 @@ export function ExportScreen(): ReactElement {
           illustration="done"
           title={strings.ready.title}
           message={strings.ready.getMessage(result.receiptCount)}
-        />
+        >
+          <Badge
+            icon="calendar"
+            label={`${formatDate(request.from, locale)} – ${formatDate(request.to, locale)}`}
+          />
+        </EmptyState>
       </Screen>
     );
   }
