@@ -15,6 +15,7 @@ import { runForegroundPass } from './sync-pass';
 
 /** One save writes two tabs; a short wait turns their events into one read. */
 const REFRESH_DEBOUNCE_MS = 1500;
+const RESTORE_RETRY_MS = 20_000;
 const REFRESHED_TARGETS = ['Receipts', 'BusinessCards', 'Transactions'];
 
 /** Follows what the account's other phones do. */
@@ -34,16 +35,29 @@ function followLiveUpdates(account: AccountContext): Unsubscribe {
   });
 }
 
-/** Reads a newly linked spreadsheet, whose rows the phone may not have. */
+/** Reads a newly linked spreadsheet, and tries again until that first read has succeeded. */
 function followSpreadsheetLink(account: AccountContext): Unsubscribe {
   const { device, store } = account;
   let lastId = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
-  return store.subscribe(() => {
-    const id = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
-    if (id === undefined || id === lastId) return;
-    lastId = id;
+
+  function restoreRecords(): void {
+    const state = store.getState();
+    const { spreadsheet, lastRefreshAt } = selectAccountState(state);
+    if (!spreadsheet || lastRefreshAt !== null || state.sync.isRefreshing) return;
     void runUnattended(device, refreshIfDue(account));
+  }
+
+  const retryTimer = setInterval(restoreRecords, RESTORE_RETRY_MS);
+  const unsubscribe = store.subscribe(() => {
+    const id = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
+    if (id === lastId) return;
+    lastId = id;
+    restoreRecords();
   });
+  return () => {
+    clearInterval(retryTimer);
+    unsubscribe();
+  };
 }
 
 /** Calls `listener` when the user has signed in again after the sign-in expired. */

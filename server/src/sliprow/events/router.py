@@ -76,7 +76,7 @@ async def _forward_events(
             # Raises once the session is signed out or the account is deleted.
             await run_in_threadpool(_check_session, context, claims)
             await websocket.send_text(notification.event.model_dump_json())
-    # Events were missed. The client refreshes when it reconnects.
+    # Events were missed. The client catches up with its next read of the spreadsheet.
     await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
