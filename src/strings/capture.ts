@@ -4,6 +4,7 @@ function countPhotos(count: number): string {
 
 export const captureStrings = {
   title: 'Capture',
+  savingTo: (spreadsheetTitle: string) => `Saving to “${spreadsheetTitle}”`,
   kinds: { receipt: 'Receipt', card: 'Business card' },
   kindCaptions: { receipt: 'Total, date and items', card: 'Name, phone and email' },
   recent: 'Recent',

@@ -60,7 +60,7 @@ export const reviewStrings = {
   savedCount: (count: number) => `${count} saved`,
   changesSaved: 'Changes saved',
   discard: 'Discard',
-  switchKind: { receipt: 'This is a business card', card: 'This is a receipt' },
+  switchKind: { receipt: 'Read as a business card instead', card: 'Read as a receipt instead' },
 
   extracting: 'Extracting…',
   fillInByHand: 'Fill in by hand',
@@ -120,9 +120,11 @@ export const reviewStrings = {
     remove: (position: number) => `Remove item ${position}`,
     add: 'Add item',
     check: 'Check these',
-    sum: (sum: string) => `Items add up to ${sum}`,
-    differs: (expectedSum: string) => `The total less tax is ${expectedSum}. You can still save.`,
-    taxIncluded: 'Tax looks included in the prices.',
+    sum: (sum: string) => `Items add up to ${sum}.`,
+    differs: (sum: string, expectedSum: string, hasTax: boolean) =>
+      `Items add up to ${sum}, not ${expectedSum}${hasTax ? ' before tax' : ''}`,
+    canStillSave: 'Check the total. You can still save.',
+    taxIncluded: 'Tax looks included.',
   },
 
   card: {

@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit';
+
 import type {
   CaptureContent,
   CardData,
@@ -35,7 +37,7 @@ export function getExtractedReceiptValues(draft: Draft, context: FormContext): R
       total: fields?.total.value ?? '',
       currency: fields?.currency.value ?? context.defaultCurrency,
       tax: fields?.tax.value ?? null,
-      paymentMethod: fields?.paymentMethod.value ?? null,
+      paymentMethod: upperFirst(fields?.paymentMethod.value ?? ''),
       items: fields?.items.value ?? [],
     },
     context,

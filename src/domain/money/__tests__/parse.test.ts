@@ -77,7 +77,7 @@ describe('parseAmount properties', () => {
     const texts = fc.string({ unit: fc.constantFrom(..."0123456789.,' -$€x") });
     const property = fc.property(texts, (text) => {
       const { amount, problem } = parseAmount(text, 'USD', 'en-US');
-      
+
       expect(problem ?? amount).toMatch(/^([a-zA-Z]+|-?(0|[1-9]\d*)\.\d\d)$/);
     });
     await fc.assert(property, { seed: 1, numRuns: 1000 });

@@ -16,16 +16,25 @@ export function CaptureScreen(): ReactElement {
   const model = useCaptureScreen();
   const refresh = useSyncRefresh();
   const { drafts, recentCaptures } = model;
+  // With no lists below them, the tiles sit at the bottom, within reach of the thumb.
+  const isFirstRun = drafts.length === 0 && recentCaptures.length === 0;
   const hasSeveralDrafts = drafts.length > 1;
   const reviewAll = { label: strings.drafts.reviewAll, onPress: model.reviewAll };
 
   return (
     <Screen
-      header={<TabHeader title={strings.title} caption={model.spreadsheetTitle} />}
+      header={
+        <TabHeader
+          title={strings.title}
+          caption={model.spreadsheetTitle && strings.savingTo(model.spreadsheetTitle)}
+        />
+      }
       refresh={refresh}
     >
       <SyncBanner />
-      <SpendingHero />
+      <Stack justify="center" style={isFirstRun && { flexGrow: 1 }}>
+        <SpendingHero />
+      </Stack>
       <ChoiceTileGroup>
         <ChoiceTile
           icon="receipt-text"

@@ -52,7 +52,7 @@ export function ImagePanel({
   const label = strings.label(position, pages.count);
 
   return (
-    <View style={[styles.panel, { height }]}>
+    <View style={[styles.panel, shownUri !== null && styles.photoPanel, { height }]}>
       {shownUri ? (
         <>
           <Image
@@ -125,8 +125,9 @@ export function ImagePanel({
 
 const useStyles = createStyles(({ colors }) => ({
   panel: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.fill },
+  photoPanel: { backgroundColor: colors.media },
   // Oversized, because a blur fades out at its edges.
-  backdrop: { position: 'absolute', inset: -spacing.huge, opacity: 0.6 },
+  backdrop: { position: 'absolute', inset: -spacing.huge, opacity: 0.5 },
   buttons: {
     position: 'absolute',
     left: spacing.xs,

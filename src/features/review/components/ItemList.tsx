@@ -8,6 +8,7 @@ import { reviewStrings } from '@/strings/review';
 
 import type { ReviewForm } from '../hooks/useReviewForm';
 import { ItemColumnLabels, ItemRow } from './ItemRow';
+import { ItemSumNote } from './ItemSumNote';
 
 const strings = reviewStrings.items;
 
@@ -54,6 +55,7 @@ export function ItemList({ form }: { form: ReviewForm }): ReactElement {
           ))}
         </Stack>
       )}
+      <ItemSumNote form={form} />
       <Inline>
         <Button variant="tinted" size="small" icon="plus" label={strings.add} onPress={addItem} />
       </Inline>

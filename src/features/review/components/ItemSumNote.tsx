@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
+import { Text } from '@/design-system';
 import { formatMoney } from '@/domain/money';
 import { checkTypedItemSum } from '@/domain/validation';
 import { reviewStrings } from '@/strings/review';
@@ -9,19 +10,37 @@ import type { ReviewForm } from '../hooks/useReviewForm';
 
 const strings = reviewStrings.items;
 
-/** Says when the items do not add up to the total less tax. It never blocks the save. */
+/** Shown beside the total, where it is seen without scrolling. It never blocks the save. */
+export function ItemSumWarning({
+  form: { values, context },
+}: {
+  form: ReviewForm;
+}): ReactElement | null {
+  const check = checkTypedItemSum(values, context);
+  if (check?.result !== 'differs') return null;
+  const itemSum = formatMoney(check.itemSum, values.currency, context.locale);
+  const expectedSum = formatMoney(check.expectedSum, values.currency, context.locale);
+  return (
+    <Banner
+      tone="warning"
+      title={strings.differs(itemSum, expectedSum, values.tax.trim() !== '')}
+      message={strings.canStillSave}
+    />
+  );
+}
+
+/** The running sum below the items. */
 export function ItemSumNote({
   form: { values, context },
 }: {
   form: ReviewForm;
 }): ReactElement | null {
   const check = checkTypedItemSum(values, context);
-  if (!check || check.result === 'matches') return null;
-  const title = strings.sum(formatMoney(check.itemSum, values.currency, context.locale));
-  const expectedSum = formatMoney(check.expectedSum, values.currency, context.locale);
-  return check.result === 'differs' ? (
-    <Banner tone="warning" title={title} message={strings.differs(expectedSum)} />
-  ) : (
-    <Banner tone="neutral" title={title} message={strings.taxIncluded} />
+  if (!check) return null;
+  const sum = strings.sum(formatMoney(check.itemSum, values.currency, context.locale));
+  return (
+    <Text variant="small" color={check.result === 'differs' ? 'warning' : 'textSecondary'}>
+      {check.result === 'taxIncluded' ? `${sum} ${strings.taxIncluded}` : sum}
+    </Text>
   );
 }

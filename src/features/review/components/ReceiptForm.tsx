@@ -14,7 +14,7 @@ import { BookkeepingField } from './BookkeepingField';
 import { CurrencyField } from './CurrencyField';
 import { getWarning } from './input-props';
 import { ItemList } from './ItemList';
-import { ItemSumNote } from './ItemSumNote';
+import { ItemSumWarning } from './ItemSumNote';
 import { AmountField, TextField } from './TextField';
 
 const strings = reviewStrings.receipt;
@@ -40,14 +40,14 @@ function FieldPair({ first, second }: { first: ReactElement; second: ReactElemen
 function TotalField({ form }: { form: ReviewForm }): ReactElement {
   const { total, currency } = form.values;
   const variant = total.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
-  const { fontSize, fontWeight, letterSpacing } = getTextStyle(variant, 1);
+  const { fontSize, fontWeight } = getTextStyle(variant, 1);
   return (
     <AmountField
       form={form}
       name="total"
       label={strings.total}
       placeholder={formatAmountInput('0', currency, form.context.locale)}
-      style={{ fontSize, fontWeight, letterSpacing, height: 72, paddingVertical: spacing.none }}
+      style={{ fontSize, fontWeight, height: 72, paddingVertical: spacing.none }}
       trailing={
         <Text aria-hidden variant="amount" color="textSecondary" maxScale={1.2}>
           {currency}
@@ -104,7 +104,7 @@ export function ReceiptForm({
     <>
       <Stack gap="lg">
         <TotalField form={form} />
-        <ItemSumNote form={form} />
+        <ItemSumWarning form={form} />
         <TextField form={form} name="merchant" label={strings.merchant} autoCapitalize="words" />
         <DateAndCurrency form={form} />
         <FieldPair

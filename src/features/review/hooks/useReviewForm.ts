@@ -56,7 +56,7 @@ export interface ReviewForm extends InputFocus {
   edits: FormEdits;
   /** Null while the form is not valid. */
   content: CaptureContent | null;
-  /** Where the focused field was read on the image. */
+  /** Where the focused field was read on the image. Before any focus, where the total was. */
   highlight: BoundingBox | null;
   setValue<Name extends keyof EditableValues>(name: Name, value: EditableValues[Name]): void;
   getError(path: string): string | undefined;
@@ -78,7 +78,7 @@ export function useReviewForm({
   scrollToTop,
 }: ReviewFormOptions): ReviewForm {
   const [edits, setEdits] = useState(initialEdits);
-  const [focusedName, setFocusedName] = useState<FieldName | null>(null);
+  const [focusedName, setFocusedName] = useState<FieldName>('total');
   const [areAllErrorsShown, setAreAllErrorsShown] = useState(false);
   const formik = useFormik<FormValues>({
     initialValues: { ...baseValues, ...edits },
@@ -113,7 +113,7 @@ export function useReviewForm({
     values,
     edits,
     content,
-    highlight: (focusedName && readings[focusedName]?.boundingBox) ?? null,
+    highlight: readings[focusedName]?.boundingBox ?? null,
     setValue(name, value) {
       const nextEdits = { ...edits, [name]: value };
       setEdits(nextEdits);

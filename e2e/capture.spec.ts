@@ -1,0 +1,162 @@
+import { expect, test } from './support';
+import { enterManually, getInput, pickSamples, takePhoto } from './support/capture';
+
+test('Acceptance check 1: Receipt capture', async ({ phone, google }) => {
+  await phone.setUp({ cameraSample: 'receipt-cafe.jpg' });
+
+  await takePhoto(phone);
+  await expect(getInput(phone, 'Total')).toHaveValue('18.40');
+  await phone.press('Save');
+
+  await expect(phone.getButton(/Juniper Lane Cafe.*Synced/)).toBeVisible();
+  expect(await google.getRecords('Receipts')).toMatchObject([{ Total: 18.4, Currency: 'USD' }]);
+});
+
+test('Acceptance check 2: Gallery denied', async ({ phone }) => {
+  await phone.setUp();
+  await phone.control('setPermission', 'photos', 'blocked');
+
+  await phone.press('Receipt');
+  await phone.press(/^Choose from gallery\s*Allow in system settings/);
+  expect((await phone.control('getState')).systemRequests).toEqual(['system-settings']);
+
+  await phone.press(/^Take photo./);
+  await phone.press('Take photo');
+  await expect(phone.getButton('Use photo')).toBeVisible();
+});
+
+test('Acceptance check 4: Failed extraction', async ({ phone, google }) => {
+  await phone.setUp();
+  await google.setExtractionMode('error');
+
+  await pickSamples(phone, 'Business card', ['card-architect.jpg']);
+  await phone.press('Use photo');
+  await expect(phone.getText('This couldn’t be read')).toBeVisible();
+  await expect(getInput(phone, 'Name')).toHaveValue('');
+  await getInput(phone, 'Name').fill('Maya Okafor');
+  await phone.press('Save');
+
+  await expect
+    .poll(() => google.getRecords('BusinessCards'))
+    .toMatchObject([{ Name: 'Maya Okafor' }]);
+});
+
+test('Acceptance check 5: Card validation', async ({ phone, google }) => {
+  await phone.setUp();
+
+  await enterManually(phone, 'Business card');
+  await phone.press('Save');
+
+  await expect(phone.getText('Enter a name or a company.')).toBeVisible();
+  expect(await google.getRecords('BusinessCards')).toEqual([]);
+});
+
+test('Acceptance check 8: Offline capture', async ({ phone, google }) => {
+  await phone.setUp();
+  await phone.control('updateState', { isAirplaneMode: true });
+  await takePhoto(phone);
+  await getInput(phone, 'Total').fill('12,50');
+  await getInput(phone, 'Merchant').fill('Night Market');
+  await phone.press('Use Today');
+  await phone.press('Save');
+  await expect(phone.getButton(/Night Market.*Queued/)).toBeVisible();
+
+  await phone.restart();
+  await expect(phone.getButton(/Night Market.*Queued/)).toBeVisible();
+  await phone.control('updateState', { isAirplaneMode: false });
+
+  await expect(phone.getButton(/Night Market.*Synced/)).toBeVisible({ timeout: 60_000 });
+  expect(await google.getRecords('Receipts')).toMatchObject([
+    { Total: 12.5, ImageLink: expect.stringMatching(/^http/) },
+  ]);
+});
+
+test('Acceptance check 10: Edit synced receipt', async ({ phone, google }) => {
+  await phone.setUp();
+  await enterManually(phone, 'Receipt');
+  await getInput(phone, 'Total').fill('18.40');
+  await getInput(phone, 'Merchant').fill('Corner Cafe');
+  await phone.press('Save');
+
+  await phone
+    .getButton(/Corner Cafe.*Synced/)
+
+    .click();
+  await phone.press(/^Edit/);
+  await getInput(phone, 'Total').fill('21.90');
+  await phone.press('Save changes');
+
+  await expect.poll(() => google.getRecords('Receipts')).toMatchObject([{ Total: 21.9 }]);
+});
+
+test('a card from the gallery arrives with an image link that opens', async ({ phone, google }) => {
+  await phone.setUp();
+  await pickSamples(phone, 'Business card', ['card-architect.jpg']);
+  await phone.press('Use photo');
+
+  await phone.press('Save');
+
+  await expect(phone.getButton(/Maya Okafor.*Synced/)).toBeVisible();
+  const [row] = await google.getRecords('BusinessCards');
+  expect(row.Phones).toContain('+14155550134');
+  expect((await fetch(row.ImageLink)).status).toBe(200);
+});
+
+test('refusing the camera turns its row into the settings prompt', async ({ phone }) => {
+  await phone.setUp({ promptAnswer: 'denied' });
+
+  await phone.press('Receipt');
+  await phone.press(/^Take photo./);
+
+  await expect(phone.getButton(/^Take photo\s*Allow in system settings/)).toBeVisible();
+});
+
+test('closing Crop leaves no draft', async ({ phone }) => {
+  await phone.setUp();
+  await pickSamples(phone, 'Receipt', ['receipt-cafe.jpg']);
+  await expect(phone.getButton('Use photo')).toBeVisible();
+
+  await phone.press('Close');
+
+  await expect(phone.getButton('Receipt')).toBeVisible();
+  await expect(phone.getText(/To review/)).toBeHidden();
+});
+
+test('a photo can be turned and cropped without dragging', async ({ phone, page }) => {
+  await phone.setUp();
+  await pickSamples(phone, 'Business card', ['card-architect.jpg']);
+  const getSize = (name) =>
+    page.getByRole('img', { name, exact: true }).evaluate(async (image) => {
+      await image.decode();
+      return { width: image.naturalWidth, height: image.naturalHeight };
+    });
+  const original = await getSize('Photo to crop');
+
+  await phone.press('Rotate');
+  await phone.press('Adjust edges');
+  await phone.press('Move in');
+  await phone.press('Use photo');
+
+  await expect
+    .poll(() => getSize('Photo'))
+    .toEqual({
+      width: original.height,
+      height: original.width - Math.round(original.width * 0.05),
+    });
+});
+
+test('dragging a corner moves both of its edges', async ({ phone, page }) => {
+  await phone.setUp();
+  await pickSamples(phone, 'Receipt', ['receipt-cafe.jpg']);
+  const handle = page.getByTestId('crop-handle-top-left');
+  await handle.hover();
+  const start = await handle.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(start.x + 82, start.y + 122, { steps: 20 });
+  await page.mouse.up();
+
+  const end = await handle.boundingBox();
+  expect(end.x - start.x).toBeGreaterThan(50);
+  expect(end.y - start.y).toBeGreaterThan(85);
+});
