@@ -40,7 +40,7 @@ class Amount:
 _FULL_WIDTH = str.maketrans("０１２３４５６７８９，．：％（）－−–￥×＠’", "0123456789,.:%()---¥x@'")
 _DIGIT_LOOKALIKES = str.maketrans("OoDCQUIlBS", "0000001185")
 _MISREAD_AMOUNT = re.compile(
-    r"(?:(?<![A-Za-z])|(?<=RM))(?=[\w.,]{0,6}\d)[\dOoDIlBS]{1,4}[.,][\dOoDCQUIlBS]{2}(?![a-z\d])"
+    r"(?:(?<![A-Za-z])|(?<=RM))(?=[\w.,]{0,6}\d)[\dOoDIlB]{1,4}[.,][\dOoDCQUIlBS]{2}(?![a-z\d])"
 )
 _SPACED_DECIMALS = re.compile(r"(?<![\d.,])(\d[\d.,]*?) ?([.,]) ?(\d{2,3})(?=\D{0,5}$)")
 _LOST_SEPARATOR = re.compile(r"^(\D{0,3}\d{1,4})[ -](\d\d)$")
@@ -54,7 +54,7 @@ _NOT_MONEY_BEFORE = re.compile(r"(?:\d[/:-]|#|(?<![A-Za-z])[Nn][Oo°º][.: ]{0,3
 _NOT_MONEY_AFTER = re.compile(
     r"[/:-]\d| ?%(?! ?\d+(?:[.,]\d)?$)|%|(?i: ?(?:kg|gm?|ml|cl|lt?r|cm|mm|oz|lbs?|pcs?|[ap]m|uhr)\b)|[a-z]{4}|[年月日点個个件]"
 )
-_MINUS_BEFORE = re.compile(r"(?:^|[^\w-]|(?<=[A-Z]{2}))(?:-(?:[^\w ]|[A-Z]{1,3} ?)?|^- |[▲△])$")
+_MINUS_BEFORE = re.compile(r"(?:^|[^\w-]|(?<=[A-Z]{2}))(?:[-~](?:[^\w ]|[A-Z]{1,3} ?)?|^- |[▲△])$")
 _SIGN_BEFORE = re.compile(r"(?:[$€£¥₡-₿฿]|\b(?:Rs|Rp|RM|RP|RS)\.?) ?$")
 _LETTER_BEFORE = re.compile(rf"[^\W\d{CJK_RANGE}]$")
 # A number may be followed by a currency or a tax code, which some tills print as a digit.
@@ -69,11 +69,16 @@ def detect_number_format(
 ) -> NumberFormat:
     """Choose the decimal count by the numbers that end lines: tills often omit unused decimals."""
     counts = Counter(_count_last_decimals(repair_numbers(line.text)) for line in lines)
+    # Where cents are in use, three decimals are more often litres or kilograms than thousands.
+    three_decimal_weight = 0.5 if currency_decimal_count == 2 else 1
     if currency_decimal_count == 3 and counts[3] >= counts[2]:
         decimal_count = 3
     elif counts[1] > max(counts[2], counts[3], 1):
         decimal_count = 1
-    elif counts[2] > counts[3] and counts[2] * MAX_INTEGERS_PER_PRICE >= counts[0]:
+    elif (
+        counts[2] > three_decimal_weight * counts[3]
+        and counts[2] * MAX_INTEGERS_PER_PRICE >= counts[0]
+    ):
         decimal_count = 2
     else:
         decimal_count = 0
@@ -148,8 +153,9 @@ def _read_amount(match: re.Match[str], cell: Cell, number_format: NumberFormat) 
         and (_is_code(match[0]) or _LETTER_BEFORE.search(before))
     ):
         return None
+    is_unit_price = number_format.decimal_count == 2 and re.fullmatch(r"\d\.\d{3}", match[0])
     is_well_formed = (
-        has_sign
+        (has_sign and not is_unit_price)
         or fraction_length == 2
         or (fraction_length == number_format.decimal_count and not match[0].isdigit())
         or (number_format.decimal_count == 0 and _is_line_end(after))

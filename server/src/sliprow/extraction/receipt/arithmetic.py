@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import product
+from itertools import product, takewhile
 
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Entry, Row
@@ -68,6 +68,19 @@ def _list_effects(entry: Entry) -> tuple[Decimal | int, ...]:
     if entry.role is Role.ROUNDING:
         return entry.value, -entry.value, 0
     return entry.value, 0
+
+
+def add_up_summary(summary: Sequence[Entry], item_sum: Decimal) -> list[Decimal]:
+    """Return what the total may be: the subtotal or `item_sum`, with and without what follows."""
+    roles = [entry.role for entry in summary]
+    start = roles.index(Role.SUBTOTAL) if Role.SUBTOTAL in roles else None
+    base = item_sum if start is None else summary[start].value
+    following = summary if start is None else summary[start + 1 :]
+    adjustments = takewhile(
+        lambda entry: entry.role in ADJUSTMENT_ROLES and entry.is_clear, following
+    )
+    adjusted = base + sum(_list_effects(entry)[0] for entry in adjustments)
+    return [value for value in dict.fromkeys((adjusted, base)) if value > 0]
 
 
 def find_net_payments(entries: Sequence[Entry]) -> set[Decimal]:

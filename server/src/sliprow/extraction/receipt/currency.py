@@ -9,7 +9,6 @@ from sliprow.extraction.layout import Line
 from sliprow.extraction.receipt.country import CountryGuess
 from sliprow.extraction.receipt.currency_signs import COUNTRIES_BY_CURRENCY, CurrencySign
 from sliprow.extraction.receipt.locale_facts import list_currencies
-from sliprow.extraction.text_box import merge_bounding_boxes
 
 TOTAL_LINE_SCORE = 2.0
 MAX_SIGN_SCORE = 3.0
@@ -24,30 +23,31 @@ def choose_currency(
     """Return the currency of a receipt from `day`. A sign on `total_line` counts most."""
     local_codes = list_currencies(country.code, day)
     support = country.measure_support(lambda code: tuple(list_currencies(code, day)[:1]))
-    lines_by_code: dict[str, list[Line]] = defaultdict(list)
-    for sign in signs:
+    signs_by_code: dict[str, list[CurrencySign]] = defaultdict(list)
+    for sign in sorted(signs, key=lambda sign: sign.line is not total_line):
         if not sign.is_local or set(sign.codes) & set(local_codes):
-            lines_by_code[_resolve_sign(sign, country, local_codes)].append(sign.line)
+            signs_by_code[_resolve_sign(sign, country, local_codes)].append(sign)
     scores = {
-        code: min(len(lines), MAX_SIGN_SCORE) + (TOTAL_LINE_SCORE if total_line in lines else 0)
-        for code, lines in lines_by_code.items()
+        code: min(len(found), MAX_SIGN_SCORE) + TOTAL_LINE_SCORE * (found[0].line is total_line)
+        for code, found in signs_by_code.items()
     }
-    for code in local_codes[:1]:
+    if local_codes and (scores or support or country.hint):
         country_score = min(max(support, HINTED_COUNTRY_SCORE), MAX_COUNTRY_SCORE)
-        scores[code] = scores.get(code, 0) + country_score
-    if not scores or not (lines_by_code or support or country.hint):
+        scores[local_codes[0]] = scores.get(local_codes[0], 0) + country_score
+    if not scores:
         return TextField()
+
     best, *others = sorted(scores, key=scores.__getitem__, reverse=True)
-    is_named = any(sign.codes == (best,) and not sign.is_local for sign in signs)
-    is_local = best in local_codes
-    is_certain = is_named or (is_local and (support >= 1 or country.hint == country.code))
-    best_line = (
-        total_line if total_line in lines_by_code[best] else next(iter(lines_by_code[best]), None)
-    )
+    best_signs = signs_by_code[best]
+    is_named = any(sign.codes == (best,) for sign in best_signs)
+    if is_named or (best in local_codes and support >= 1):
+        confidence = 0.95
+    else:
+        confidence = 0.65 if best in local_codes and country.hint == country.code else 0.5
     return TextField(
         value=best,
-        confidence=0.5 if not is_certain else 0.95 if is_named or support >= 1 else 0.65,
-        bounding_box=merge_bounding_boxes(best_line.boxes) if best_line else None,
+        confidence=confidence,
+        bounding_box=best_signs[0].box.bounding_box if best_signs else None,
         alternatives=others[:3],
     )
 

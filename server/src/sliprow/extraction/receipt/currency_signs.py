@@ -10,6 +10,7 @@ from babel.numbers import get_territory_currencies
 from sliprow.extraction.layout import Line
 from sliprow.extraction.receipt.data_files import DATA_DIRECTORY, load_data_file
 from sliprow.extraction.receipt.locale_facts import COUNTRIES
+from sliprow.extraction.text_box import TextBox
 
 # Receipts are kept for years, so currencies that were replaced since this day still count.
 OLDEST_CURRENCY_DAY = date(2010, 1, 1)
@@ -41,6 +42,7 @@ class CurrencySign:
     codes: tuple[str, ...]
     is_local: bool
     line: Line
+    box: TextBox
 
 
 def _index_countries_by_currency() -> dict[str, list[str]]:
@@ -64,7 +66,7 @@ _NUMBER_BEFORE = re.compile(r"(?:[.,]\d{2,3}|[.,]-|(?:^| )\d+) ?$")
 
 def find_currency_signs(lines: Sequence[Line]) -> list[CurrencySign]:
     return [
-        CurrencySign(tuple(_CODES_BY_SIGN[sign]), sign in _LOCAL_SIGNS, line)
+        CurrencySign(tuple(_CODES_BY_SIGN[sign]), sign in _LOCAL_SIGNS, line, _find_box(line, sign))
         for line in lines
         for sign in _list_signs(line.text.upper().replace("￥", "¥"))
     ]
@@ -80,6 +82,10 @@ def remove_currency_signs(text: str) -> str:
     return re.sub(_SIGN.pattern, replace_sign, text, flags=re.IGNORECASE)
 
 
+def _find_box(line: Line, sign: str) -> TextBox:
+    return next((box for box in line.boxes if sign in box.text.upper()), line.boxes[-1])
+
+
 def _list_signs(text: str) -> list[str]:
     signs = []
     for match in _SIGN.finditer(text):
@@ -87,6 +93,7 @@ def _list_signs(text: str) -> list[str]:
         if sign in _CODES_BY_SIGN and (
             _NUMBER_AFTER.match(text, match.end())
             or _NUMBER_BEFORE.search(text, 0, match.start())
+            or (not sign[-1].isalpha() and text[match.end() :].lstrip()[:1].isdigit())
             or f"({sign})" in text
             or text == sign
         ):

@@ -51,7 +51,9 @@ def choose_items(
 def list_expected_sums(summary: Sequence[Row], total: Decimal | None, tax: Decimal) -> set[Decimal]:
     """Return the amounts that the items may add up to."""
     sums = {entry.value for entry in list_entries(summary) if entry.role in SUM_ROLES}
-    return (sums | {total, total - tax} if total else sums) - {Decimal(0)}
+    if total and summary:
+        sums |= {total, total - tax}
+    return sums - {Decimal(0)}
 
 
 def _list_exclusions(count: int) -> Iterator[Sequence[int]]:

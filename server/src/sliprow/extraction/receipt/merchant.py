@@ -40,7 +40,7 @@ class Candidate:
 
 
 def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
-    rows = [*sections.header, *sections.table, *sections.summary]
+    rows = sections.rows
     page = describe_page(rows, len(sections.header))
     table_indexes = {row.index for row in sections.table}
     names = [

@@ -12,6 +12,7 @@ from sliprow.extraction.receipt.amounts import detect_number_format
 from sliprow.extraction.receipt.country import infer_country
 from sliprow.extraction.receipt.currency import choose_currency
 from sliprow.extraction.receipt.currency_signs import find_currency_signs
+from sliprow.extraction.receipt.detached_labels import attach_detached_labels
 from sliprow.extraction.receipt.items import choose_items, list_expected_sums
 from sliprow.extraction.receipt.language import score_languages, select_languages
 from sliprow.extraction.receipt.merchant import choose_merchant
@@ -46,12 +47,13 @@ def parse_receipt(boxes: Sequence[TextBox], region: str | None, today: date) -> 
     decimal_count = get_currency_precision(choose_currency(signs, country, today).value or "")
     number_format = detect_number_format(lines, decimal_count, country.code)
 
-    rows = remove_suggested_tips(read_rows(lines, vocabulary, number_format))
+    rows = read_rows(lines, vocabulary, number_format)
+    rows = remove_suggested_tips(attach_detached_labels(rows, vocabulary))
     sections = split_sections(rows)
     purchases = read_purchases(sections)
     total = choose_total(sections, sum((purchase.value for purchase in purchases), Decimal(0)))
-    total_value = total.entry.value if total else None
-    total_line = lines[total.entry.row_index] if total else None
+    total_value = total.value if total else None
+    total_line = lines[total.entry.row_index] if total and total.entry else None
     tax = read_tax(sections, total_value, decimal_count)
     expected_sums = list_expected_sums(sections.summary, total_value, Decimal(tax.value or 0))
     purchase_date = choose_date(rows, country, language_codes, today)

@@ -74,8 +74,8 @@ def choose_date(
     )
     return TextField(
         value=best_day.isoformat(),
-        confidence=min(0.98, 0.7 + 0.06 * lead) if is_certain else 0.5,
-        bounding_box=merge_bounding_boxes(_list_digit_boxes(best.row)),
+        confidence=round(min(0.98, 0.7 + 0.06 * lead), 2) if is_certain else 0.5,
+        bounding_box=merge_bounding_boxes(_list_date_boxes(best.row)),
         alternatives=[day.isoformat() for day in dict.fromkeys([*best.days[1:2], *other_days])][:3],
     )
 
@@ -150,9 +150,10 @@ def _resolve_by_others(mention: Mention, mentions: Sequence[Mention]) -> Mention
     return mention
 
 
-def _list_digit_boxes(row: Row) -> list[TextBox]:
-    return [box for box in row.line.boxes if sum(map(str.isdigit, box.text)) >= 3] or row.line.boxes
+def _list_date_boxes(row: Row) -> list[TextBox]:
+    """Return the box that holds a date, or the whole row if the date spans several."""
+    return [box for box in row.line.boxes if find_printed_dates(box.text, ())][:1] or row.line.boxes
 
 
 def _is_legible(row: Row) -> bool:
-    return max(box.confidence for box in _list_digit_boxes(row)) >= MIN_OCR_CONFIDENCE
+    return min(box.confidence for box in _list_date_boxes(row)) >= MIN_OCR_CONFIDENCE

@@ -23,6 +23,7 @@ PRODUCT_TOLERANCE = Decimal("0.015")
 # How far a line total may end before the price column, as a share of the table's width.
 MAX_COLUMN_OFFSET = 0.25
 NAME_SEARCH_ROW_COUNT = 2
+SUM_ROLES = (Role.TAX, Role.SUBTOTAL)
 
 _MULTIPLICATION = re.compile(rf"(?<![\w.,]){QUANTITY} ?(?:{UNIT}\.? ?)?[xX*@à] ?\D{{0,4}}(?=\d)")
 _QUANTITY_IN_TEXT = re.compile(rf"(?<![\d.,]){QUANTITY}(?!\d)")
@@ -70,7 +71,7 @@ def _has_line_total(row: Row) -> bool:
     is_note = any(entry.role is Role.NOTE and entry.is_clear for entry in row.entries)
     if is_note and not row.prices[-1].is_negative:
         return False
-    if row.entries[0].is_clear and row.entries[0].role is Role.TAX and len(row.prices) == 1:
+    if row.entries[0].is_clear and row.entries[0].role in SUM_ROLES and len(row.prices) == 1:
         return False
     price = row.prices[-1]
     multiplication = _MULTIPLICATION.search(row.text)
@@ -78,6 +79,7 @@ def _has_line_total(row: Row) -> bool:
         (multiplication is not None and multiplication.end() == price.start and not read_name(row))
         or row.text[: price.start].rstrip(" $€£").endswith("@")
         or re.match(r"(?i)[ $€£]*(?:[A-Z]{3})?/", row.text[price.end :])
+        or re.match(r"(?i) ?(?:l|ltr|gal|kg|lbs?)$", row.text[price.end :])
     )
     return price.value > 0 and not is_unit_price and count_letters(row.text[price.end :]) <= 6
 

@@ -57,8 +57,7 @@ class Row:
 def read_rows(
     lines: Sequence[Line], vocabulary: Vocabulary, number_format: NumberFormat
 ) -> list[Row]:
-    rows = [_read_row(index, line, vocabulary, number_format) for index, line in enumerate(lines)]
-    return [_adopt_neighbouring_label(row, rows) for row in rows]
+    return [_read_row(index, line, vocabulary, number_format) for index, line in enumerate(lines)]
 
 
 def list_entries(rows: Sequence[Row]) -> list[Entry]:
@@ -121,33 +120,3 @@ def _read_nearest_label(text: str, vocabulary: Vocabulary) -> Label:
         if classify_label(last_part) not in (Role.UNKNOWN, Role.COUNT):
             return last_part
     return label
-
-
-def _adopt_neighbouring_label(row: Row, rows: Sequence[Row]) -> Row:
-    """Give a price that stands alone the label that stands alone above or just below it."""
-    if len(row.prices) != 1 or count_letters(remove_currency_signs(row.text)) > 1:
-        return row
-    neighbours = [
-        neighbour
-        for neighbour in rows[max(row.index - 1, 0) : row.index + 2]
-        if _is_bare_label(neighbour) and _measure_offset(row, neighbour) < 0.9
-    ]
-    if not neighbours:
-        return row
-    label = min(neighbours, key=lambda neighbour: abs(_measure_offset(row, neighbour))).label
-    entry = Entry(row.index, label, classify_label(label), tuple(row.prices))
-    return Row(row.index, row.line, row.text, label, row.numbers, (entry,))
-
-
-def _is_bare_label(row: Row) -> bool:
-    return (
-        not row.entries
-        and row.label.coverage >= MIN_CLEAR_COVERAGE
-        and not row.label.has(Concept.COLUMN)
-        and classify_label(row.label) not in (Role.UNKNOWN, Role.COUNT)
-    )
-
-
-def _measure_offset(row: Row, other: Row) -> float:
-    """Return how many text heights `other` is below `row`."""
-    return (other.line.middle - row.line.middle) / max(row.line.height, other.line.height)

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import takewhile
 
 from sliprow.extraction.receipt.currency_signs import remove_currency_signs
 from sliprow.extraction.receipt.roles import Role
@@ -11,9 +10,8 @@ from sliprow.extraction.receipt.rows import MIN_CLEAR_COVERAGE, Entry, Row
 from sliprow.extraction.receipt.text import build_key, count_letters
 from sliprow.extraction.receipt.vocabulary import Concept
 
-CLOSING_ROLES = (Role.SUBTOTAL, Role.TOTAL, Role.PAYMENT, Role.CHANGE)
-# These also occur between items, so they end the table only if no items follow.
-INTERLEAVED_ROLES = (Role.TAX, Role.COUNT, Role.FEE, Role.TIP, Role.ROUNDING, Role.TOTAL)
+CLOSING_ROLES = (Role.SUBTOTAL, Role.TOTAL, Role.CHANGE)
+TABLE_ROLES = (Role.DISCOUNT, Role.NOTE)
 TABLE_HEADING_CONCEPTS = {Concept.COLUMN, Concept.COUNT, Concept.AMOUNT, Concept.TOTAL}
 FIRM_TOTAL_CONCEPTS = {Concept.TOTAL, Concept.SUBTOTAL, Concept.DUE}
 
@@ -23,6 +21,10 @@ class Sections:
     header: Sequence[Row]
     table: Sequence[Row]
     summary: Sequence[Row]
+
+    @property
+    def rows(self) -> list[Row]:
+        return [*self.header, *self.table, *self.summary]
 
 
 def split_sections(rows: Sequence[Row]) -> Sections:
@@ -45,37 +47,68 @@ def is_boilerplate(row: Row) -> bool:
 
 
 def _find_table_start(rows: Sequence[Row]) -> int:
-    """Return the row after the column headings, else the first item, else the first sum."""
-    first_item_index = None
+    """Return the row after the column headings, or else the first row with a charge."""
+    charge_indexes = []
     for row in rows:
         if is_table_heading(row):
             return row.index + 1
-        if _is_item_like(row):
-            first_item_index = row.index if first_item_index is None else first_item_index
-            if _has_price_column(row) and not row.text[row.prices[-1].start :].isdigit():
+        if _is_item_like(row) or (_has_summary_label(row) and row.prices[-1].value > 0):
+            charge_indexes.append(row.index)
+            price = row.prices[-1]
+            # Headers have stray numbers, but none with a separator in a column of its own.
+            is_price = _has_price_column(row) and not row.text[price.start : price.end].isdigit()
+            if is_price or _is_closing(row):
                 break
-        elif _is_closing(row) and row.prices[-1].value > 0:
-            return row.index if first_item_index is None else first_item_index
-    return len(rows) if first_item_index is None else first_item_index
+    return charge_indexes[0] if charge_indexes else len(rows)
 
 
 def _find_table_end(rows: Sequence[Row], start: int) -> int:
     item_values: list[Decimal] = []
     for row in rows[start:]:
-        if _is_closing(row) or _repeats_item_sum(row, item_values):
+        later_rows = rows[row.index + 1 :]
+        if _is_closing(row):
+            if not _is_partial_subtotal(row, later_rows):
+                return row.index
+        elif _repeats_item_sum(row, item_values):
             return row.index
-        if item_values and _has_clear_role(row, INTERLEAVED_ROLES):
-            if not _do_items_resume(rows[row.index + 1 :]):
+        elif _has_summary_label(row):
+            # A tax, a count or a gift card also occurs between items.
+            if not _list_resumed_items(later_rows):
                 return row.index
         elif row.entries:
             item_values.append(row.prices[-1].signed_value)
     return len(rows)
 
 
-def _do_items_resume(later_rows: Sequence[Row]) -> bool:
-    before_closing = list(takewhile(lambda row: not _is_closing(row), later_rows))
-    item_count = sum(_is_item_like(row) and _has_words(row) for row in before_closing)
-    return item_count > 0 and len(before_closing) < len(later_rows)
+def _list_resumed_items(later_rows: Sequence[Row]) -> list[Row]:
+    """Return the items between here and the next total or subtotal, if there is one."""
+    items: list[Row] = []
+    for row in later_rows:
+        if _is_closing(row):
+            return items if row.entries[-1].role is not Role.CHANGE else []
+        if _is_item_like(row) and _has_words(row) and row.entries[0].role is Role.UNKNOWN:
+            items.append(row)
+    return []
+
+
+def _is_partial_subtotal(row: Row, later_rows: Sequence[Row]) -> bool:
+    """Return whether `row` sums one seat or department, and the next subtotal covers more items."""
+    next_closing = next(filter(_is_closing, later_rows), None)
+    if not next_closing or {row.entries[-1].role, next_closing.entries[-1].role} != {Role.SUBTOTAL}:
+        return False
+    added = sum(item.prices[-1].signed_value for item in _list_resumed_items(later_rows))
+    next_value = next_closing.prices[-1].value
+    return added > 0 and next_value in (added, added + row.prices[-1].value)
+
+
+def _repeats_item_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
+    """Return whether `row` prints the sum of `item_values` and does not look like an item."""
+    if not item_values or not row.entries or row.prices[-1].value != sum(item_values):
+        return False
+    if len(item_values) == 1:
+        return _has_summary_label(row)
+    is_bare = len(row.numbers) == 1 and not _has_words(row)
+    return is_bare or row.entries[-1].role not in (Role.UNKNOWN, Role.DISCOUNT)
 
 
 def _has_price_column(row: Row) -> bool:
@@ -86,23 +119,12 @@ def _has_words(row: Row) -> bool:
     return count_letters(remove_currency_signs(row.text)) > 1
 
 
-def _has_clear_role(row: Row, roles: Sequence[Role]) -> bool:
-    return any(entry.is_clear and entry.role in roles for entry in row.entries[:1])
+def _has_summary_label(row: Row) -> bool:
+    return any(entry.is_clear and entry.role not in TABLE_ROLES for entry in row.entries[:1])
 
 
 def _is_item_like(row: Row) -> bool:
     return bool(row.entries) and not row.entries[0].is_clear and not is_boilerplate(row)
-
-
-def _repeats_item_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
-    """Return whether `row` prints the sum of `item_values` and does not look like an item."""
-    if not row.entries or row.prices[-1].value != sum(item_values):
-        return False
-    entry = row.entries[-1]
-    if len(item_values) == 1:
-        return entry.is_clear and entry.role is not Role.DISCOUNT
-    is_bare = len(row.numbers) == 1 and not _has_words(row)
-    return is_bare or entry.role not in (Role.UNKNOWN, Role.DISCOUNT)
 
 
 def _is_closing(row: Row) -> bool:

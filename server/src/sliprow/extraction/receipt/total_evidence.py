@@ -56,6 +56,43 @@ WEIGHTS = {
 }
 
 
+FIRM_LABELS = frozenset((Evidence.LABELLED_DUE, Evidence.LABELLED_TOTAL))
+CONFIRMATIONS = frozenset(
+    (
+        Evidence.EQUALS_PAYMENT,
+        Evidence.EQUALS_PAYMENT_MINUS_CHANGE,
+        Evidence.EQUALS_ITEM_SUM,
+        Evidence.EQUALS_NET_PLUS_TAX,
+        Evidence.FOLLOWS_FROM_ADJUSTMENTS,
+        Evidence.REPEATED,
+    )
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Candidate:
+    """A distinct amount, with the best labelled of the entries that print it."""
+
+    entry: Entry
+    evidence: frozenset[Evidence]
+
+    @property
+    def value(self) -> Decimal:
+        return self.entry.value
+
+    @property
+    def score(self) -> float:
+        return sum(WEIGHTS[evidence] for evidence in self.evidence)
+
+    @property
+    def is_called_total(self) -> bool:
+        return not self.evidence.isdisjoint(FIRM_LABELS)
+
+    @property
+    def is_confirmed(self) -> bool:
+        return not self.evidence.isdisjoint(CONFIRMATIONS)
+
+
 @dataclass(frozen=True, slots=True)
 class Sums:
     """What the receipt's arithmetic yields, whichever amount is the total."""
@@ -80,7 +117,21 @@ def compute_sums(sections: Sections, item_sum: Decimal) -> Sums:
     )
 
 
-def read_label_evidence(entry: Entry, sums: Sums) -> Evidence:
+def rank_candidates(entries: Sequence[Entry], sums: Sums) -> list[Candidate]:
+    """Return one candidate for each distinct amount of `entries`, the likeliest total first."""
+    entries_by_value: dict[Decimal, list[Entry]] = {}
+    for entry in entries:
+        entries_by_value.setdefault(entry.value, []).append(entry)
+    candidates = []
+    for value, equal_entries in entries_by_value.items():
+        labelled = max(equal_entries, key=lambda entry: WEIGHTS[_read_label_evidence(entry, sums)])
+        label = _read_label_evidence(labelled, sums)
+        evidence = _collect_arithmetic_evidence(value, equal_entries, label, sums)
+        candidates.append(Candidate(labelled, frozenset((label, *evidence))))
+    return sorted(candidates, key=lambda item: (item.score, item.value), reverse=True)
+
+
+def _read_label_evidence(entry: Entry, sums: Sums) -> Evidence:
     label = entry.label
     # "Total includes GST 9.00" is the total if the amount is too large to be the tax.
     is_oversized = entry.value * 2 > sums.largest_subtotal > 0
@@ -99,7 +150,7 @@ def read_label_evidence(entry: Entry, sums: Sums) -> Evidence:
     return Evidence.LABELLED_VAGUELY if entry.is_clear else Evidence.UNLABELLED
 
 
-def collect_arithmetic_evidence(
+def _collect_arithmetic_evidence(
     value: Decimal, entries: Sequence[Entry], label: Evidence, sums: Sums
 ) -> set[Evidence]:
     """Return the evidence about `value`, which `entries` print and whose best label is `label`."""
@@ -116,7 +167,7 @@ def collect_arithmetic_evidence(
         Evidence.FOLLOWS_FROM_ADJUSTMENTS: is_result,
         Evidence.REPEATED: len(entries) > 1 and value > 0,
         Evidence.ADJUSTED_LATER: any(
-            step.base == value and step.result.role in FINAL_ROLES for step in sums.steps
+            step.base == value and _can_be_total(step.result) for step in sums.steps
         ),
         Evidence.IS_ADJUSTMENT: any(
             entry.value == value for step in sums.steps for entry in step.adjustments
@@ -125,3 +176,8 @@ def collect_arithmetic_evidence(
         Evidence.FAR_BELOW_SUBTOTAL: value * 2 < sums.largest_subtotal and not is_result,
     }
     return {evidence for evidence, is_found in findings.items() if is_found}
+
+
+def _can_be_total(entry: Entry) -> bool:
+    is_named_total = entry.label.has(Concept.TOTAL) and entry.role is not Role.SUBTOTAL
+    return entry.role in FINAL_ROLES or is_named_total
