@@ -39,7 +39,7 @@ LAYOUTS = {
         USt-IdNr. DE 123456789         a.hoelzle@hoelzle-messtechnik.de
         """,
         {
-            "fullName": "Dr. Annegret Hölzle",
+            "fullName": "Annegret Hölzle",
             "title": "Geschäftsführerin",
             "company": "Hölzle Messtechnik GmbH",
             "phones": ["+497614567890", "+491712345678"],
@@ -144,7 +144,7 @@ LAYOUTS = {
         """,
         {
             "fullName": "山田 花子",
-            "title": "営業部 課長",
+            "title": "課長",
             "company": "株式会社みなと製作所",
             "phones": ["+81312345678"],
             "emails": ["h.yamada@minato-ss.co.jp"],
@@ -290,7 +290,7 @@ LAYOUTS = {
         0712 123456
         """,
         {
-            "fullName": "Prof. Wanjiru Gathoni",
+            "fullName": "Wanjiru Gathoni",
             "title": "Dean, Faculty of Science and Applied Technology",
             "company": "Rift Valley Institute of Design",
             "phones": ["+254712123456"],

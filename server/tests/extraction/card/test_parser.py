@@ -58,3 +58,21 @@ def test_any_text_gives_values_that_are_trimmed_and_not_blank(fragments):
     for value in [*values, *fields.phones.value, *fields.emails.value]:
         assert value
         assert value == value.strip()
+
+
+def test_offers_the_other_script_of_a_bilingual_name_as_an_alternative():
+    name = parse_drawing(
+        "#王建國 Jason Wang\n業務經理 Sales Manager\njason@hongda.com.tw"
+    ).full_name
+
+    assert (name.value, name.alternatives) == ("Jason Wang", ["王建國"])
+
+
+def test_removes_honorifics_and_credentials_from_a_name():
+    assert parse_drawing("Prof. Dr. Ines Brandl PhD, MSc").full_name.value == "Ines Brandl"
+
+
+def test_joins_a_street_and_a_town_at_the_two_ends_of_a_line():
+    address = parse_drawing("40 Quarry Avenue                  Tulsa, OK 74103").address
+
+    assert address.value == "40 Quarry Avenue, Tulsa, OK 74103"

@@ -1,5 +1,6 @@
 """Finds the postal address, which may span several lines."""
 
+import math
 import re
 from collections.abc import Sequence
 
@@ -27,8 +28,10 @@ HOUSE_NUMBER = re.compile(
     r"^(?:#|No\.? ?)?\d{1,5}[A-Za-z]?[,/ -]+\w|[^\W\d]{4}\.?,? \d{1,3} ?[a-z]?(?:$|,)"
 )
 TOWN_AND_STATE = re.compile(rf"[^\W\d], ?(?:{US_STATES})\.?$")
-OPENING_HOURS = re.compile(
-    r"(?i)\d ?[ap]\.?m\b|\d:\d\d|24 ?/ ?7|\b(?:since|est|seit|depuis|desde)\b"
+DATE_OR_HOURS = re.compile(
+    r"\d ?[ap]\.?m\b|\d:\d\d|24 ?/ ?7|\b(?:since|est|seit|depuis|desde|dal)\b"
+    r"|\b(?:may|june|july|\w+uary|\w+ember) 20\d\d",
+    re.IGNORECASE,
 )
 
 
@@ -56,15 +59,21 @@ def _is_other_text(text: str) -> bool:
     if not re.search(r"\d", text):
         is_identity = LEGAL_FORMS.occurs_in(text) or JOB_TITLES.occurs_in(text)
         return is_identity or ADDRESS_LABELS.covers(text)
-    is_identifier = IDENTIFIER_LABELS.occurs_in(text) and not STREET_WORDS.occurs_in(text)
-    return is_identifier or OPENING_HOURS.search(text) is not None
+    if STREET_WORDS.occurs_in(re.sub(r"\d+", " ", text)):
+        return False
+    is_date_or_hours = DATE_OR_HOURS.search(text) is not None
+    return is_date_or_hours or IDENTIFIER_LABELS.occurs_in(text) or JOB_TITLES.occurs_in(text)
+
+
+def _has_postal_code(text: str) -> bool:
+    return any(pattern.search(text) for pattern in POSTAL_CODES.values())
 
 
 def _score_line(text: str) -> float:
     address = _remove_label(text).strip()
     has_number = re.search(r"\d", address) is not None
     words = re.sub(r"\d+", " ", address)
-    has_postal_code = any(pattern.search(address) for pattern in POSTAL_CODES.values())
+    has_postal_code = _has_postal_code(address)
     evidence = [
         (address != text, 1.5),
         (STREET_WORDS.occurs_in(words) and has_number, 2),
@@ -97,13 +106,24 @@ def _continues_address(segment: Segment, line: Segment) -> bool:
     )
     if is_heading or measure_height_ratio(segment, line) < 0.6:
         return False
-    is_after = is_below(segment, line) or is_right_of(segment, line, max_gap=1.5)
-    is_before = is_below(line, segment) or is_right_of(line, segment, max_gap=1.5)
+    is_after = _follows_line(segment, line)
     if _score_line(segment.text) >= 0.5:
-        return is_after or is_before
-    # A line without evidence of its own is the town, if the address is not yet complete.
-    is_complete = find_country_name(line.text) or POSTAL_CODE_AND_TOWN.search(line.text[5:])
+        return is_after or _follows_line(line, segment)
+    # A line without evidence of its own is the town, if it follows the street.
     is_prose = SLOGAN_WORDS.occurs_in(segment.text) or BUSINESS_WORDS.occurs_in(segment.text)
-    has_evidence = _score_line(line.text) >= 0.5 and not re.match(r"\d{4,5} \D+$", line.text)
-    is_town = has_evidence or STREET_WORDS.occurs_in(line.text)
-    return is_after and is_town and not is_complete and not is_prose
+    return is_after and not is_prose and _is_unfinished(line.text)
+
+
+def _follows_line(second: Segment, first: Segment) -> bool:
+    # A street and its town may stand at the two ends of one line.
+    is_town_only = _has_postal_code(second.text) and not STREET_WORDS.occurs_in(second.text)
+    max_gap = math.inf if is_town_only and STREET_WORDS.ends(first.text) else 1.5
+    return is_below(second, first) or is_right_of(second, first, max_gap)
+
+
+def _is_unfinished(text: str) -> bool:
+    if _has_postal_code(text) or find_country_name(text):
+        return False
+    if STREET_WORDS.ends(text):
+        return True
+    return _score_line(text) >= 0.5 and not POSTAL_CODE_AND_TOWN.search(text)

@@ -18,6 +18,7 @@ from sliprow.extraction.card.title import is_job_title
 from sliprow.extraction.card.vocabulary import (
     BUSINESS_WORDS,
     CONNECTORS,
+    CREDENTIALS,
     DEPARTMENTS,
     IDENTIFIER_LABELS,
     LEGAL_FORMS,
@@ -48,7 +49,8 @@ def _join_text(lines: Sequence[Segment]) -> str:
 def _can_be_company(text: str) -> bool:
     name = REGISTRATION_NUMBER.sub("", text)
     is_identifier = IDENTIFIER_LABELS.occurs_in(name) and re.search(r"\d{3}", name)
-    return re.search(r"[^\W\d]", name) is not None and not is_identifier
+    is_credentials = all(squash_text(part) in CREDENTIALS for part in name.split(","))
+    return re.search(r"[^\W\d]", name) is not None and not is_identifier and not is_credentials
 
 
 def _list_stacks(first: Segment, segments: Sequence[Segment]) -> Iterator[tuple[Segment, ...]]:
@@ -68,6 +70,12 @@ def _is_descriptor(text: str) -> bool:
     return not CONNECTORS.remove_from(BUSINESS_WORDS.remove_from(LEGAL_FORMS.remove_from(text)))
 
 
+def _is_sentence(text: str) -> bool:
+    """A tagline capitalises its first word only, whatever its language."""
+    words = [word for word in text.split() if word.isalpha() and not CONNECTORS.covers(word)]
+    return len(words) > 1 and words[0].istitle() and all(word.islower() for word in words[1:])
+
+
 def _score_lines(lines: Sequence[Segment], evidence: CardEvidence) -> float:
     area = join_segments(lines)
     text = area.text
@@ -85,6 +93,7 @@ def _score_lines(lines: Sequence[Segment], evidence: CardEvidence) -> float:
         ),
         (is_job_title(text), -2),
         (DEPARTMENTS.occurs_in(BUSINESS_WORDS.remove_from(text)), -1),
+        (_is_sentence(text), -1.5),
         (word_count > 6, -1.5),
         (len(squash_text(text)) < 3, -1.5),
         (text.count(",") > 1 or text.endswith(("!", "...")), -1.5),
@@ -104,6 +113,10 @@ def _score_join(upper: Segment, lower: Segment, evidence: CardEvidence) -> float
     if _is_descriptor(lower.text) or CONNECTORS.ends(upper.text) or upper.text.endswith("&"):
         return 1.2
     is_short = len(upper.text.split()) <= 2 and len(lower.text.split()) <= 2
+    if BUSINESS_WORDS.ends(lower.text) and not BUSINESS_WORDS.occurs_in(upper.text):
+        return (
+            0.5 if len(lower.text.split()) <= 3 and upper.text_height >= lower.text_height else -1
+        )
     is_same_style = measure_height_ratio(upper, lower) > 0.75
     if is_short and (is_same_style or _is_descriptor(upper.text)):
         return 0.6 if evidence.measure_prominence(lower) > 0.1 else -0.3

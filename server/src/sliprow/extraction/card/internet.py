@@ -66,9 +66,12 @@ def get_domain_name(address: str) -> str:
     return labels[-1]
 
 
+def is_profile(address: str) -> bool:
+    return squash_text(get_domain_name(address)) in SOCIAL_NETWORKS
+
+
 def has_own_domain(address: str) -> bool:
-    name = squash_text(get_domain_name(address))
-    return name not in MAIL_PROVIDERS and name not in SOCIAL_NETWORKS
+    return not is_profile(address) and squash_text(get_domain_name(address)) not in MAIL_PROVIDERS
 
 
 def list_personal_mailboxes(emails: Iterable[Candidate]) -> list[str]:
@@ -148,8 +151,6 @@ def _build_website(match: re.Match[str], segment: Segment) -> Candidate | None:
     website = (
         f"{scheme}{'www.' if match['www'] else ''}{domain}{(match['path'] or '').rstrip('/.')}"
     )
-    if squash_text(get_domain_name(website)) in SOCIAL_NETWORKS:
-        return Candidate(website, 1, (segment,))
     return Candidate(
         website, (6 if is_marked else 5) if _has_known_ending(domain) else 2, (segment,)
     )

@@ -20,6 +20,7 @@ from sliprow.extraction.card.internet import (
     get_domain_name,
     get_host,
     has_own_domain,
+    is_profile,
     list_personal_mailboxes,
 )
 from sliprow.extraction.card.person import find_names
@@ -33,6 +34,8 @@ from sliprow.extraction.text_box import TextBox
 MIN_PERSON_SCORE = 2.5
 """A weaker name is only large text of the right shape, which is more often the company."""
 MIN_COMPANY_SCORE = 3.0
+DOMAIN_COMPANY_SCORE = 0.8
+"""A domain name outranks printed text only if nothing marks that text as a company."""
 
 
 def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardFields:
@@ -101,11 +104,12 @@ def _choose_identity(
     ]
     title = _get_first(titles)
 
-    companies = find_companies(_remove_segments(segments, title), evidence)
-    companies += [
-        Candidate(get_domain_name(address.value).title(), 1, address.segments)
+    printed_companies = find_companies(_remove_segments(segments, title), evidence)
+    domain_companies = (
+        Candidate(get_domain_name(address.value).title(), DOMAIN_COMPANY_SCORE, address.segments)
         for address in own_domains
-    ]
+    )
+    companies = rank_candidates([*printed_companies, *domain_companies])
     return (
         build_text_field(name, names),
         build_text_field(title, titles),
@@ -114,11 +118,14 @@ def _choose_identity(
 
 
 def _choose_website(websites: Sequence[Candidate], own_domains: Sequence[Candidate]) -> TextField:
-    """An email's domain is only offered as an alternative, since it may serve no website."""
+    """An email's domain and a social media profile are only offered as alternatives."""
     ranked = rank_candidates(websites)
     email_hosts = [
         Candidate(get_host(address.value), 0, address.segments)
         for address in own_domains
         if "@" in address.value
     ]
-    return build_text_field(_get_first(ranked), ranked or email_hosts)
+    own_websites = [website for website in ranked if not is_profile(website.value)]
+    return build_text_field(
+        _get_first(own_websites), ranked if own_websites else email_hosts + ranked
+    )

@@ -41,13 +41,13 @@ def find_names(segments: Sequence[Segment], evidence: CardEvidence) -> list[Cand
     candidates = []
     for lines in _list_arrangements(segments):
         area = join_segments(lines)
-        printed_name = _remove_credentials(area.text)
+        printed_name = _remove_affixes(area.text)
         name = _restore_space(printed_name, evidence)
         text_score = _score_text(name, evidence)
         if text_score is None:
             continue
         score = text_score + _score_position(area, titles) + evidence.measure_prominence(area)
-        score += 1.5 * (printed_name != area.text) - 0.5 * (len(lines) - 1)
+        score += 2 * (printed_name != area.text) - 0.5 * (len(lines) - 1)
         candidates.append(Candidate(name, score, lines))
     return rank_candidates(candidates, MIN_SCORE)
 
@@ -66,11 +66,13 @@ def _list_arrangements(segments: Sequence[Segment]) -> Iterator[tuple[Segment, .
                 yield (segment, other)
 
 
-def _remove_credentials(text: str) -> str:
+def _remove_affixes(text: str) -> str:
+    """Remove honorifics before the name and credentials after it."""
     name, _, suffix = text.partition(",")
-    if suffix and squash_text(re.split(r"[,\s]+", suffix.strip())[0]) in CREDENTIALS:
-        return name.strip()
-    words = text.split()
+    has_credentials = bool(suffix.split()) and squash_text(suffix.split()[0]) in CREDENTIALS
+    words = re.sub(r"(?<=[a-z]\.)(?=[A-Z])", " ", name if has_credentials else text).split()
+    while len(words) > 1 and squash_text(words[0]) in HONORIFICS:
+        words.pop(0)
     # "Ma" and "Do" are also family names, so only a third word in capitals is a credential.
     while len(words) > 2 and squash_text(words[-1]) in CREDENTIALS and not words[-1].istitle():
         words.pop()
@@ -99,13 +101,10 @@ def _score_text(name: str, evidence: CardEvidence) -> float | None:
         return None
     if CJK_CHARACTER.match(name):
         return _score_cjk_name(name)
-    printed_words = re.sub(r"(?<=[a-z]\.)(?=[A-Z])", " ", name).split()
+    printed_words = name.split()
     if not all(NAME_WORD.fullmatch(word) for word in printed_words):
         return None
     words = [squash_text(word) for word in printed_words]
-    has_honorific = len(words) > 1 and words[0] in HONORIFICS
-    while len(words) > 1 and words[0] in HONORIFICS:
-        words.pop(0)
     words = [word for word in words if word not in NAME_PARTICLES or word == words[0]]
     if len(words) not in SCORE_BY_WORD_COUNT or len("".join(words)) < 3 or not all(words):
         return None
@@ -113,12 +112,10 @@ def _score_text(name: str, evidence: CardEvidence) -> float | None:
     first_word = fold_text(printed_words[0]).partition(" ")[0]
     has_given_name = first_word in GIVEN_NAMES or any(word in GIVEN_NAMES for word in words[:2])
     has_stray_lowercase = not name.islower() and any(
-        word.islower() and squash_text(word) not in NAME_PARTICLES | HONORIFICS
-        for word in printed_words
+        word.islower() and squash_text(word) not in NAME_PARTICLES for word in printed_words
     )
     mailbox_match = evidence.match_mailbox(words)
     weighted_evidence = [
-        (has_honorific, 2.5),
         (has_given_name, 2),
         (words[-1] in FAMILY_NAMES or words[0] in FAMILY_NAMES, 1),
         (mailbox_match, 3),

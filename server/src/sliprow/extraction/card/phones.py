@@ -23,6 +23,7 @@ MIN_UNLABELLED_DIGIT_COUNT = 9
 
 DIGIT_RUN = re.compile(r"(?:\( ?)?(?:\+ ?)?\(?\d(?:[ ()./–—-]{0,3}\d)+")
 EXTENSION = re.compile(r"[ ,(]*(?:ext|extn|x|poste|ramal|int|转|分機|内線)[.: ]*\d{1,5}\)?", re.I)
+ONE_WORD_LABEL = re.compile(r"\W*\w+[.: ]+")
 ZIP_PLUS_FOUR = re.compile(r"(?<=[A-Za-z]{2} )\d{5}-\d{4}$")
 TRAILING_LABEL = re.compile(r" ?\(([^\W\d]+)\.?\)")
 DATE_OR_HOURS = re.compile(
@@ -45,7 +46,7 @@ def find_phones(segments: Sequence[Segment], regions: Sequence[str]) -> PhoneSea
     for segment in segments:
         text = _mask_postal_codes(segment.text)
         spans = [span for run in DIGIT_RUN.finditer(text) for span in _split_run(text, *run.span())]
-        taken_spans = []
+        taken_spans: list[Span] = []
         for (start, end), label in zip(spans, _read_labels(text, spans), strict=True):
             label = label or _find_label_above(segment, segments)
             if not _is_phone_number(text[start:end], label, text):
@@ -54,6 +55,8 @@ def find_phones(segments: Sequence[Segment], regions: Sequence[str]) -> PhoneSea
             is_fax = FAX_LABELS.ends(label) and not _is_shared_line(label)
             (search.faxes if is_fax else search.phones).append(Candidate(value, score, (segment,)))
             extension = EXTENSION.match(text, end)
+            if not taken_spans and ONE_WORD_LABEL.fullmatch(text, 0, start):
+                start = 0
             taken_spans.append((start, extension.end() if extension else end))
         search.remainder += split_segment(segment, taken_spans)
     return search

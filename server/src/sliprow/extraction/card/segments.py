@@ -29,6 +29,7 @@ MISREAD_NUMBER = re.compile(r"\b(?=O*\d)(?:[\dO]{3,}\b|[\dO]{2}(?=[ ).-]+\d))")
 CJK_NAME = re.compile(
     r"(?<!\S)[\u3400-\u9fff]{1,3}(?: ?[\u3040-\u30ff\u3400-\u9fff]{1,2}$|[\u3400-\u9fff](?= ))"
 )
+TRANSLATION = re.compile(r"[\u3040-\u9fff ]{2,}?(?P<gap> ?)[A-Za-z][A-Za-z.-]* [A-Za-z .&-]+")
 TITLE_SEPARATOR = re.compile(r"\s*,\s*|\s+(?:[-–—/@]|at)\s+")
 
 
@@ -65,14 +66,10 @@ class Segment:
 
 def build_segments(boxes: Iterable[TextBox]) -> list[Segment]:
     """Return the segments in reading order."""
-    return [
-        part
-        for line in build_lines(boxes)
-        for phrase in _join_cells(line.cells)
-        for piece in split_segment(phrase, [m.span() for m in SEPARATOR.finditer(phrase.text)])
-        for clause in _split_off_title(piece)
-        for part in _split_off_cjk_name(clause)
-    ]
+    segments = [phrase for line in build_lines(boxes) for phrase in _join_cells(line.cells)]
+    for split in (_split_at_separators, _split_translation, _split_off_title, _split_off_cjk_name):
+        segments = [part for segment in segments for part in split(segment)]
+    return segments
 
 
 def split_segment(segment: Segment, removed_spans: Sequence[tuple[int, int]]) -> list[Segment]:
@@ -161,6 +158,16 @@ def _continues_phrase(segment: Segment, phrase: Segment) -> bool:
         if is_number or len(phrase.text) == 1:
             return is_number and gap < MAX_LABEL_GAP
     return gap < MAX_WORD_GAP and measure_height_ratio(segment, phrase) > 0.65
+
+
+def _split_at_separators(segment: Segment) -> list[Segment]:
+    return split_segment(segment, [match.span() for match in SEPARATOR.finditer(segment.text)])
+
+
+def _split_translation(segment: Segment) -> list[Segment]:
+    """Split a name or a title in Chinese or Japanese from the English one beside it."""
+    match = TRANSLATION.fullmatch(segment.text)
+    return split_segment(segment, [match.span("gap")]) if match else [segment]
 
 
 def _split_off_title(segment: Segment) -> list[Segment]:

@@ -13,6 +13,7 @@ from sliprow.extraction.card.segments import (
 )
 from sliprow.extraction.card.vocabulary import (
     BUSINESS_WORDS,
+    CJK_CHARACTER,
     CONNECTORS,
     DEPARTMENTS,
     JOB_TITLES,
@@ -27,7 +28,7 @@ AGENT_NOUN = re.compile(r"\w{3}(?:er|or|ar|ist|ant|ian|eur|rice|ora|ore|ista|eri
 
 
 def is_job_title(text: str) -> bool:
-    is_short = len(text.split()) <= MAX_WORD_COUNT and not re.search(r"\d\d", text)
+    is_short = len(text.split()) <= MAX_WORD_COUNT and not re.search(r"\d{5}", text)
     return is_short and JOB_TITLES.occurs_in(text) and not LEGAL_FORMS.occurs_in(text)
 
 
@@ -35,7 +36,8 @@ def find_titles(segments: Sequence[Segment], name: Candidate | None) -> list[Can
     """Return the possible titles, the likeliest first. `segments` must not hold the name."""
     candidates = []
     for segment in segments:
-        if re.search(r"\d\d", segment.text) or LEGAL_FORMS.occurs_in(segment.text):
+        is_other_text = re.search(r"\d\d", segment.text) or LEGAL_FORMS.occurs_in(segment.text)
+        if is_other_text and not is_job_title(segment.text):
             continue
         lines = _extend_title(segment, segments)
         score = _score_text(segment.text) + _score_position(segment, name, segments)
@@ -69,7 +71,12 @@ def _score_position(segment: Segment, name: Candidate | None, segments: Sequence
 def _extend_title(first: Segment, segments: Sequence[Segment]) -> tuple[Segment, ...]:
     """Add the rest of a title that a separator or a line break divided."""
     beside = next((other for other in segments if is_right_of(other, first, max_gap=1.5)), None)
-    if beside and (is_job_title(beside.text) or DEPARTMENTS.covers(beside.text)):
+    is_translation = CJK_CHARACTER.match(first.text) and beside and beside.text.isascii()
+    if (
+        beside
+        and not is_translation
+        and (is_job_title(beside.text) or DEPARTMENTS.covers(beside.text))
+    ):
         return (first, beside)
     second = find_next_line(first, segments, max_gap=0.6)
     if second is None or measure_height_ratio(first, second) < 0.7:
@@ -85,4 +92,9 @@ def _extend_title(first: Segment, segments: Sequence[Segment]) -> tuple[Segment,
 def _join_lines(lines: Sequence[Segment]) -> str:
     separator = " | " if is_right_of(lines[-1], lines[0]) else " "
     text = separator.join(line.text for line in lines).strip(" ,-–—:/")
+    if CJK_CHARACTER.match(text) and is_job_title(text):
+        # The department comes first, with a space before the title.
+        return " ".join(filter(is_job_title, text.split())) or text
+    # In most sans-serif fonts a capital I and a small l are the same shape.
+    text = re.sub(r"\bAl\b", "AI", re.sub(r"\blT\b", "IT", text))
     return text[1:-1] if text.startswith("(") and text.endswith(")") else text
