@@ -1,6 +1,7 @@
 """The `sliprow` command. Each subcommand imports only what it needs, to start quickly."""
 
 import json
+import uuid
 from typing import TypeVar
 
 import click
@@ -69,8 +70,29 @@ def rotate_keys() -> None:
     from sliprow.auth.credentials import reencrypt_tokens
     from sliprow.context import Dependencies, create_context
 
-    account_count = reencrypt_tokens(create_context(load_settings(Settings), Dependencies()))
-    click.echo(f"Encrypted the tokens of {account_count} accounts.")
+    undecryptable_count = reencrypt_tokens(create_context(load_settings(Settings), Dependencies()))
+    if undecryptable_count:
+        raise click.ClickException(
+            f"No key in TOKEN_ENCRYPTION_KEYS decrypts the tokens of {undecryptable_count} "
+            "accounts. All other tokens now use the first key."
+        )
+    click.echo("Every token now uses the first key.")
+
+
+@main.command("delete-account")
+@click.argument("account_id", type=click.UUID)
+def delete_account(account_id: uuid.UUID) -> None:
+    """Queue an account's deletion. Its spreadsheet's rows stay."""
+    from sliprow.accounts.deletion import request_account_deletion
+    from sliprow.accounts.models import Account
+    from sliprow.context import Dependencies, create_context
+
+    context = create_context(load_settings(Settings), Dependencies())
+    with context.session_factory.begin() as session:
+        if session.get(Account, account_id) is None:
+            raise click.ClickException(f"No account has the id {account_id}.")
+        request_account_deletion(session, account_id, clear_rows=False)
+    click.echo("The worker will delete the account.")
 
 
 @main.command("openapi")

@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from sliprow.errors import ApiError, ErrorCode, ErrorResponse
@@ -57,6 +58,14 @@ def add_error_handlers(app: FastAPI) -> None:
         response = create_error_response(ApiError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_deletion(_request: Request, _error: StaleDataError) -> JSONResponse:
+        # The retry gets the precise error, such as media_not_found or unauthenticated.
+        message = "Another request deleted what this one was changing."
+        return create_error_response(
+            ApiError(ErrorCode.SERVICE_UNAVAILABLE, message, retry_after_seconds=1)
+        )
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

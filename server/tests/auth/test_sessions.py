@@ -5,6 +5,7 @@ from sqlalchemy import delete, select, update
 
 from sliprow.accounts.models import Account
 from sliprow.auth.models import UserSession
+from sliprow.auth.sessions import renew_user_session
 from tests.support.users import sign_in
 
 
@@ -52,6 +53,16 @@ def test_sign_out_leaves_the_other_phone_signed_in(client, user):
     client.post("/auth/sign-out", headers=user.headers).raise_for_status()
 
     assert get_account_status(client, second_phone) == 200
+
+
+def test_renewal_that_races_with_sign_out_asks_for_a_retry(client, user, monkeypatch):
+    def sign_out_and_renew(settings, user_session):
+        client.post("/auth/sign-out", headers=user.headers)
+        return renew_user_session(settings, user_session)
+
+    monkeypatch.setattr("sliprow.auth.router.renew_user_session", sign_out_and_renew)
+
+    assert client.post("/auth/renew", headers=user.headers).json()["code"] == "service_unavailable"
 
 
 def test_account_missing_after_a_restore_is_not_reported_as_deleted(client, context, user):

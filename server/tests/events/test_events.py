@@ -1,5 +1,3 @@
-from contextlib import contextmanager
-
 import pytest
 from fastapi import WebSocketDisconnect
 
@@ -7,16 +5,9 @@ from sliprow.auth.tokens import decode_session_token
 from sliprow.events.publisher import publish_event
 from sliprow.events.schemas import SpreadsheetChangedEvent
 from tests.support.database import terminate_connections
+from tests.support.events import subscribe
 from tests.support.jobs import run_due_jobs
 from tests.support.users import delete_account, sign_in
-
-
-@contextmanager
-def subscribe(client, user):
-    with client.websocket_connect("/events") as socket:
-        socket.send_json({"token": user.token})
-        assert socket.receive_json() == {"type": "subscribed"}
-        yield socket
 
 
 def publish_change(context, user, spreadsheet_id, excluded_session_id=None):

@@ -36,18 +36,24 @@ def revoke_google_access(context: AppContext, account: Account) -> None:
 
 
 def reencrypt_tokens(context: AppContext) -> int:
-    """Encrypt every stored token with the first key and return the account count."""
+    """Encrypt the stored tokens with the first key. Return how many no key could decrypt."""
     cipher = context.token_cipher
     with context.session_factory() as session:
         account_ids = session.scalars(select(Account.id)).all()
+    undecryptable_count = 0
     for account_id in account_ids:
         with context.session_factory.begin() as session:
             account = session.get(Account, account_id, with_for_update=True)
-            if account is not None:
+            if account is None:
+                continue
+            try:
                 refresh_token = cipher.decrypt(account.encrypted_refresh_token)
-                account.encrypted_refresh_token = cipher.encrypt(refresh_token)
-                account.encrypted_access_token = None
-    return len(account_ids)
+            except ApiError:
+                undecryptable_count += 1
+                continue
+            account.encrypted_refresh_token = cipher.encrypt(refresh_token)
+            account.encrypted_access_token = None
+    return undecryptable_count
 
 
 def _get_stored_access_token(context: AppContext, account: Account) -> str | None:

@@ -33,6 +33,7 @@ def create_celery(settings: Settings) -> Celery:
         task_publish_retry=False,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
     return celery

@@ -1,7 +1,6 @@
 """The Celery worker: its tasks, its schedule and its start."""
 
 import uuid
-from datetime import timedelta
 
 from celery import signals
 from celery.schedules import crontab
@@ -11,7 +10,7 @@ from sliprow.jobs.broker import RUN_JOB_TASK, dispatch_job
 from sliprow.jobs.cleanup import delete_expired_data
 from sliprow.jobs.runner import find_due_job_ids, run_job
 
-DISPATCH_INTERVAL = timedelta(seconds=10)
+DISPATCH_INTERVAL_SECONDS = 10
 
 
 def register_tasks(context: AppContext) -> None:
@@ -37,7 +36,7 @@ def register_tasks(context: AppContext) -> None:
     def delete_expired_data_task() -> None:
         delete_expired_data(context)
 
-    celery.add_periodic_task(DISPATCH_INTERVAL, dispatch_due_jobs_task.s())
+    celery.add_periodic_task(DISPATCH_INTERVAL_SECONDS, dispatch_due_jobs_task.s())
     celery.add_periodic_task(crontab(minute="0"), delete_expired_data_task.s())
 
 

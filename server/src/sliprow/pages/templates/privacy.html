@@ -10,7 +10,7 @@
 <ul class="card">
   <li>
     <strong>Your account</strong>
-    <span class="caption">Your email address, your Google account's id, which spreadsheet you linked, and a record of each signed-in phone.</span>
+    <span class="caption">Your email address, your Google account's id, which spreadsheets you linked and their time zone, and a record of each signed-in phone.</span>
   </li>
   <li>
     <strong>Access to Google Sheets</strong>
@@ -26,7 +26,7 @@
   </li>
   <li>
     <strong>Exports that you ask for</strong>
-    <span class="caption">Each file is deleted after {{ export_lifetime_hours }} hours.</span>
+    <span class="caption">Each link works for {{ export_lifetime_hours }} hours, for anyone who has it. Then the file is deleted.</span>
   </li>
 </ul>
 
