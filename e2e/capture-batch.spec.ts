@@ -7,7 +7,7 @@ async function pickTwoReceipts(phone) {
 }
 
 async function openCameraIn(phone, tile, mode) {
-  await phone.press(tile);
+  await phone.press(new RegExp(`^${tile},`));
   await phone.press(/^Take photo./);
   await phone.page.getByRole('radio', { name: mode }).click();
 }
@@ -70,15 +70,16 @@ test.describe('many at once', () => {
     await expect(phone.getText('2 have nothing to check')).toBeVisible();
   });
 
-  test('a batch whose extraction fails keeps every draft', async ({ phone, google }) => {
+  test('a batch whose extraction failed is retried at once', async ({ phone, google }) => {
     await phone.setUp();
     await google.setExtractionMode('error');
     await pickTwoReceipts(phone);
-    await expect(phone.getText('1 of 2')).toBeVisible();
+    await expect(phone.getText('2 couldn’t be read')).toBeVisible();
+    await google.setExtractionMode('real');
 
-    await phone.press('Close');
+    await phone.press('Retry all');
 
-    await expect(phone.getButton(/Not read/)).toHaveCount(2);
+    await expect(phone.getText('2 have nothing to check')).toBeVisible();
   });
 
   test('the camera stays open for several shots', async ({ phone, google }) => {
@@ -136,7 +137,7 @@ test.describe('long and digital receipts', () => {
   test('a PDF from Files is read and shown', async ({ phone, page }) => {
     await phone.setUp();
 
-    await phone.press('Receipt');
+    await phone.press(/^Receipt,/);
     await phone.pickFiles(/^Choose a file/, [getSamplePath('receipt-workspace.pdf')]);
 
     await expect(getInput(phone, 'Total')).toHaveValue('90.00');

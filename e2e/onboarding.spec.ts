@@ -11,7 +11,7 @@ test('Acceptance check 3: All permissions refused', async ({ phone, page }) => {
   await expect(phone.getText('No captures yet')).toBeVisible();
 
   await phone.press('Start capturing');
-  await phone.press('Receipt');
+  await phone.press(/^Receipt,/);
   await expect(phone.getButton(/^Enter manually/)).toBeEnabled();
   await page.keyboard.press('Escape');
 

@@ -49,7 +49,7 @@ test('closing an untouched manual entry leaves no draft', async ({ phone }) => {
 
   await phone.press('Close');
 
-  await expect(phone.getButton('Receipt')).toBeVisible();
+  await expect(phone.getButton(/^Receipt,/)).toBeVisible();
   await expect(phone.getText(/To review/)).toBeHidden();
 });
 
@@ -65,7 +65,7 @@ test('Discard while offline deletes the uploaded image on reconnect', async ({
   await phone.control('updateState', { isAirplaneMode: true });
   await phone.press('Discard');
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
-  await expect(phone.getButton('Receipt')).toBeVisible();
+  await expect(phone.getButton(/^Receipt,/)).toBeVisible();
 
   const deletion = page.waitForResponse(
     (response) =>
@@ -92,9 +92,15 @@ test('focusing a field outlines where it was read', async ({ phone, page }) => {
   await phone.setUp({ cameraSample: 'receipt-cafe.jpg' });
   await takePhoto(phone);
 
+  const outline = page.getByTestId('image-highlight');
   await getInput(phone, 'Total').focus();
+  const totalOutline = await outline.boundingBox();
 
-  await expect(page.getByTestId('image-highlight')).toBeInViewport();
+  await getInput(phone, 'Merchant').focus();
+
+  await expect
+    .poll(async () => (await outline.boundingBox()).width)
+    .toBeGreaterThan(totalOutline.width);
 });
 
 test('return moves to the next field', async ({ phone }) => {
@@ -109,11 +115,11 @@ test('return moves to the next field', async ({ phone }) => {
 test('a currency is found by its name', async ({ phone, page, google }) => {
   await phone.setUp();
   await enterManually(phone, 'Receipt');
-  await getInput(phone, 'Total').fill('1.250');
 
   await phone.press('Currency, USD');
   await page.getByRole('searchbox', { name: 'Search currencies' }).fill('kuwait');
   await page.getByRole('radio', { name: /^KWD/ }).click();
+  await getInput(phone, 'Total').fill('1.250');
   await phone.press('Save');
 
   await expect
@@ -143,7 +149,7 @@ for (const [content, expectedMessage] of [
     await writeFile(testInfo.outputPath('broken.pdf'), content);
     await phone.setUp();
 
-    await phone.press('Receipt');
+    await phone.press(/^Receipt,/);
     await phone.pickFiles(/^Choose a file/, [testInfo.outputPath('broken.pdf')]);
 
     await expect(phone.getText(expectedMessage)).toBeVisible();
@@ -157,7 +163,7 @@ test('a photo that cannot be opened offers a retry, which names the cause', asyn
 }, testInfo) => {
   await writeFile(testInfo.outputPath('broken.jpg'), 'plain text');
   await phone.setUp();
-  await phone.press('Receipt');
+  await phone.press(/^Receipt,/);
   await phone.pickFiles(/^Choose from gallery/, [testInfo.outputPath('broken.jpg')]);
   await expect(phone.getText('This photo couldn’t be opened')).toBeVisible();
 

@@ -126,6 +126,15 @@ test.describe('The linked spreadsheet', () => {
       .toMatchObject([{ Merchant: 'Corner Shop' }]);
   });
 
+  test('a declined copy can be made later from Settings', async ({ phone, google }) => {
+    await phone.openTab('Settings');
+    await phone.press(/^Change spreadsheet/);
+    await phone.press('Create spreadsheet');
+    await phone.press('Only new rows');
+    await phone.press(/^Copy my records to it/);
+    await expect.poll(() => google.getRecords('Receipts')).toHaveLength(3);
+  });
+
   test('a deleted tab is refilled from the phone', async ({ phone, google }) => {
     await google.editSpreadsheet({ kind: 'delete_tab', tab: 'Receipts' });
     await phone.restart();

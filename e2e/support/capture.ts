@@ -10,7 +10,7 @@ export function getInput(phone: Phone, label: string): Locator {
 
 /** From the Capture tab to Review, through the camera and Crop. */
 export async function takePhoto(phone: Phone, tile: Tile = 'Receipt'): Promise<void> {
-  await phone.press(tile);
+  await phone.press(new RegExp(`^${tile},`));
   await phone.press(/^Take photo./);
   await phone.press('Take photo');
   await phone.press('Use photo');
@@ -18,11 +18,11 @@ export async function takePhoto(phone: Phone, tile: Tile = 'Receipt'): Promise<v
 
 /** Picks files of dev/samples in the gallery. One file leads to Crop. */
 export async function pickSamples(phone: Phone, tile: Tile, names: string[]): Promise<void> {
-  await phone.press(tile);
+  await phone.press(new RegExp(`^${tile},`));
   await phone.pickFiles(/^Choose from gallery/, names.map(getSamplePath));
 }
 
 export async function enterManually(phone: Phone, tile: Tile): Promise<void> {
-  await phone.press(tile);
+  await phone.press(new RegExp(`^${tile},`));
   await phone.press(/^Enter manually/);
 }

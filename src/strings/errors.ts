@@ -28,7 +28,7 @@ const messagesByCode: Record<string, string | undefined> = {
   account_deleted: 'This account has been deleted.',
 
   file_empty: 'That file is empty.',
-  file_too_large: 'That file is too large to upload.',
+  file_too_large: 'That file is too large. The limit is 25 MB, and 5 pages for a PDF.',
   not_an_image: 'That file is not a photo or a PDF, or it is damaged.',
   too_many_pixels: 'That image is too large to read. Use a smaller copy.',
   body_too_large: 'That file is too large to upload.',

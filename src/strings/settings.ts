@@ -8,6 +8,9 @@ export const settingsStrings = {
   changeSpreadsheetCaption: 'Create a new one or link another',
   relinkSpreadsheet: 'Relink spreadsheet',
   relinkSpreadsheetCaption: 'Syncing is paused until you do',
+  copyRecords: 'Copy my records to it',
+  getCopyRecordsCaption: (count: number) =>
+    `${formatCount(count, 'capture')} on this phone ${count === 1 ? 'has' : 'have'} no row there`,
   export: 'Export for the accountant',
   exportCaption: 'A ZIP of your receipts and their images',
   privacyGroup: 'Privacy',

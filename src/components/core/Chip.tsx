@@ -48,7 +48,14 @@ export function Chip({
     >
       <Inline gap="xs" style={[styles.surface, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text variant="small" weight="semibold" color={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="small"
+          weight="semibold"
+          color={ink}
+          maxScale={1.6}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}
@@ -85,6 +92,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 36,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.divider,

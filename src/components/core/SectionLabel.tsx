@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Inline, Text } from '@/design-system';
+import { Inline, spacing, Text } from '@/design-system';
 
 import type { Action } from './action';
 import { Button } from './Button';
 
 export function SectionLabel({ label, action }: { label: string; action?: Action }): ReactElement {
   return (
-    <Inline justify="space-between" gap="sm">
+    <Inline justify="space-between" gap="lg">
       <Text role="heading" variant="label" color="textSecondary" style={{ flexShrink: 1 }}>
         {label}
       </Text>
-      {action && <Button variant="text" size="small" {...action} />}
+      {action && <Button variant="text" size="small" style={{ margin: -spacing.md }} {...action} />}
     </Inline>
   );
 }

@@ -26,6 +26,8 @@ export interface BannerProps {
   icon?: IconName;
   action?: Action & { isLoading?: boolean };
   secondaryAction?: Action;
+  /** For a banner on a screen that is mounted behind another. */
+  isSilent?: boolean;
 }
 
 export function Banner({
@@ -35,10 +37,11 @@ export function Banner({
   icon = toneIcons[tone],
   action,
   secondaryAction,
+  isSilent = false,
 }: BannerProps): ReactElement {
   const { colors, fontScale } = useTheme();
   const { ink, tint } = tones[tone];
-  useAnnouncement(title);
+  useAnnouncement(isSilent ? null : title);
 
   return (
     <Inline

@@ -20,6 +20,8 @@ interface ChoiceTileProps {
   caption: string;
   /** Makes the tile a radio button. Leave it out for a tile that runs an action. */
   isSelected?: boolean;
+  /** Fills the tile that is the screen's main action. */
+  isPrimary?: boolean;
   onPress: () => void;
 }
 
@@ -28,6 +30,7 @@ export function ChoiceTile({
   title,
   caption,
   isSelected,
+  isPrimary = false,
   onPress,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
@@ -35,11 +38,10 @@ export function ChoiceTile({
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      aria-label={title}
-      accessibilityHint={caption}
+      aria-label={`${title}, ${caption}`}
       haptic="tick"
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isSelected && styles.selectedTile, isPrimary && styles.primaryTile]}
     >
       <Inline justify="space-between" align="flex-start">
         <View style={[styles.iconCircle, isSelected && styles.selectedIconCircle]}>
@@ -48,8 +50,13 @@ export function ChoiceTile({
         {isSelected && <Icon name="check" color="accent" />}
       </Inline>
       <Stack gap="xs">
-        <Text weight="semibold">{title}</Text>
-        <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
+        <Text weight="semibold" color={isPrimary ? 'onAccent' : 'text'}>
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={isPrimary ? 'onAccent' : isSelected ? 'text' : 'textSecondary'}
+        >
           {caption}
         </Text>
       </Stack>
@@ -85,6 +92,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     backgroundColor: colors.card,
   },
   selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  primaryTile: { borderColor: colors.accent, backgroundColor: colors.accent },
   iconCircle: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.accentTint },
   selectedIconCircle: { backgroundColor: colors.accent },
 }));

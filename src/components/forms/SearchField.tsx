@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/design-system';
+import { Icon, useTheme } from '@/design-system';
 import { commonStrings } from '@/strings/common';
 
 import { IconButton } from '../core/IconButton';
@@ -10,6 +10,7 @@ import { useControlStyle } from './Field';
 
 interface SearchFieldProps {
   label: string;
+  /** A longer hint. At large text sizes, where it would not fit, `label` replaces it. */
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -21,6 +22,7 @@ export function SearchField({
   value,
   onChangeText,
 }: SearchFieldProps): ReactElement {
+  const { isLargeText } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const controlStyle = useControlStyle({}, isFocused);
   return (
@@ -29,7 +31,7 @@ export function SearchField({
       <BareInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLargeText ? label : placeholder}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

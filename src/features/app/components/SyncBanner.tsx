@@ -12,5 +12,5 @@ export function SyncBanner(): ReactElement | null {
   // Every tab stays mounted, and only the visible one should announce the banner.
   const isFocused = useIsFocused();
   const banner = blockerBanner ?? noticeBanner;
-  return banner && isFocused ? <Banner {...banner} /> : null;
+  return banner && <Banner {...banner} isSilent={!isFocused} />;
 }

@@ -15,9 +15,7 @@ import { useCaptureScreen } from '../hooks/useCaptureScreen';
 export function CaptureScreen(): ReactElement {
   const model = useCaptureScreen();
   const refresh = useSyncRefresh();
-  const { drafts, recentCaptures } = model;
-  // With no lists below them, the tiles sit at the bottom, within reach of the thumb.
-  const isFirstRun = drafts.length === 0 && recentCaptures.length === 0;
+  const { drafts, recentCaptures, isFirstRun } = model;
   const hasSeveralDrafts = drafts.length > 1;
   const reviewAll = { label: strings.drafts.reviewAll, onPress: model.reviewAll };
 
@@ -32,11 +30,15 @@ export function CaptureScreen(): ReactElement {
       refresh={refresh}
     >
       <SyncBanner />
-      <Stack justify="center" style={isFirstRun && { flexGrow: 1 }}>
-        <SpendingHero />
-      </Stack>
+      {/* On the first run it grows, which puts the tiles within reach of the thumb. */}
+      {model.hasHero && (
+        <Stack justify="center" style={isFirstRun && { flexGrow: 1 }}>
+          <SpendingHero />
+        </Stack>
+      )}
       <ChoiceTileGroup>
         <ChoiceTile
+          isPrimary
           icon="receipt-text"
           title={strings.kinds.receipt}
           caption={strings.kindCaptions.receipt}

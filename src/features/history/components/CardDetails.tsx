@@ -98,7 +98,13 @@ export function CardDetails({ card }: { card: CardData }): ReactElement {
       {(links.length > 0 || card.address !== '') && (
         <RowGroup label={strings.contact}>
           {links.map(({ icon, text, url }, index) => (
-            <Row key={index} icon={icon} title={text} onPress={() => openUrl(url)} />
+            <Row
+              key={index}
+              icon={icon}
+              title={text}
+              trailing={null}
+              onPress={() => openUrl(url)}
+            />
           ))}
           {card.address !== '' && <Row icon="map-pin" title={card.address} />}
         </RowGroup>

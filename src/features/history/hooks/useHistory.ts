@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { selectDrafts } from '@/data/drafts-slice';
 import { selectAccountState, selectCaptures } from '@/data/selectors';
+import { useAnnouncement } from '@/design-system';
 import type { Capture, Draft } from '@/domain/records';
 import {
   EMPTY_FILTER,
@@ -61,10 +62,13 @@ export function useHistory(): History {
     return captures.length > 0 ? historyStrings.getCaptureCount(captures.length) : undefined;
   }
 
+  const caption = getCaption();
+  useAnnouncement(isFiltered ? caption : null);
+
   return {
     captures,
     items,
-    caption: getCaption(),
+    caption,
     filter,
     isFiltered,
     isRestoring,

@@ -22,6 +22,7 @@ import { getCaptureBadge, getCaptureTitle } from '@/features/capture-card';
 import { useAppSelector, useGoBack, useLocaleTag } from '@/hooks';
 import { captureStrings, detailStrings as strings } from '@/strings/history';
 
+import { BookkeepingDetails } from '../components/BookkeepingDetails';
 import { CaptureImages } from '../components/CaptureImages';
 import { CardDetails } from '../components/CardDetails';
 import { ReceiptDetails } from '../components/ReceiptDetails';
@@ -71,7 +72,10 @@ function CaptureDetail({ capture }: { capture: Capture }): ReactElement {
       <CaptureImages capture={capture} />
       <Summary capture={capture} />
       {capture.kind === 'receipt' ? (
-        <ReceiptDetails receipt={capture.data} />
+        <>
+          <ReceiptDetails receipt={capture.data} />
+          <BookkeepingDetails captureId={capture.id} />
+        </>
       ) : (
         <CardDetails card={capture.data} />
       )}

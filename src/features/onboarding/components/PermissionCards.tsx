@@ -42,21 +42,25 @@ function PermissionCard({ name, icon }: { name: PermissionName; icon: IconName }
           <IconTile icon={icon} tone={status === 'unavailable' ? 'neutral' : 'success'} />
         )}
         <Stack flex={1} gap="xs">
-          <Inline wrap style={{ columnGap: spacing.sm }}>
-            <Text weight="semibold">{title}</Text>
-            <Badge label={strings.statuses[status]} tone={STATUS_TONES[status]} />
+          <Inline gap="sm">
+            <Inline flex={1} wrap style={{ columnGap: spacing.sm }}>
+              <Text weight="semibold">{title}</Text>
+              <Badge label={strings.statuses[status]} tone={STATUS_TONES[status]} />
+            </Inline>
+            <Stack style={{ marginVertical: -spacing.sm }}>
+              <Switch
+                label={title}
+                value={isAllowed}
+                isDisabled={status === 'blocked' || status === 'unavailable'}
+                // An app cannot take back its own permission; only the system settings can.
+                onValueChange={() => (isAllowed ? openSettings.run() : requestAccess.run())}
+              />
+            </Stack>
           </Inline>
           <Text variant="small" color="textSecondary">
             {status === 'unavailable' ? strings.unavailableReason : reason}
           </Text>
         </Stack>
-        <Switch
-          label={title}
-          value={isAllowed}
-          isDisabled={status === 'blocked' || status === 'unavailable'}
-          // An app cannot take back its own permission; only the system settings can.
-          onValueChange={() => (isAllowed ? openSettings.run() : requestAccess.run())}
-        />
       </Inline>
       {isRefused && (
         <Button

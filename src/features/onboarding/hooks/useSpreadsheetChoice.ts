@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { BannerProps } from '@/components';
 import { playHaptic } from '@/design-system';
@@ -32,6 +33,8 @@ export interface SpreadsheetChoiceState {
   link: string;
   linkError: string | undefined;
   banner: BannerProps | null;
+  /** For the FormScreen, which is scrolled to a link error. */
+  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   selectSource: (source: Source) => void;
   changeLink: (link: string) => void;
   pasteLink: () => void;
@@ -84,10 +87,17 @@ export function useSpreadsheetChoice(onLinked?: () => void): SpreadsheetChoiceSt
     };
   }
 
+  const linkError = getLinkError();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (linkError) scrollRef.current?.scrollToEnd();
+  }, [linkError]);
+
   return {
     source,
     link,
-    linkError: getLinkError(),
+    linkError,
+    scrollRef,
     banner: getBanner(),
     selectSource(newSource) {
       setSource(newSource);

@@ -47,6 +47,7 @@ export function SpreadsheetSetupScreen(): ReactElement {
   }
   return (
     <FormScreen
+      scrollRef={choice.scrollRef}
       header={<StepHeader step={1} />}
       footer={<SpreadsheetSubmitButton choice={choice} />}
     >

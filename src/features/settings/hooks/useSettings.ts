@@ -1,4 +1,9 @@
-import { selectAccountState, selectOutboxSummary, selectSyncBlocker } from '@/data/selectors';
+import {
+  selectAccountState,
+  selectCaptures,
+  selectOutboxSummary,
+  selectSyncBlocker,
+} from '@/data/selectors';
 import { useOpenPrivacyPolicy, useOpenUrl } from '@/features/app';
 import { useAppSelector, useDevice } from '@/hooks';
 import { permissionStrings } from '@/strings/onboarding';
@@ -12,6 +17,7 @@ interface Settings {
   needsRelink: boolean;
   grantedPermissionTitles: string[];
   unsyncedCount: number;
+  missingRowCount: number;
   openSpreadsheet: () => void;
   openPrivacyPolicy: () => void;
 }
@@ -20,6 +26,7 @@ export function useSettings(): Settings {
   const openUrl = useOpenUrl();
   const { spreadsheet } = useAppSelector(selectAccountState);
   const permissions = useAppSelector((state) => state.permissions);
+  const captures = useAppSelector(selectCaptures);
   const { waiting, failed } = useAppSelector(selectOutboxSummary);
 
   return {
@@ -31,6 +38,7 @@ export function useSettings(): Settings {
       (name) => permissions[name] === 'granted' || permissions[name] === 'limited',
     ).map((name) => permissionStrings[name].title),
     unsyncedCount: waiting.total + failed.total,
+    missingRowCount: captures.filter((capture) => capture.isRowMissing).length,
     openSpreadsheet: () => spreadsheet && openUrl(spreadsheet.url),
     openPrivacyPolicy: useOpenPrivacyPolicy(),
   };

@@ -15,6 +15,7 @@ export function ChangeSpreadsheetScreen(): ReactElement {
 
   return (
     <FormScreen
+      scrollRef={choice.scrollRef}
       header={
         <Header isForm title={isRelink ? strings.relinkTitle : strings.title} onBack={goBack} />
       }

@@ -6,6 +6,7 @@ import { Icon, Inline, Mark, Text } from '@/design-system';
 import { SyncBanner } from '@/features/app';
 import { settingsStrings as strings } from '@/strings/settings';
 
+import { CopyRecordsRow } from '../components/CopyRecordsRow';
 import { DeleteAllRow } from '../components/DeleteAllRow';
 import { SignOutRow } from '../components/SignOutRow';
 import { useSettings } from '../hooks/useSettings';
@@ -13,7 +14,7 @@ import { useSettings } from '../hooks/useSettings';
 export function SettingsScreen(): ReactElement {
   const router = useRouter();
   const settings = useSettings();
-  const { needsRelink } = settings;
+  const { needsRelink, missingRowCount } = settings;
   const externalLinkIcon = <Icon name="arrow-up-right" size={18} color="textSecondary" />;
 
   return (
@@ -27,6 +28,9 @@ export function SettingsScreen(): ReactElement {
           trailing={externalLinkIcon}
           onPress={settings.openSpreadsheet}
         />
+        {missingRowCount > 0 && !needsRelink && (
+          <CopyRecordsRow missingRowCount={missingRowCount} />
+        )}
         <Row
           icon="link"
           title={needsRelink ? strings.relinkSpreadsheet : strings.changeSpreadsheet}
