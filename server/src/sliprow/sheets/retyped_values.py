@@ -12,8 +12,10 @@ from dateutil import parser
 
 MAX_TEXT_LENGTH = 60
 MAX_DECIMAL_COUNT = 4
-# Digits with separators, between optional currency signs or codes.
-AMOUNT_PATTERN = re.compile(r"(?P<prefix>\D{0,6}?)(?P<number>[.,]?\d(?:[\d.,]*\d)?)[^\d%-]{0,4}")
+# Digits with separators, between optional currency signs or codes. `2k` and `15%` are not amounts.
+AMOUNT_PATTERN = re.compile(
+    r"(?P<prefix>\D{0,6}?)(?P<number>[.,]?\d(?:[\d.,]*\d)?)(?![kKmM]$)[^\d%-]{0,4}"
+)
 GROUPED_INTEGER_PATTERN = re.compile(r"\d*|[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}")
 ENGLISH = Locale("en", "US")
 # A text is a whole date if it parses alike against defaults that differ in every date field.

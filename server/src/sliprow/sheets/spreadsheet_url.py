@@ -5,7 +5,8 @@ import re
 from sliprow.errors import ApiError, ErrorCode
 
 ID = r"(?P<id>[A-Za-z0-9_-]{20,100})"
-HOST = r"(?i:https?://)?(?i:(?:docs|drive)\.google\.com)"
+# Any host will do, since only the id is used.
+HOST = r"(?i:https?://)?[^/\s]+"
 ACCOUNT_SEGMENT = r"(?:/u/\d+)?"
 PREFIX = rf"{HOST}(?:/a/[^/]+)?{ACCOUNT_SEGMENT}"
 PUBLISHED_PATTERN = re.compile(rf"(?:{PREFIX}/spreadsheets{ACCOUNT_SEGMENT}/d/e/)?2PACX-")

@@ -134,7 +134,11 @@ def build_result(row_id: str, records: EncodedRecords, outcome: WriteOutcome) ->
 
 def hash_request(request: AppendRequest | UpdateRequest | ClearRequest) -> str:
     """Hash the kind of request and its ids, which a retry repeats. Values are left out."""
-    row_ids = request.ids if isinstance(request, ClearRequest) else [record.id for record in request.records]
+    row_ids = (
+        request.ids
+        if isinstance(request, ClearRequest)
+        else [record.id for record in request.records]
+    )
     return hashlib.sha256(json.dumps([type(request).__name__, row_ids]).encode()).hexdigest()
 
 
