@@ -4,6 +4,12 @@ import type { PhoneContact } from '@/device/device';
 
 import { Section, TextInput, usePhoneState, type SectionProps } from './fields';
 
+const SAMPLE_CONTACTS: PhoneContact[] = [
+  { id: '1', name: 'Ana Silva', phones: ['+1 415 555 0101'], emails: ['ana@example.com'] },
+  { id: '2', name: 'Ben Ito', phones: ['+44 20 7946 0018', '+1 415 555 0102'], emails: [] },
+  { id: '3', name: 'Zoë Lindqvist', phones: [], emails: ['zoe@example.com'] },
+];
+
 function createContact(): PhoneContact {
   return { id: crypto.randomUUID(), name: '', phones: [], emails: [] };
 }
@@ -37,6 +43,11 @@ export function ContactsSection({ getControls }: SectionProps): ReactElement {
       <button disabled={!contact.name} onClick={saveContact}>
         Save the contact
       </button>
+      {contacts.length === 0 && (
+        <button onClick={() => SAMPLE_CONTACTS.forEach(getControls().saveContact)}>
+          Add sample contacts
+        </button>
+      )}
       <ul>
         {contacts.map((savedContact) => (
           <li key={savedContact.id}>

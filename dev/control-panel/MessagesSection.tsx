@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { createSampleAlerts } from '../sample-alerts';
 import { Section, Select, TextInput, usePhoneState, type SectionProps } from './fields';
 
 const SAMPLE_MESSAGES = {
@@ -45,6 +46,9 @@ export function MessagesSection({ getControls }: SectionProps): ReactElement {
         onChange={(body) => setMessage({ ...message, body })}
       />
       <button onClick={() => getControls().deliverMessage(message)}>Deliver the message</button>
+      <button onClick={() => createSampleAlerts(new Date()).forEach(getControls().deliverMessage)}>
+        Add six months of past bank alerts
+      </button>
       <p>{inbox.length} in the inbox. The app reads it on opening and in the background task.</p>
     </Section>
   );

@@ -24,6 +24,7 @@ const FILTER_MODES: Record<MessageFilter['mode'], { title: string; description: 
 
 export const syncStrings = {
   title: 'Sync',
+  formatCaption: (spreadsheetTitle: string) => `To “${spreadsheetTitle}” in Google Sheets`,
   lastSync: 'Last sync',
   notYet: 'Not yet',
   formatToday: (time: string) => `Today, ${time}`,
@@ -31,6 +32,7 @@ export const syncStrings = {
   unavailable: 'Not available on this device',
   status: {
     upToDate: 'Everything is in your spreadsheet',
+    paused: 'Syncing is paused',
     upToDateDetail: 'Nothing is waiting to be sent.',
     formatSending: (count: number) => `Sending ${formatCount(count, 'item')}`,
     formatWaiting: (count: number) => `${formatCount(count, 'item')} waiting`,
@@ -130,7 +132,8 @@ export const syncStrings = {
     title: 'Account book',
     description: 'Add Transactions and Summary tabs, built from receipts and bank alerts.',
     spending: 'Spending',
-    formatTransactions: (count: number) => formatCount(count, 'transaction'),
+    formatTransactions: (count: number) =>
+      count === 0 ? 'No transactions yet' : formatCount(count, 'transaction'),
     paste: 'Paste a bank message',
     pasteHint: 'From a text or your bank’s app',
   },

@@ -34,6 +34,15 @@ export function describeStatus(
       detail: `${listItems(waiting)} ${strings.blockers[blocker]}`,
     };
   }
+  // The spreadsheet may be gone, so "Everything is in your spreadsheet" could be false.
+  if (blocker === 'accessLost') {
+    return {
+      icon: 'clock',
+      tone: 'neutral',
+      title: strings.paused,
+      detail: strings.blockers[blocker],
+    };
+  }
   if (failed.total > 0) {
     return {
       icon: 'circle-alert',

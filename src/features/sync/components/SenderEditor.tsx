@@ -97,7 +97,7 @@ export function SenderEditor({
             <Chip
               key={sender}
               label={sender}
-              icon="plus"
+              trailingIcon="plus"
               accessibilityLabel={strings.formatAdd(sender)}
               onPress={() => onChange(addSender(senders, sender))}
             />

@@ -14,7 +14,12 @@ export function SyncScreen(): ReactElement {
   const { spreadsheetTitle, refresh, status } = useSyncScreen();
   return (
     <Screen
-      header={<TabHeader title={syncStrings.title} caption={spreadsheetTitle} />}
+      header={
+        <TabHeader
+          title={syncStrings.title}
+          caption={spreadsheetTitle && syncStrings.formatCaption(spreadsheetTitle)}
+        />
+      }
       refresh={refresh}
     >
       <SyncBanner />
