@@ -1,5 +1,5 @@
 import { expect, getSamplePath, test } from './support';
-import { enterManually, getInput, pickSamples, takePhoto } from './support/capture';
+import { enterManually, getInput, getTile, pickSamples, takePhoto } from './support/capture';
 
 async function pickTwoReceipts(phone) {
   await pickSamples(phone, 'Receipt', ['receipt-cafe.jpg', 'receipt-bakery.jpg']);
@@ -7,7 +7,7 @@ async function pickTwoReceipts(phone) {
 }
 
 async function openCameraIn(phone, tile, mode) {
-  await phone.press(new RegExp(`^${tile},`));
+  await getTile(phone, tile).click();
   await phone.press(/^Take photo./);
   await phone.page.getByRole('radio', { name: mode }).click();
 }
@@ -137,7 +137,7 @@ test.describe('long and digital receipts', () => {
   test('a PDF from Files is read and shown', async ({ phone, page }) => {
     await phone.setUp();
 
-    await phone.press(/^Receipt,/);
+    await getTile(phone, 'Receipt').click();
     await phone.pickFiles(/^Choose a file/, [getSamplePath('receipt-workspace.pdf')]);
 
     await expect(getInput(phone, 'Total')).toHaveValue('90.00');

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { enterManually, getInput, pickSamples, takePhoto } from './support/capture';
+import { enterManually, getInput, getTile, pickSamples, takePhoto } from './support/capture';
 
 test('Acceptance check 1: Receipt capture', async ({ phone, google }) => {
   await phone.setUp({ cameraSample: 'receipt-cafe.jpg' });
@@ -16,7 +16,7 @@ test('Acceptance check 2: Gallery denied', async ({ phone }) => {
   await phone.setUp();
   await phone.control('setPermission', 'photos', 'blocked');
 
-  await phone.press(/^Receipt,/);
+  await getTile(phone, 'Receipt').click();
   await phone.press(/^Choose from gallery\s*Allow in system settings/);
   expect((await phone.control('getState')).systemRequests).toEqual(['system-settings']);
 
@@ -105,7 +105,7 @@ test('a card from the gallery arrives with an image link that opens', async ({ p
 test('refusing the camera turns its row into the settings prompt', async ({ phone }) => {
   await phone.setUp({ promptAnswer: 'denied' });
 
-  await phone.press(/^Receipt,/);
+  await getTile(phone, 'Receipt').click();
   await phone.press(/^Take photo./);
 
   await expect(phone.getButton(/^Take photo\s*Allow in system settings/)).toBeVisible();
@@ -118,7 +118,7 @@ test('closing Crop leaves no draft', async ({ phone }) => {
 
   await phone.press('Close');
 
-  await expect(phone.getButton(/^Receipt,/)).toBeVisible();
+  await expect(getTile(phone, 'Receipt')).toBeVisible();
   await expect(phone.getText(/To review/)).toBeHidden();
 });
 

@@ -1,4 +1,5 @@
 import { callFakeGoogle, expect, GoogleLogin, test } from './support';
+import { getTile } from './support/capture';
 import { setUpWithRecords, submitSpreadsheetLink } from './support/existing-records';
 
 test('Acceptance check 3: All permissions refused', async ({ phone, page }) => {
@@ -11,7 +12,7 @@ test('Acceptance check 3: All permissions refused', async ({ phone, page }) => {
   await expect(phone.getText('No captures yet')).toBeVisible();
 
   await phone.press('Start capturing');
-  await phone.press(/^Receipt,/);
+  await getTile(phone, 'Receipt').click();
   await expect(phone.getButton(/^Enter manually/)).toBeEnabled();
   await page.keyboard.press('Escape');
 

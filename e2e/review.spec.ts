@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
 import { API_URL, expect, test } from './support';
-import { enterManually, getInput, takePhoto } from './support/capture';
+import { enterManually, getInput, getTile, takePhoto } from './support/capture';
 
 test('a double tap on Save writes one row', async ({ phone, google }) => {
   await phone.setUp();
@@ -49,7 +49,7 @@ test('closing an untouched manual entry leaves no draft', async ({ phone }) => {
 
   await phone.press('Close');
 
-  await expect(phone.getButton(/^Receipt,/)).toBeVisible();
+  await expect(getTile(phone, 'Receipt')).toBeVisible();
   await expect(phone.getText(/To review/)).toBeHidden();
 });
 
@@ -65,7 +65,7 @@ test('Discard while offline deletes the uploaded image on reconnect', async ({
   await phone.control('updateState', { isAirplaneMode: true });
   await phone.press('Discard');
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
-  await expect(phone.getButton(/^Receipt,/)).toBeVisible();
+  await expect(getTile(phone, 'Receipt')).toBeVisible();
 
   const deletion = page.waitForResponse(
     (response) =>
@@ -149,7 +149,7 @@ for (const [content, expectedMessage] of [
     await writeFile(testInfo.outputPath('broken.pdf'), content);
     await phone.setUp();
 
-    await phone.press(/^Receipt,/);
+    await getTile(phone, 'Receipt').click();
     await phone.pickFiles(/^Choose a file/, [testInfo.outputPath('broken.pdf')]);
 
     await expect(phone.getText(expectedMessage)).toBeVisible();
@@ -163,7 +163,7 @@ test('a photo that cannot be opened offers a retry, which names the cause', asyn
 }, testInfo) => {
   await writeFile(testInfo.outputPath('broken.jpg'), 'plain text');
   await phone.setUp();
-  await phone.press(/^Receipt,/);
+  await getTile(phone, 'Receipt').click();
   await phone.pickFiles(/^Choose from gallery/, [testInfo.outputPath('broken.jpg')]);
   await expect(phone.getText('This photo couldn’t be opened')).toBeVisible();
 
