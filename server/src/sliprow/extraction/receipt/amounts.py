@@ -49,6 +49,7 @@ _DASH_DECIMALS = re.compile(r"(?<=\d)[.,:] ?-{1,2}(?!\d)|(?<=\d)/[-=]")
 _SPACED_GROUPS = re.compile(
     r"(?<![\d.,])(?<![^\W\d]{2})\d{1,3}(?: \d{3})+(?=(?:[.,]\d{2,3})?\D{0,6}$)"
 )
+_SPACED_INTEGER = re.compile(r"(?:\D{1,3} ?)?\d{1,3} \d\d0")
 _NUMBER = re.compile(r"(?<![\d])(?:\d+(?:[.,']\d+)*|(?<![\w.])\.\d\d(?!\d))")
 _NOT_MONEY_BEFORE = re.compile(r"(?:\d[/:-]|#|(?<![A-Za-z])[Nn][Oo°º][.: ]{0,3})$")
 _NOT_MONEY_AFTER = re.compile(
@@ -70,7 +71,7 @@ def detect_number_format(
     """Choose the decimal count by the numbers that end lines: tills often omit unused decimals."""
     counts = Counter(_count_last_decimals(repair_numbers(line.text)) for line in lines)
     # Where cents are in use, three decimals are more often litres or kilograms than thousands.
-    three_decimal_weight = 0.5 if currency_decimal_count == 2 else 1
+    three_decimal_weight = 0.5 if currency_decimal_count == 2 else 2
     if currency_decimal_count == 3 and counts[3] >= counts[2]:
         decimal_count = 3
     elif counts[1] > max(counts[2], counts[3], 1):
@@ -135,7 +136,7 @@ def _repair_cell(cell: Cell, line: Line, number_format: NumberFormat) -> str:
     text = _TAX_CODE.sub("", repair_numbers(cell.text))
     if number_format.decimal_count == 2 and cell is not line.cells[0]:
         text = _LOST_DECIMALS.sub(r"\g<1>00", _LOST_SEPARATOR.sub(r"\1.\2", text))
-    if number_format.groups_with_spaces:
+    if number_format.groups_with_spaces or _SPACED_INTEGER.fullmatch(text):
         text = _SPACED_GROUPS.sub(lambda match: match[0].replace(" ", "'"), text)
     return text
 

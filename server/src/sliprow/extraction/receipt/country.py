@@ -77,6 +77,7 @@ _COUNTRIES_BY_NAME = _index_country_names()
 # A country ends an address; elsewhere it is a name or a dish ("China Garden", "Roast turkey").
 _ADDRESS_END = re.compile(r"(?:^|[,-] ?|\d )([A-Z][A-Z ]+?)[ \d.]*$", re.MULTILINE)
 _PRICE = re.compile(r"\d[.,]\d\d\b")
+_WHOLE_THOUSANDS = re.compile(r"(?<![\d.,])[1-9]\d{1,2}[.,]\d{3}$")
 _DOMAIN_SUFFIX = re.compile(r"(?:WWW\.|@|//)[A-Z\d.-]{3,}\.([A-Z]{2})(?![A-Z\d.])")
 _INTERNATIONAL_PHONE = re.compile(r"\+ ?\d[\d ()./-]{7,18}\d")
 _NORTH_AMERICAN_PHONE = re.compile(r"(?<![\d-])\(?[2-9]\d\d(?:\) ?-?|[-. ])\d{3}[-.]\d{4}(?![\d-])")
@@ -96,6 +97,7 @@ def infer_country(
         *_find_language_evidence(language_scores),
         *_find_currency_evidence(signs),
         *_find_pattern_evidence("\n".join(texts)),
+        *_find_denomination_evidence(texts),
         *_find_name_evidence(unpriced_text),
         *_find_phone_evidence(unpriced_text),
     ):
@@ -135,6 +137,13 @@ def _list_users(currency: str) -> list[str]:
 
 def _find_pattern_evidence(text: str) -> Iterator[Evidence]:
     return (evidence for pattern, evidence in _PATTERNS if pattern.search(text))
+
+
+def _find_denomination_evidence(texts: Sequence[str]) -> Iterator[Evidence]:
+    """Prices such as "58,000" and none with cents rule out dollars, euros and pounds."""
+    thousands_count = sum(bool(_WHOLE_THOUSANDS.search(text)) for text in texts)
+    if thousands_count >= 3 + 2 * sum(bool(_PRICE.search(text)) for text in texts):
+        yield COUNTRY_DATA["large_denominations"], CLUE_SCORE
 
 
 def _find_name_evidence(text: str) -> Iterator[Evidence]:

@@ -10,9 +10,10 @@ from babel import Locale
 
 from sliprow.extraction.receipt.locale_facts import DateOrder
 from sliprow.extraction.receipt.text import build_key
-from sliprow.extraction.receipt.vocabulary import BASE_LANGUAGE, LANGUAGES
+from sliprow.extraction.receipt.vocabulary import LANGUAGES
 
 EARLIEST_YEAR = 1990
+COMMON_MONTH_LANGUAGES = ("en", "es", "de", "fr", "pt", "it", "id")
 # The first year of Japan's Reiwa era and of Taiwan's Minguo calendar, and the Buddhist era's lead.
 REIWA_OFFSET = 2018
 MINGUO_OFFSET = 1911
@@ -45,7 +46,7 @@ _NAMED = (
     ),
     re.compile(
         rf"(?<![^\W\d]){_MONTH_NAME}[ ./-]{{0,2}}(?P<d>\d\d?)(?i:st|nd|rd|th)?"
-        rf"(?:[ .,/'’`-]{{1,3}}|(?=20\d\d))(?:\d\d:\d\d:\d\d )?{_YEAR}"
+        rf"(?![.,]\d\d(?:$| ?[A-Z]$))(?:[ .,/'’`-]{{1,3}}|(?=20\d\d))(?:\d\d:\d\d:\d\d )?{_YEAR}"
     ),
     re.compile(
         rf"(?P<y>20\d\d)[ ./-]{{1,2}}(?:m\. )?{_MONTH_NAME}[ ./-]{{1,2}}(?P<d>\d\d?)(?![\d:])"
@@ -133,12 +134,11 @@ def _build_date(year_text: str, month_text: str, day_text: str) -> date | None:
 
 
 def _find_month(name: str, language_codes: Iterable[str]) -> int | None:
+    """Look `name` up in the receipt's languages; a longer name may be in any language."""
     key = build_key(name)
-    for code in (*language_codes, BASE_LANGUAGE, *LANGUAGES):
-        month = _index_months(code).get(key)
-        if month:
-            return month
-    return None
+    other_codes = LANGUAGES if len(key) > 3 else COMMON_MONTH_LANGUAGES
+    months = (_index_months(code).get(key) for code in (*language_codes, *other_codes))
+    return next((month for month in months if month), None)
 
 
 @cache

@@ -5,21 +5,24 @@ from collections.abc import Sequence
 
 from sliprow.extraction.layout import Cell
 from sliprow.extraction.receipt.currency_signs import remove_currency_signs
+from sliprow.extraction.receipt.quantities import (
+    LEADING_QUANTITY,
+    QUANTITY,
+    TRAILING_QUANTITY,
+    UNIT,
+)
 from sliprow.extraction.receipt.rows import MIN_CLEAR_COVERAGE, Row
 from sliprow.extraction.receipt.text import count_letters
 from sliprow.extraction.receipt.vocabulary import Concept
 
 MIN_NAME_LETTERS = 2
 
-QUANTITY = r"(\d{1,3}(?:[.,]\d{1,3})?)"
-UNIT = r"(?i:kg|g|lbs?|l|pcs?|pk|pkt|ea|each|stk?|un|und|unit|x|[个個点份件瓶杯コ])"
-LEADING_QUANTITY = re.compile(r"^(\d{1,2}(?:[.,]\d{1,3})?)(?: ?[xX*] |[xX*](?=[A-Z])| (?=\S))")
-_LEADING_CODE = re.compile(r"^(?:[A-Z] |\d{1,3} (?=\d{5}))?\d{4,}[ -]*")
+_LEADING_CODE = re.compile(r"^(?:[A-Z] |\d{1,3} (?=\d{5}))?\d{4,}(?:-\d{3,})*[ -]*")
 _TRAILING_NOISE = re.compile(
     rf" ?\d{{8,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$| %\d*$| \d\d?%$"
 )
-_TRAILING_SIGN = re.compile(r"(?: (?:R|Rp|RM|Rs\.?|kr))?[ *$€£¥₹]*$")
-_UNITS = re.compile(rf"(?<![A-Za-z]){UNIT}(?![A-Za-z])")
+_TRAILING_SIGN = re.compile(r"(?: (?:R|Rp|RM|Rs|kr)\.?)?[ *$€£¥₹]*$")
+_UNITS = re.compile(rf"(?<![A-Za-z])(?:{UNIT}|(?i:at|for|price))(?![A-Za-z])")
 _PADDING = " -*:.#@=($€£¥"
 _OPEN_ENDINGS = (",", "&", "+", "/", "-", " with", " and")
 
@@ -27,6 +30,7 @@ _OPEN_ENDINGS = (",", "&", "+", "/", "-", " with", " and")
 def read_name(row: Row) -> str:
     """Return the words of `row` without codes, quantities and prices, or "" if it has none."""
     text = _TRAILING_SIGN.sub("", row.text[: _find_numeric_columns(row)])
+    text = TRAILING_QUANTITY.sub("", _remove_flags(text, row))
     text = LEADING_QUANTITY.sub("", _LEADING_CODE.sub("", text))
     name = _TRAILING_NOISE.sub("", _LEADING_CODE.sub("", text)).strip(_PADDING)
     letter_count = count_letters(_UNITS.sub("", remove_currency_signs(name)))
@@ -43,6 +47,15 @@ def read_wrapped_name(row: Row, rows_above: Sequence[Row], rows_below: Sequence[
     if rows_below and _is_aligned(row, rows_below[0]) and _is_cut_off(row, rows_below[0]):
         return f"{name} {read_name(rows_below[0])}"
     return name
+
+
+def _remove_flags(text: str, row: Row) -> str:
+    """Remove the tax and department letters that have a column of their own."""
+    for cell in row.line.cells:
+        is_flag = len(cell.text) <= 2 and cell.text.isalpha() and cell.text.isupper()
+        if is_flag and len(text) > 2 * len(cell.text) + 2:
+            text = text.removesuffix(f" {cell.text}").removeprefix(f"{cell.text} ")
+    return text
 
 
 def _find_numeric_columns(row: Row) -> int:

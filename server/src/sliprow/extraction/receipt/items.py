@@ -7,6 +7,7 @@ from itertools import combinations
 
 from sliprow.extraction.fields import LineItem, LineItemsField
 from sliprow.extraction.receipt.amounts import format_amount
+from sliprow.extraction.receipt.arithmetic import add_up_summary
 from sliprow.extraction.receipt.purchases import Purchase
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Row, list_entries
@@ -48,11 +49,16 @@ def choose_items(
     )
 
 
-def list_expected_sums(summary: Sequence[Row], total: Decimal | None, tax: Decimal) -> set[Decimal]:
+def list_expected_sums(
+    summary: Sequence[Row], total: Decimal | None, tax: Decimal, item_sum: Decimal
+) -> set[Decimal]:
     """Return the amounts that the items may add up to."""
     sums = {entry.value for entry in list_entries(summary) if entry.role in SUM_ROLES}
+    has_subtotal = any(entry.role is Role.SUBTOTAL for entry in list_entries(summary))
     if total and summary:
         sums |= {total, total - tax}
+        if total in add_up_summary(list_entries(summary), item_sum) and not has_subtotal:
+            sums.add(item_sum)
     return sums - {Decimal(0)}
 
 

@@ -8,6 +8,7 @@ from sliprow.extraction.receipt.text import build_key
 from sliprow.extraction.receipt.vocabulary import (
     BASE_LANGUAGE,
     LANGUAGES,
+    NAME_CONCEPTS,
     Concept,
     build_vocabulary,
     is_distinctive,
@@ -16,14 +17,14 @@ from sliprow.extraction.receipt.vocabulary import (
 SHORT_TERM_WEIGHT = 0.25
 MIN_FOREIGN_SCORE = 1.5
 # Shops name themselves in any language ("Trattoria"), so these say nothing about the receipt's.
-NAME_CONCEPTS = {Concept.BUSINESS, Concept.LEGAL_FORM, Concept.WALLET}
+BORROWED_CONCEPTS = NAME_CONCEPTS | {Concept.WALLET}
 
 
 def _index_languages_by_key() -> dict[str, set[str]]:
     language_codes: dict[str, set[str]] = defaultdict(set)
     for language in LANGUAGES.values():
         for concept, spellings in language.terms.items():
-            if concept not in NAME_CONCEPTS or language.code == BASE_LANGUAGE:
+            if concept not in BORROWED_CONCEPTS or language.code == BASE_LANGUAGE:
                 for spelling in spellings:
                     language_codes[build_key(spelling)].add(language.code)
     return {key: codes for key, codes in language_codes.items() if BASE_LANGUAGE not in codes}

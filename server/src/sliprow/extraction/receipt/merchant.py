@@ -14,10 +14,10 @@ from sliprow.extraction.receipt.merchant_features import (
     score_wording,
     share_stem,
 )
-from sliprow.extraction.receipt.merchant_names import NAME_SUFFIXES, Name, list_names
+from sliprow.extraction.receipt.merchant_names import Name, list_names
 from sliprow.extraction.receipt.rows import list_entries
 from sliprow.extraction.receipt.sections import Sections
-from sliprow.extraction.receipt.vocabulary import Vocabulary
+from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Vocabulary
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 # A name loses this much for each plausible name above it, and a little for any other row.
@@ -46,7 +46,7 @@ def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
     names = [
         name
         for name in list_names(rows, vocabulary)
-        if name.rows[0].index not in table_indexes or name.label.has(*NAME_SUFFIXES)
+        if name.rows[0].index not in table_indexes or name.label.has(*NAME_CONCEPTS)
     ]
     candidates = [item for item in _rank_names(names, page) if item.score >= MIN_SCORE]
     if not candidates:
@@ -83,12 +83,12 @@ def _rank_names(names: Sequence[Name], page: Page) -> list[Candidate]:
 
 def _find_full_name(name: Name, candidates: Sequence[Candidate], page: Page) -> Name:
     """Prefer the business name that a logo abbreviates: plain print is read more reliably."""
-    if name.label.has(*NAME_SUFFIXES):
+    if name.label.has(*NAME_CONCEPTS):
         return name
     for candidate in candidates:
         other = candidate.name
         is_extension = fuzz.ratio(other.key[: len(name.key)], name.key) >= MIN_STEM_SIMILARITY
         is_in_header = other.rows[0].index < page.header_row_count
-        if is_extension and is_in_header and other.label.has(*NAME_SUFFIXES):
+        if is_extension and is_in_header and other.label.has(*NAME_CONCEPTS):
             return other
     return name

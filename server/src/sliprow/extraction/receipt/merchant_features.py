@@ -7,10 +7,10 @@ from statistics import median
 
 from rapidfuzz import fuzz
 
-from sliprow.extraction.receipt.merchant_names import NAME_SUFFIXES, Name
+from sliprow.extraction.receipt.merchant_names import Name
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.text import build_key, count_letters
-from sliprow.extraction.receipt.vocabulary import Concept
+from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Concept
 
 MIN_STEM_LENGTH = 4
 MIN_STEM_SIMILARITY = 88
@@ -68,7 +68,7 @@ def score_wording(name: Name) -> float:
     letter_count = count_letters(text)
     has_legal_form = label.has(Concept.LEGAL_FORM)
     boilerplate_length = sum(len(term.key) for term in label.terms if term.concepts & BOILERPLATE)
-    suffix_length = sum(len(term.key) for term in label.terms if term.concepts & NAME_SUFFIXES)
+    suffix_length = sum(len(term.key) for term in label.terms if term.concepts & NAME_CONCEPTS)
     is_generic = suffix_length >= key_length
     words = text.split()
     is_sentence = len(words) >= 3 and (

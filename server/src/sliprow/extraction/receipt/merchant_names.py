@@ -7,7 +7,7 @@ from itertools import pairwise
 
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.text import build_key, count_letters, restore_greek
-from sliprow.extraction.receipt.vocabulary import Concept, Label, Vocabulary
+from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Concept, Label, Vocabulary
 from sliprow.extraction.text_box import TextBox
 
 MAX_NAME_ROWS = 3
@@ -15,7 +15,6 @@ MAX_NAME_LENGTH = 80
 MIN_NAME_LETTERS = 2
 # In text heights.
 COLUMN_GAP = 3.0
-NAME_SUFFIXES = {Concept.LEGAL_FORM, Concept.BUSINESS}
 
 # A registration, branch or phone number around the name.
 _LEADING_NUMBER = re.compile(r"^#\d+ ")
@@ -103,9 +102,9 @@ def _continues_name(upper: Row, lower: Row) -> bool:
         return False
     lower_text = _remove_numbers(lower.text)
     own_length = len(build_key(re.sub(r"\(.*?\)", "", lower_text))) - sum(
-        len(term.key) for term in lower.label.terms if term.concepts & NAME_SUFFIXES
+        len(term.key) for term in lower.label.terms if term.concepts & NAME_CONCEPTS
     )
-    has_suffix = lower.label.has(*NAME_SUFFIXES)
+    has_suffix = lower.label.has(*NAME_CONCEPTS)
     is_same_font = smaller > 0.8 * larger
     is_stacked = is_same_font and all(row.text.isalpha() for row in (upper, lower))
     is_open = upper.text.endswith("&") or upper.text.count("(") > upper.text.count(")")

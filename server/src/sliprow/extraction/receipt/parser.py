@@ -51,11 +51,14 @@ def parse_receipt(boxes: Sequence[TextBox], region: str | None, today: date) -> 
     rows = remove_suggested_tips(attach_detached_labels(rows, vocabulary))
     sections = split_sections(rows)
     purchases = read_purchases(sections)
-    total = choose_total(sections, sum((purchase.value for purchase in purchases), Decimal(0)))
+    item_sum = sum((purchase.value for purchase in purchases), Decimal(0))
+    total = choose_total(sections, item_sum)
     total_value = total.value if total else None
     total_line = lines[total.entry.row_index] if total and total.entry else None
     tax = read_tax(sections, total_value, decimal_count)
-    expected_sums = list_expected_sums(sections.summary, total_value, Decimal(tax.value or 0))
+    expected_sums = list_expected_sums(
+        sections.summary, total_value, Decimal(tax.value or 0), item_sum
+    )
     purchase_date = choose_date(rows, country, language_codes, today)
     day = date.fromisoformat(purchase_date.value) if purchase_date.value else today
 

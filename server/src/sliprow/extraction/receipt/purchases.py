@@ -6,27 +6,23 @@ from dataclasses import dataclass
 from decimal import Decimal
 from statistics import median_high
 
-from sliprow.extraction.receipt.amounts import Amount
 from sliprow.extraction.receipt.item_names import (
-    LEADING_QUANTITY,
-    QUANTITY,
-    UNIT,
     read_name,
     read_wrapped_name,
 )
+from sliprow.extraction.receipt.quantities import QUANTITY, UNIT, read_quantity
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.sections import Sections, is_boilerplate, is_table_heading
 from sliprow.extraction.receipt.text import count_letters
+from sliprow.extraction.receipt.vocabulary import Concept
 
-PRODUCT_TOLERANCE = Decimal("0.015")
 # How far a line total may end before the price column, as a share of the table's width.
 MAX_COLUMN_OFFSET = 0.25
 NAME_SEARCH_ROW_COUNT = 2
 SUM_ROLES = (Role.TAX, Role.SUBTOTAL)
 
 _MULTIPLICATION = re.compile(rf"(?<![\w.,]){QUANTITY} ?(?:{UNIT}\.? ?)?[xX*@à] ?\D{{0,4}}(?=\d)")
-_QUANTITY_IN_TEXT = re.compile(rf"(?<![\d.,]){QUANTITY}(?!\d)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,8 +54,8 @@ def read_purchases(sections: Sections) -> list[Purchase]:
         else:
             preferred = names_above if are_names_above else names_below
             name_rows = preferred or names_above or names_below
-            name = max(map(read_name, name_rows), key=count_letters, default="")
-        quantity = _read_quantity(row, [*above[:1], *below[:1]])
+            name = _choose_name([read_name(name_row) for name_row in name_rows])
+        quantity = read_quantity(row, [*above[:1], *below[:1]])
         purchases.append(Purchase(name, quantity, _read_signed_value(row), row))
     return purchases
 
@@ -111,36 +107,20 @@ def _select_named(rows: Sequence[Row]) -> list[Row]:
     return [
         row
         for row in rows
-        if read_name(row) and not is_boilerplate(row) and all(p.value for p in row.prices[-1:])
+        if read_name(row)
+        and not is_boilerplate(row)
+        and not row.label.has(Concept.NOTE)
+        and all(p.value for p in row.prices[-1:])
     ]
+
+
+def _choose_name(names: Sequence[str]) -> str:
+    """Return the nearest of `names` that is words rather than an article code."""
+    wordy = (name for name in names if count_letters(name) > 2 * sum(map(str.isdigit, name)) + 2)
+    return next(wordy, max(names, key=count_letters, default=""))
 
 
 def _read_signed_value(row: Row) -> Decimal:
     entry = row.entries[-1]
     is_discount = entry.amount.is_negative or (entry.role is Role.DISCOUNT and entry.is_clear)
     return -entry.value if is_discount else entry.value
-
-
-def _read_quantity(row: Row, adjacent_rows: Sequence[Row]) -> Decimal:
-    """Prefer the factor that gives the line's total, on its row or on an adjacent one."""
-    for candidate in (row, *adjacent_rows):
-        quantity = _find_factor(candidate, row.prices[-1])
-        if quantity:
-            return quantity
-    leading = LEADING_QUANTITY.match(row.text)
-    return (leading and Decimal(leading[1].replace(",", "."))) or Decimal(1)
-
-
-def _find_factor(row: Row, line_total: Amount) -> Decimal | None:
-    unit_prices = [number for number in row.numbers if number is not line_total]
-    # In "2 x 1.50" either number is a factor of 3.00; the price is the well-formed, later one.
-    for unit_price in sorted(unit_prices, key=lambda n: (n.is_well_formed, n.start), reverse=True):
-        for match in _QUANTITY_IN_TEXT.finditer(row.text):
-            quantity = Decimal(match[1].replace(",", "."))
-            error = abs(quantity * unit_price.value - line_total.value)
-            is_third_number = match.start() not in (unit_price.start, line_total.start) or (
-                line_total not in row.numbers and match.start() != unit_price.start
-            )
-            if is_third_number and error <= PRODUCT_TOLERANCE:
-                return quantity
-    return None

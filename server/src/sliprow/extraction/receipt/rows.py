@@ -106,8 +106,9 @@ def _split_entries(
     if entries and prices[0].start <= 1 and len(entries[0].prices) == 1:
         # Some tills print the amount first: "0.71 VAT 10% 7.80".
         label = vocabulary.read_label(text[prices[0].end :])
-        if classify_label(label) is Role.TAX:
-            return [Entry(row_index, label, Role.TAX, tuple(prices))]
+        role = classify_label(label)
+        if role is Role.TAX or (role is Role.TOTAL and label.coverage == 1 and len(prices) == 1):
+            return [Entry(row_index, label, role, tuple(prices))]
     return entries
 
 

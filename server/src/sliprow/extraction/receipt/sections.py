@@ -52,7 +52,8 @@ def _find_table_start(rows: Sequence[Row]) -> int:
     for row in rows:
         if is_table_heading(row):
             return row.index + 1
-        if _is_item_like(row) or (_has_summary_label(row) and row.prices[-1].value > 0):
+        is_labelled = any(entry.is_clear and entry.role not in TABLE_ROLES for entry in row.entries)
+        if _is_item_like(row) or (is_labelled and row.prices[-1].value > 0):
             charge_indexes.append(row.index)
             price = row.prices[-1]
             # Headers have stray numbers, but none with a separator in a column of its own.
@@ -120,7 +121,11 @@ def _has_words(row: Row) -> bool:
 
 
 def _has_summary_label(row: Row) -> bool:
-    return any(entry.is_clear and entry.role not in TABLE_ROLES for entry in row.entries[:1])
+    if not row.entries or not row.entries[0].is_clear:
+        return False
+    entry = row.entries[0]
+    is_quantity_and_price = entry.role is Role.COUNT and len(entry.prices) > 1
+    return entry.role not in TABLE_ROLES and not is_quantity_and_price
 
 
 def _is_item_like(row: Row) -> bool:

@@ -29,6 +29,7 @@ def estimate_confidence(
         return round(0.2 + 0.35 * max(certainty, 0), 2)
     is_doubtful = (
         _is_refund(best)
+        or Evidence.FAR_BELOW_SUBTOTAL in best.evidence
         or (bool(others) and not best.is_confirmed)
         or _is_other_amount_called_total(best, others)
         or _is_total_cut_off(best, summary)

@@ -50,6 +50,10 @@ class Concept(StrEnum):
     LEGAL_FORM = auto()
 
 
+# These are parts of the names of shops and items, so they do not make a text a label.
+NAME_CONCEPTS = frozenset((Concept.BUSINESS, Concept.LEGAL_FORM))
+
+
 @dataclass(frozen=True, slots=True)
 class Language:
     code: str
@@ -104,6 +108,7 @@ class Vocabulary:
                 term, word_count = self._match_approximately(words, index)
             if term:
                 terms.append(term)
+            if term and not term.concepts <= NAME_CONCEPTS:
                 covered_length += sum(map(len, words[index : index + word_count]))
             index += word_count
         if not terms:
