@@ -1,5 +1,20 @@
-import { expect, test } from './support';
+import { readFile, writeFile } from 'node:fs/promises';
+
+import { expect, getSamplePath, test } from './support';
 import { enterManually, getInput, getTile, pickSamples, takePhoto } from './support/capture';
+
+/** A JPEG APP1 segment with one tag: EXIF orientation 6, a quarter turn clockwise. */
+const ORIENTATION_6_SEGMENT = Buffer.from(
+  'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
+  'hex',
+);
+
+function getImageSize(page, name) {
+  return page.getByRole('img', { name, exact: true }).evaluate(async (image) => {
+    await image.decode();
+    return { width: image.naturalWidth, height: image.naturalHeight };
+  });
+}
 
 test('Acceptance check 1: Receipt capture', async ({ phone, google }) => {
   await phone.setUp({ cameraSample: 'receipt-cafe.jpg' });
@@ -125,12 +140,7 @@ test('closing Crop leaves no draft', async ({ phone }) => {
 test('a photo can be turned and cropped without dragging', async ({ phone, page }) => {
   await phone.setUp();
   await pickSamples(phone, 'Business card', ['card-architect.jpg']);
-  const getSize = (name) =>
-    page.getByRole('img', { name, exact: true }).evaluate(async (image) => {
-      await image.decode();
-      return { width: image.naturalWidth, height: image.naturalHeight };
-    });
-  const original = await getSize('Photo to crop');
+  const original = await getImageSize(page, 'Photo to crop');
 
   await phone.press('Rotate');
   await phone.press('Adjust edges');
@@ -138,7 +148,7 @@ test('a photo can be turned and cropped without dragging', async ({ phone, page 
   await phone.press('Use photo');
 
   await expect
-    .poll(() => getSize('Photo'))
+    .poll(() => getImageSize(page, 'Photo'))
     .toEqual({
       width: original.height,
       height: original.width - Math.round(original.width * 0.05),
@@ -159,4 +169,29 @@ test('dragging a corner moves both of its edges', async ({ phone, page }) => {
   const end = await handle.boundingBox();
   expect(end.x - start.x).toBeGreaterThan(50);
   expect(end.y - start.y).toBeGreaterThan(85);
+});
+
+test('a photo with EXIF orientation 6 is cropped as it was shown', async ({
+  phone,
+  page,
+}, testInfo) => {
+  const jpeg = await readFile(getSamplePath('card-architect.jpg'));
+  const filePath = testInfo.outputPath('turned.jpg');
+  await writeFile(
+    filePath,
+    Buffer.concat([jpeg.subarray(0, 2), ORIENTATION_6_SEGMENT, jpeg.subarray(2)]),
+  );
+  await phone.setUp();
+  await phone.press('Business card');
+  await phone.pickFiles(/^Choose from gallery/, [filePath]);
+  const { width, height } = await getImageSize(page, 'Photo to crop');
+  expect(height).toBeGreaterThan(width);
+
+  await phone.press('Adjust edges');
+  await phone.press('Move in');
+  await phone.press('Use photo');
+
+  await expect
+    .poll(() => getImageSize(page, 'Photo'))
+    .toEqual({ width, height: height - Math.round(height * 0.05) });
 });

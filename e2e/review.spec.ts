@@ -171,3 +171,19 @@ test('a photo that cannot be opened offers a retry, which names the cause', asyn
 
   await expect(phone.getText(/not a photo or a PDF/)).toBeVisible();
 });
+
+test('changes to a saved receipt can be discarded on leaving', async ({ phone }) => {
+  await phone.setUp();
+  await enterManually(phone, 'Receipt');
+  await getInput(phone, 'Total').fill('4');
+  await phone.press('Save');
+  await phone.press(/Synced/);
+  await phone.press(/^Edit/);
+  await getInput(phone, 'Total').fill('5');
+
+  await phone.press('Close');
+  await phone.press('Discard changes');
+
+  await expect(phone.getText('$4.00').first()).toBeVisible();
+  await expect(phone.getButton('Save changes')).toBeHidden();
+});

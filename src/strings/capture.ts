@@ -29,7 +29,7 @@ export const captureStrings = {
   },
 
   grouping: {
-    title: (count: number) => `What do these ${count} show?`,
+    title: (count: number) => `What’s in these ${count} photos?`,
     separate: { receipt: 'Separate receipts', card: 'Separate cards' },
     separateCaption: 'Each gets its own row',
     together: { receipt: 'One long receipt', card: 'Both sides of one card' },
@@ -59,6 +59,9 @@ export const captureStrings = {
     paused: (count: number) => `${count} waiting to be read`,
     readyCount: (count: number) =>
       count === 1 ? '1 has nothing to check' : `${count} have nothing to check`,
+    failedCount: (count: number) => `${count} couldn’t be read`,
+    retryAll: 'Retry all',
+    saveReady: (count: number) => `Save ${count} ready`,
     saveAll: 'Save all',
     saveAllLabel: (count: number) => `Save all ${count} with nothing to check`,
     savedCount: (count: number) => `${count} saved`,
@@ -76,7 +79,7 @@ export const captureStrings = {
     },
     firstHints: {
       receipt: {
-        single: 'Fit the whole receipt in the frame',
+        single: 'Fit the receipt in the frame',
         several: 'One photo for each receipt',
         pages: 'Start at the top of the receipt',
       },

@@ -123,7 +123,7 @@ export const reviewStrings = {
     sum: (sum: string) => `Items add up to ${sum}.`,
     differs: (sum: string, expectedSum: string, hasTax: boolean) =>
       `Items add up to ${sum}, not ${expectedSum}${hasTax ? ' before tax' : ''}`,
-    canStillSave: 'Check the total. You can still save.',
+    canStillSave: 'A tip, fee or missed line can explain it. You can still save.',
     taxIncluded: 'Tax looks included.',
   },
 

@@ -14,6 +14,9 @@ const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 /** The share of the viewport's height that a highlighted area may fill. */
 const MAX_HIGHLIGHT_HEIGHT = 0.8;
 
+/** An image that would grow less than this, such as a business card, stays whole. */
+const MIN_HIGHLIGHT_SCALE = 1.3;
+
 interface ZoomableImageProps {
   uri: string;
   label: string;
@@ -65,7 +68,8 @@ export function ZoomableImage({
     // The image's full width stays in view, so that a value is seen beside its printed label.
     const heightScale =
       (viewport.height * MAX_HIGHLIGHT_HEIGHT) / (highlight.height * content.height);
-    const nextScale = Math.max(1, Math.min(viewport.width / content.width, heightScale));
+    const nextScale = Math.min(viewport.width / content.width, heightScale);
+    if (nextScale < MIN_HIGHLIGHT_SCALE) return zoom.animateTo(1, 0, 0);
     const centerY = highlight.y + highlight.height / 2;
     zoom.animateTo(nextScale, 0, (0.5 - centerY) * content.height * nextScale);
   });

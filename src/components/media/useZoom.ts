@@ -25,6 +25,7 @@ export interface Zoom {
   offsetX: SharedValue<number>;
   offsetY: SharedValue<number>;
   gesture: ReturnType<typeof useSimultaneousGestures>;
+  /** Unlike a gesture, this can move the content's edge into the viewport. */
   animateTo(scale: number, offsetX: number, offsetY: number): void;
 }
 
@@ -36,15 +37,23 @@ export function useZoom(content: Size, viewport: Size): Zoom {
   const isZoomed = useDerivedValue(() => scale.get() > 1);
   const fullWidthScale = viewport.width / content.width;
 
+  function animateTo(nextScale: number, x: number, y: number): void {
+    'worklet';
+    scale.set(withTiming(nextScale, motion.fade));
+    offsetX.set(withTiming(x, motion.fade));
+    offsetY.set(withTiming(y, motion.fade));
+  }
+
   function setTransform(nextScale: number, x: number, y: number, isAnimated: boolean): void {
     'worklet';
     const limitX = Math.max(0, (content.width * nextScale - viewport.width) / 2);
     const limitY = Math.max(0, (content.height * nextScale - viewport.height) / 2);
     const nextX = clamp(x, -limitX, limitX);
     const nextY = clamp(y, -limitY, limitY);
-    scale.set(isAnimated ? withTiming(nextScale, motion.fade) : nextScale);
-    offsetX.set(isAnimated ? withTiming(nextX, motion.fade) : nextX);
-    offsetY.set(isAnimated ? withTiming(nextY, motion.fade) : nextY);
+    if (isAnimated) return animateTo(nextScale, nextX, nextY);
+    scale.set(nextScale);
+    offsetX.set(nextX);
+    offsetY.set(nextY);
   }
 
   /** Keeps the content under the viewport point (`x`, `y`) where it is. */
@@ -86,6 +95,6 @@ export function useZoom(content: Size, viewport: Size): Zoom {
     offsetX,
     offsetY,
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    animateTo: (nextScale, x, y) => setTransform(nextScale, x, y, true),
+    animateTo,
   };
 }

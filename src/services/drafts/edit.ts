@@ -26,6 +26,11 @@ async function rereadDraft(
   startReading(account);
 }
 
+/** False for a file that the server refused: sending it again cannot help. */
+export function canRetryDraft({ error, images }: Draft): boolean {
+  return error !== null && images.every(({ stage }) => stage !== 'rejected');
+}
+
 export function retryDraft(account: AccountContext, draftId: string): Promise<void> {
   return rereadDraft(account, draftId, (draft) => restartReading(draft.images));
 }
@@ -75,9 +80,10 @@ export function removeDraftImages(
     const images = account.database.get('drafts', draftId)?.images ?? [];
     const [removedImages, keptImages] = partition(images, shouldRemove);
     if (removedImages.length === 0) return;
-    await rereadDraft(account, draftId, () => ({
+    await rereadDraft(account, draftId, ({ extraction }) => ({
       ...restartReading(keptImages),
-      extraction: null,
+      // The fields stay until the new ones arrive, which offline can take long.
+      extraction: keptImages.length > 0 ? extraction : null,
     }));
     await removeImages(account, removedImages);
   });

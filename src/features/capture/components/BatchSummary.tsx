@@ -1,17 +1,38 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Button, ProgressBar, useToast } from '@/components';
-import { selectReadingPause } from '@/data/drafts-slice';
-import { Card, Inline, playHaptic, sizes, spacing, Stack, Text } from '@/design-system';
+import { Button, ProgressBar } from '@/components';
+import { Card, Inline, sizes, spacing, Stack, Text, useTheme } from '@/design-system';
 import type { Draft } from '@/domain/records';
-import { useAsyncAction } from '@/features/app';
-import { useAccount, useAppSelector } from '@/hooks';
-import { saveReadyDrafts } from '@/services/drafts';
 import { captureStrings } from '@/strings/capture';
 
-import { useDraftAssessor } from '../hooks/useDraftAssessor';
+import { useBatchSummary } from '../hooks/useBatchSummary';
 
 const strings = captureStrings.drafts;
+
+interface SummaryLineProps {
+  text: string;
+  /** From 0 to 1. */
+  progress?: number;
+  children: ReactNode;
+}
+
+function SummaryLine({ text, progress, children }: SummaryLineProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const Line = isLargeText ? Stack : Inline;
+  return (
+    <Line gap={isLargeText ? 'xs' : 'md'} style={{ minHeight: sizes.touchTarget }}>
+      <Stack flex={isLargeText ? undefined : 1} gap="xs">
+        <Text variant="small" weight="medium">
+          {text}
+        </Text>
+        {progress !== undefined && (
+          <ProgressBar label={strings.progressLabel} progress={progress} />
+        )}
+      </Stack>
+      {children}
+    </Line>
+  );
+}
 
 interface BatchSummaryProps {
   drafts: Draft[];
@@ -20,53 +41,53 @@ interface BatchSummaryProps {
   onBeforeSave?: () => void;
 }
 
-/** The reading progress of several drafts, and "Save all" for those with nothing flagged. */
+/** The reading progress of several drafts, "Save all" for the unflagged and a retry for the failed. */
 export function BatchSummary({
   drafts,
   totalCount = drafts.length,
   onBeforeSave,
 }: BatchSummaryProps): ReactElement | null {
-  const account = useAccount();
-  const showToast = useToast();
-  const assess = useDraftAssessor();
-  const isPaused = useAppSelector(selectReadingPause) !== null;
-  const unreadCount = drafts.filter(({ status }) => status === 'extracting').length;
-  const readyIds = drafts.filter((draft) => assess(draft).state === 'ready').map(({ id }) => id);
+  const { isPaused, unreadCount, readyCount, retryableCount, saveAll, retryAll } = useBatchSummary(
+    drafts,
+    onBeforeSave,
+  );
+  const isReading = unreadCount > 0;
+  const hasSeveralFailures = retryableCount > 1;
+  if (!isReading && readyCount === 0 && !hasSeveralFailures) return null;
 
-  const saveAll = useAsyncAction(async () => {
-    onBeforeSave?.();
-    const savedCount = await saveReadyDrafts(account, readyIds);
-    playHaptic('success');
-    showToast({ message: strings.savedCount(savedCount) });
-  });
-
-  if (unreadCount === 0 && readyIds.length === 0) return null;
   const readCount = totalCount - unreadCount;
   const progressText = isPaused
     ? strings.paused(unreadCount)
     : strings.progress(readCount, totalCount);
   return (
     <Card style={{ paddingVertical: spacing.xs, paddingEnd: spacing.md }}>
-      <Inline gap="md" style={{ minHeight: sizes.touchTarget }}>
-        <Stack flex={1} gap="xs">
-          <Text variant="small" weight="medium" isTabular={unreadCount > 0}>
-            {unreadCount > 0 ? progressText : strings.readyCount(readyIds.length)}
-          </Text>
-          {unreadCount > 0 && (
-            <ProgressBar label={strings.progressLabel} progress={readCount / totalCount} />
+      {(isReading || readyCount > 0) && (
+        <SummaryLine
+          text={isReading ? progressText : strings.readyCount(readyCount)}
+          progress={isReading ? readCount / totalCount : undefined}
+        >
+          {readyCount > 0 && (
+            <Button
+              variant="tinted"
+              size="small"
+              label={isReading ? strings.saveReady(readyCount) : strings.saveAll}
+              accessibilityLabel={isReading ? undefined : strings.saveAllLabel(readyCount)}
+              isLoading={saveAll.isRunning}
+              onPress={saveAll.run}
+            />
           )}
-        </Stack>
-        {readyIds.length > 0 && (
+        </SummaryLine>
+      )}
+      {hasSeveralFailures && (
+        <SummaryLine text={strings.failedCount(retryableCount)}>
           <Button
-            variant="tinted"
+            variant="secondary"
             size="small"
-            label={strings.saveAll}
-            accessibilityLabel={strings.saveAllLabel(readyIds.length)}
-            isLoading={saveAll.isRunning}
-            onPress={saveAll.run}
+            label={strings.retryAll}
+            onPress={retryAll.run}
           />
-        )}
-      </Inline>
+        </SummaryLine>
+      )}
     </Card>
   );
 }

@@ -136,7 +136,7 @@ const useStyles = createStyles(({ colors }) => ({
   frame: { position: 'absolute', padding: sizes.touchTarget / 2 },
   photo: { position: 'absolute' },
   dimmer: { position: 'absolute', inset: 0, borderColor: colors.mediaScrim },
-  selection: { flex: 1, borderWidth: 1, borderColor: colors.onMedia },
+  selection: { flex: 1, borderWidth: 1, borderColor: colors.onPaper },
   handle: {
     position: 'absolute',
     width: sizes.touchTarget,
@@ -148,7 +148,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: 28,
     height: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.onMedia,
+    backgroundColor: colors.onPaper,
   },
-  verticalBar: { width: 6, height: 28, borderRadius: radii.pill, backgroundColor: colors.onMedia },
+  verticalBar: { width: 6, height: 28, borderRadius: radii.pill, backgroundColor: colors.onPaper },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, SegmentedControl } from '@/components';
-import { Card, Inline, Text, useAnnouncement } from '@/design-system';
+import { Button, Chip, SegmentedControl } from '@/components';
+import { Card, Inline, spacing, Text, useAnnouncement, useTheme } from '@/design-system';
 import type { CropEdge, CropRegion } from '@/domain/crop';
 import { captureStrings } from '@/strings/capture';
 
@@ -19,6 +19,7 @@ interface EdgeAdjusterProps {
 
 /** Moves one edge in steps, for people who cannot drag or cannot see the handles. */
 export function EdgeAdjuster({ region, onMove }: EdgeAdjusterProps): ReactElement {
+  const { isLargeText } = useTheme();
   const [edge, setEdge] = useState<CropEdge>('top');
   const isStartEdge = edge === 'top' || edge === 'left';
   const inwardStep = isStartEdge ? STEP_FRACTION : -STEP_FRACTION;
@@ -27,12 +28,25 @@ export function EdgeAdjuster({ region, onMove }: EdgeAdjusterProps): ReactElemen
 
   return (
     <Card padding="sm" gap="xs">
-      <SegmentedControl
-        label={strings.edgeLabel}
-        options={EDGE_OPTIONS}
-        value={edge}
-        onChange={setEdge}
-      />
+      {isLargeText ? (
+        <Inline justify="center" wrap style={{ columnGap: spacing.xs }}>
+          {EDGES.map((option) => (
+            <Chip
+              key={option}
+              label={strings.edges[option]}
+              isSelected={option === edge}
+              onPress={() => setEdge(option)}
+            />
+          ))}
+        </Inline>
+      ) : (
+        <SegmentedControl
+          label={strings.edgeLabel}
+          options={EDGE_OPTIONS}
+          value={edge}
+          onChange={setEdge}
+        />
+      )}
       <Inline justify="space-between" wrap>
         <Button
           variant="tinted"

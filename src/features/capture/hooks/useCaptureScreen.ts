@@ -14,6 +14,9 @@ const RECENT_CAPTURE_COUNT = 4;
 
 export interface CaptureScreenModel {
   spreadsheetTitle: string | undefined;
+  isFirstRun: boolean;
+  /** False when there are drafts or cards but no spending, which calls for no invitation. */
+  hasHero: boolean;
   drafts: Draft[];
   recentCaptures: Capture[];
   sourceKind: CaptureKind;
@@ -27,12 +30,16 @@ export function useCaptureScreen(): CaptureScreenModel {
   const { spreadsheet } = useAppSelector(selectAccountState);
   const drafts = useAppSelector(selectDrafts);
   const captures = useAppSelector(selectCaptures);
+  const hasSpending = useAppSelector((state) => !state.records.bookEntries.isEmpty());
+  const isFirstRun = drafts.length === 0 && captures.length === 0;
   const [sourceKind, setSourceKind] = useState<CaptureKind>('receipt');
   const sourceSheet = useOverlay();
   useIncomingFiles();
 
   return {
     spreadsheetTitle: spreadsheet?.title,
+    isFirstRun,
+    hasHero: isFirstRun || hasSpending,
     drafts,
     recentCaptures: captures.slice(0, RECENT_CAPTURE_COUNT),
     sourceKind,

@@ -132,7 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.xs,
     right: spacing.xs,
-    bottom: spacing.xs,
+    top: spacing.xs,
     pointerEvents: 'box-none',
   },
   spacer: { flex: 1, pointerEvents: 'none' },

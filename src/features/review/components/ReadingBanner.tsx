@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components';
 import type { ReadingPause } from '@/data/drafts-slice';
 import type { Draft, Extraction } from '@/domain/records';
-import { CONVERSION_FAILED } from '@/services/drafts';
+import { canRetryDraft, CONVERSION_FAILED } from '@/services/drafts';
 import { commonStrings } from '@/strings/common';
 import { getFailureMessage } from '@/strings/errors';
 import { reviewStrings } from '@/strings/review';
@@ -57,7 +57,7 @@ export function ReadingBanner({
       />
     );
   }
-  if (draft.images.some(({ stage }) => stage === 'rejected')) {
+  if (!canRetryDraft(draft)) {
     return (
       <Banner
         tone="error"

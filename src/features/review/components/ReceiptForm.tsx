@@ -38,6 +38,7 @@ function FieldPair({ first, second }: { first: ReactElement; second: ReactElemen
 }
 
 function TotalField({ form }: { form: ReviewForm }): ReactElement {
+  const { colors } = useTheme();
   const { total, currency } = form.values;
   const variant = total.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
   const { fontSize, fontWeight } = getTextStyle(variant, 1);
@@ -47,6 +48,8 @@ function TotalField({ form }: { form: ReviewForm }): ReactElement {
       name="total"
       label={strings.total}
       placeholder={formatAmountInput('0', currency, form.context.locale)}
+      // At this size the usual placeholder colour reads as a typed zero.
+      placeholderTextColor={colors.border}
       style={{ fontSize, fontWeight, height: 72, paddingVertical: spacing.none }}
       trailing={
         <Text aria-hidden variant="amount" color="textSecondary" maxScale={1.2}>

@@ -56,7 +56,7 @@ export interface ReviewForm extends InputFocus {
   edits: FormEdits;
   /** Null while the form is not valid. */
   content: CaptureContent | null;
-  /** Where the focused field was read on the image. Before any focus, where the total was. */
+  /** Where the focused field was read on the image. Before any focus: the total or the date. */
   highlight: BoundingBox | null;
   setValue<Name extends keyof EditableValues>(name: Name, value: EditableValues[Name]): void;
   getError(path: string): string | undefined;
@@ -78,7 +78,7 @@ export function useReviewForm({
   scrollToTop,
 }: ReviewFormOptions): ReviewForm {
   const [edits, setEdits] = useState(initialEdits);
-  const [focusedName, setFocusedName] = useState<FieldName>('total');
+  const [focusedName, setFocusedName] = useState<FieldName | null>(null);
   const [areAllErrorsShown, setAreAllErrorsShown] = useState(false);
   const formik = useFormik<FormValues>({
     initialValues: { ...baseValues, ...edits },
@@ -94,6 +94,9 @@ export function useReviewForm({
 
   const readings: Partial<Record<FieldName, Reading>> = extraction?.fields ?? {};
   const flaggedNames = listFlaggedFields(extraction, edits);
+  // The date has no input to focus, so an unsure one is shown without being asked for.
+  const isDateUnsure = flaggedNames.includes('date') && Boolean(readings.date?.boundingBox);
+  const firstHighlightName = isDateUnsure && !flaggedNames.includes('total') ? 'date' : 'total';
   const content =
     kind === 'receipt' ? parseReceiptValues(values, context) : parseCardValues(values, context);
 
@@ -113,7 +116,7 @@ export function useReviewForm({
     values,
     edits,
     content,
-    highlight: readings[focusedName]?.boundingBox ?? null,
+    highlight: readings[focusedName ?? firstHighlightName]?.boundingBox ?? null,
     setValue(name, value) {
       const nextEdits = { ...edits, [name]: value };
       setEdits(nextEdits);
