@@ -1,11 +1,9 @@
 // One import per icon: the package root would add every Lucide icon (2.6 MB) to the bundle.
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Banknote from 'lucide-react-native/icons/banknote';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
@@ -74,6 +72,8 @@ import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -85,12 +85,10 @@ import X from 'lucide-react-native/icons/x';
 
 export const icons = {
   'arrow-down-left': ArrowDownLeft,
-  'arrow-down-right': ArrowDownRight,
   'arrow-left': ArrowLeft,
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up-right': ArrowUpRight,
-  banknote: Banknote,
   'battery-low': BatteryLow,
   'book-open': BookOpen,
   'briefcase-business': BriefcaseBusiness,
@@ -159,6 +157,8 @@ export const icons = {
   tag: Tag,
   ticket: Ticket,
   trash: Trash,
+  'trending-down': TrendingDown,
+  'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   unlink: Unlink,

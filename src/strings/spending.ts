@@ -7,13 +7,13 @@ export const spendingStrings = {
   title: 'Spending',
   spentIn: (month: string) => `Spent in ${month}`,
   openSpending: 'Opens your spending',
-  otherCurrencies: (amounts: string[]) => `Plus ${amounts.join(' and ')}`,
+  otherCurrencies: (amounts: string[]) => `Also ${amounts.join(' and ')}`,
   income: (amount: string) => `${amount} came in`,
   comparison: {
     more: (amount: string, period: string) => `${amount} more than ${period}`,
     less: (amount: string, period: string) => `${amount} less than ${period}`,
     same: (period: string) => `The same as ${period}`,
-    partialPeriod: (month: string) => `by this day in ${month}`,
+    partialPeriod: (month: string) => `this time in ${month}`,
     wholePeriod: (month: string) => `in ${month}`,
   },
   invitation: {
@@ -42,6 +42,7 @@ export const spendingStrings = {
     withCount: (label: string, count: number) => `${label} · ${count.toLocaleString()}`,
     clearCategory: (category: string) => `Stop filtering by ${category}`,
     hasReceipt: 'Receipt',
+    matched: 'Matched',
     awaitingMatch: 'To match',
     allHaveReceipts: 'Every charge has its receipt.',
     noMatches: 'Nothing this month fits that filter.',
@@ -77,7 +78,8 @@ export const spendingStrings = {
     transfer: 'Transfer',
     excluded: 'Payment',
   } satisfies Record<TransactionType, string>,
-  account: (digits: string) => `•• ${digits}`,
+  account: (digits: string) => `Ending ${digits}`,
+  untitledTransfers: { withdrawal: 'Cash withdrawal', cardBill: 'Card bill payment' },
   fields: {
     group: 'Account book',
     merchant: 'Merchant',
@@ -85,16 +87,15 @@ export const spendingStrings = {
     categoryHint: 'Sliprow remembers your choice for this merchant.',
     type: 'Type',
     business: 'Business expense',
+    merchantPrompt: 'Name to show',
     note: 'Note',
+    notePrompt: 'What was it for?',
     add: 'Add',
   },
   suggestion: {
     summary: (count: number) => `${formatCount(count, 'receipt')} to match`,
     summaryMessage: (count: number) =>
-      count === 1
-        ? 'It may be the same purchase as a bank alert.'
-        : 'They may be the same purchases as bank alerts.',
-    review: 'Review',
+      count === 1 ? 'It may be the same as a bank charge' : 'They may be the same as bank charges',
     title: 'Is this the same purchase?',
     reasons: {
       equalAmount: 'The amount is the same, but another charge could fit too.',
@@ -128,7 +129,7 @@ export const spendingStrings = {
     title: 'Paste a bank message',
     label: 'Message',
     placeholder: 'A text or notification from your bank',
-    hint: 'It is saved to your spreadsheet, with codes and card numbers hidden.',
+    hint: 'Codes and card numbers are hidden before it is saved.',
     fromClipboard: 'Paste from clipboard',
     emptyClipboard: 'Copy a message from your bank first.',
     date: 'Received on',

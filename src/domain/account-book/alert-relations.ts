@@ -42,7 +42,7 @@ export function isOwnTransfer(first: BookEntry, second: BookEntry): boolean {
     return false;
   }
   // A card issuer can take days to acknowledge a bill payment.
-  if (credit.alert?.isCardBill || hasSameReference(first.alert, second.alert)) return true;
+  if (credit.alert?.kind === 'cardBill' || hasSameReference(first.alert, second.alert)) return true;
   const areBothKnown = first.account !== null && second.account !== null;
   const isTimed = !first.alert.isPasted && !second.alert.isPasted;
   return (

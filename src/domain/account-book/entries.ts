@@ -49,10 +49,6 @@ export function getDirection(type: TransactionType): BookEntry['direction'] {
   return type === 'refund' || type === 'income' ? 'credit' : 'debit';
 }
 
-export function getAlertType(alert: BankAlert): TransactionType {
-  return TYPES_BY_KIND[alert.kind];
-}
-
 export function createEntry(values: RequiredValues & Partial<BookEntry>): BookEntry {
   return {
     ...DEFAULT_BOOKKEEPING,
@@ -98,7 +94,7 @@ export function createAlertEntry(
     body,
     receivedAt,
     isPasted: sender === PASTED_SENDER,
-    isCardBill: alert.kind === 'cardBill',
+    kind: alert.kind,
     reference: alert.reference,
     balance: alert.balance,
   };
@@ -111,7 +107,7 @@ export function createAlertEntry(
     currency: alert.currency,
     direction: alert.direction,
     account: alert.accountLast4,
-    type: getAlertType(alert),
+    type: TYPES_BY_KIND[alert.kind],
     category,
     alert: details,
   });

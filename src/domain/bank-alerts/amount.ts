@@ -1,8 +1,13 @@
 import { type Amount, getDecimalCount } from '@/domain/money';
 
 import { type Figure, isFormatted } from './figures';
-import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
-import type { TokenType } from './tokenize';
+import {
+  findPreviousIndex,
+  getTokenText,
+  getTokenType,
+  type Message,
+  type TokenType,
+} from './tokenize';
 
 /** A longer run of digits is a reference. */
 const MAX_INTEGER_DIGIT_COUNT = 12;

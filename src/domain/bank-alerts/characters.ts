@@ -2,6 +2,7 @@ export const MASK_CHARACTER = '•';
 
 /** Code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai scripts. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const ARABIC_START = 0x600;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Direction marks, zero-width characters, Arabic vowel signs and the Arabic elongation stroke. */
@@ -55,6 +56,11 @@ export function isDigit(code: number): boolean {
 export function isSpacedLetter(code: number): boolean {
   if (code < 0x80) return (code | 0x20) >= 0x61 && (code | 0x20) <= 0x7a;
   return code >= 0xc0 && code < 0x9f0 && code !== 0xd7 && code !== 0x61b && code !== 0x61f;
+}
+
+/** Arabic attaches prefixes to Latin words, as in "بSAR", so a change of script ends a word. */
+export function continuesWord(previousCode: number, code: number): boolean {
+  return isSpacedLetter(code) && previousCode >= ARABIC_START === code >= ARABIC_START;
 }
 
 /** A letter of a script in which a phrase can start mid-word: Thai, kana, Han, Hangul. */

@@ -1,7 +1,12 @@
 import { followsAmountLead } from './amount';
-import { type Figure, hasIdentifierLabel, isFormatted } from './figures';
-import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
-import type { TokenType } from './tokenize';
+import { COMPLETION_TYPES, type Figure, hasIdentifierLabel, isFormatted } from './figures';
+import {
+  findPreviousIndex,
+  getTokenText,
+  getTokenType,
+  type Message,
+  type TokenType,
+} from './tokenize';
 
 /** A range of the normalized text. */
 export interface Span {
@@ -27,7 +32,7 @@ function adjoinsCodeTerm(message: Message, index: number): boolean {
 }
 
 /** A code term announces a code unless it is part of a warning such as "never share your OTP". */
-export function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
+function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
   let announcedType: TokenType | null = null;
   let isInWarning = false;
   for (const { type } of tokens) {
@@ -41,6 +46,7 @@ export function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
 
 function isMoney(message: Message, figure: Figure): boolean {
   if (figure.currencies.length > 0 || isFormatted(figure.digits)) return true;
+  if (getTokenType(message, figure.index - 1) === 'currency') return true;
   if (adjoinsCodeTerm(message, figure.index)) return false;
   const previousType = getTokenType(message, findPreviousIndex(message, figure.index));
   const isAfterVerb = previousType !== 'outgoing' && followsAmountLead(message, figure);
@@ -65,11 +71,16 @@ function readCodeSpan(message: Message, index: number): Span | null {
   return isAlphanumericCode ? { start, end } : null;
 }
 
+export function mentionsCode({ tokens }: Message): boolean {
+  return tokens.some(({ type }) => isCodeTerm(type));
+}
+
 /** Finds one-time codes, whether readable or already masked. Sums of money are never included. */
 export function findCodeSpans(message: Message, figures: readonly Figure[]): Span[] {
-  const firstTermIndex = message.tokens.findIndex(({ type }) => isCodeTerm(type));
-  if (firstTermIndex < 0) return [];
-  const isAnnounced = findAnnouncedCodeType(message) !== null;
+  const announcedType = findAnnouncedCodeType(message);
+  // In "PIN purchase of $20 approved at STORE 1234", a number must adjoin the term to be a code.
+  const isCompleted = message.tokens.some(({ type }) => COMPLETION_TYPES.has(type));
+  const isAnnounced = announcedType === 'oneTimeCode' || (announcedType !== null && !isCompleted);
   const moneyIndexes = new Set(
     figures.filter((figure) => isMoney(message, figure)).map((figure) => figure.index),
   );
@@ -80,10 +91,24 @@ export function findCodeSpans(message: Message, figures: readonly Figure[]): Spa
     if (isCodeTerm(type)) isAfterTerm = true;
     else if (type === 'contact') isAfterTerm = false;
     const span = moneyIndexes.has(index) ? null : readCodeSpan(message, index);
-    if (!span || !(isAnnounced || isAfterTerm)) return;
+    // "Never share your code. It is 482913", unlike the rest of an alert's footer.
+    const isIntroduced =
+      isAfterTerm && (!isCompleted || getTokenType(message, index - 1) === 'copula');
+    if (!span || !(isAnnounced || isIntroduced || adjoinsCodeTerm(message, index))) return;
     (hasIdentifierLabel(message, index) ? labelledSpans : spans).push(span);
   });
   // In "Code for your account: 4821" the only number is the code, despite its label.
   const fallbackSpans = labelledSpans.filter(({ start }) => message.text[start - 2] === ':');
   return spans.length > 0 || !isAnnounced ? spans : fallbackSpans;
+}
+
+/** A voucher's PIN can accompany a real purchase, which then states the new balance. */
+export function isCodeMessage(
+  message: Message,
+  figures: readonly Figure[],
+  hasBalance: boolean,
+): boolean {
+  if (!mentionsCode(message)) return false;
+  if (findAnnouncedCodeType(message) === 'oneTimeCode') return true;
+  return !hasBalance && findCodeSpans(message, figures).length > 0;
 }

@@ -1,5 +1,10 @@
-import { findPreviousIndex, getTokenText, getTokenType, type Message } from './tokenize';
-import type { TokenType } from './tokenize';
+import {
+  findPreviousIndex,
+  getTokenText,
+  getTokenType,
+  type Message,
+  type TokenType,
+} from './tokenize';
 
 export type FigureLabel = 'amount' | 'balance' | 'limit' | 'fee';
 
@@ -18,7 +23,13 @@ export interface Figure {
 }
 
 const IDENTIFIER_LABELS = new Set<TokenType | null>(['account', 'card', 'reference', 'contact']);
-const COMPLETION_TYPES = new Set<TokenType>(['debited', 'credited', 'refunded', 'sent', 'success']);
+export const COMPLETION_TYPES = new Set<TokenType>([
+  'debited',
+  'credited',
+  'refunded',
+  'sent',
+  'success',
+]);
 const NOUN_TYPES = new Set<TokenType>(['outgoing', 'incoming', 'refund', 'movement']);
 
 /** Grouping or decimals, which phone numbers, years and references lack. */
@@ -73,8 +84,9 @@ function isPlausibleMark(
 
 function readSign({ text }: Message, start: number): Figure['sign'] {
   const character = text[start - 1];
-  const isFreeStanding = start === 1 || /[\s:(A-Z\u0600-\u06ff]/.test(text.charAt(start - 2));
-  return (character === '+' || character === '-') && isFreeStanding ? character : null;
+  if (character !== '+' && character !== '-') return null;
+  const isFreeStanding = start === 1 || /[\s:(\u0600-\u06ff]/.test(text.charAt(start - 2));
+  return isFreeStanding ? character : null;
 }
 
 function readFigure(
@@ -127,12 +139,15 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
   let label: FigureLabel | null = null;
   let usedIndex = -1;
   message.tokens.forEach(({ type }, index) => {
+    if (type === 'word' || type === 'punctuation' || type === 'filler') return;
     if (type !== 'number') {
       // A label reaches into the next line only when it ends its own.
       const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
       label = isStale ? null : advanceLabel(label, type);
       return;
     }
+    // What follows a rate, as in "levy 1% 81.97", is a fee.
+    if (getTokenText(message, index + 1) === '%') label ??= 'fee';
     const figure = readFigure(message, index, usedIndex, homeCurrency);
     if (!figure) return;
     figure.label = label;

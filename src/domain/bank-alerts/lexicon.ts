@@ -1,6 +1,6 @@
 import { CURRENCIES } from '@/domain/money';
 
-import { foldCode, isSpacedLetter } from './characters';
+import { continuesWord, foldCode, isSpacedLetter } from './characters';
 import { type Role, splitPhrases, VOCABULARIES } from './vocabulary';
 import { CURRENCY_MARKS } from './vocabulary/currency-marks';
 
@@ -83,7 +83,7 @@ export function matchTerm(text: string, start: number): TermMatch | null {
     if (!node) break;
     const { term } = node;
     if (!term || (term.requiresUpperCase && !isUpperCaseAscii(code))) continue;
-    if (term.isStem || !isSpacedLetter(code) || !isSpacedLetter(text.charCodeAt(index + 1))) {
+    if (term.isStem || !isSpacedLetter(code) || !continuesWord(code, text.charCodeAt(index + 1))) {
       longestTerm = term;
       end = index + 1;
     }

@@ -1,11 +1,13 @@
 import { isInvisible, MASK_CHARACTER, normalizeText } from './characters';
-import { findCodeSpans, type Span } from './codes';
+import { findCodeSpans, mentionsCode, type Span } from './codes';
 import { findFigures } from './figures';
 import { tokenize } from './tokenize';
 
 const VISIBLE_CARD_DIGIT_COUNT = 4;
 const CARD_NUMBER_PATTERN =
-  /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}|\d{4}[ -]\d{6}[ -]\d{4,5}|[2-6]\d{12,18})(?!\d)/g;
+  /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}(?:\3\d{4})?|3\d{3}[ -]\d{6}[ -]\d{4,5}|(?:2[2-7]|[3-6]\d)\d{11,17})(?!\d)/g;
+/** Five groups of four are a prepaid meter's token, which the user needs to read. */
+const METER_TOKEN_PATTERN = /^\d{4}(?:[ -]\d{4}){4}$/;
 
 function passesLuhnCheck(digits: string): boolean {
   const sum = Array.from(digits, Number)
@@ -20,6 +22,11 @@ function findCardSpans(text: string): Span[] {
   return Array.from(text.matchAll(CARD_NUMBER_PATTERN)).flatMap((match) => {
     const [, prefix = '', cardNumber = ''] = match;
     if (/^\d+$/.test(cardNumber) && !passesLuhnCheck(cardNumber)) return [];
+    if (
+      METER_TOKEN_PATTERN.test(cardNumber) &&
+      !passesLuhnCheck(cardNumber.replace(/\D/g, '').slice(0, 16))
+    )
+      return [];
     const start = match.index + prefix.length;
     return [{ start, end: start + cardNumber.length - VISIBLE_CARD_DIGIT_COUNT }];
   });
@@ -49,6 +56,7 @@ function maskCardNumbers(body: string): string {
 
 function maskCodes(body: string): string {
   const message = tokenize(normalizeText(body));
+  if (!mentionsCode(message)) return body;
   return applyMask(body, message.text, findCodeSpans(message, findFigures(message, '')));
 }
 

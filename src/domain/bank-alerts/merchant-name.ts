@@ -1,23 +1,31 @@
 const MAX_NAME_LENGTH = 80;
 
-/** Payment networks and codes that banks put before the name in "UPI/DR/1234/NAME". */
-const ROUTING_SEGMENT_PATTERN =
-  /^(?:upi|imps|neft|rtgs|ach|nach|pos|ecom|mmt|p2[amp]|[cd]r|inb|mob|\W*)$|\d{5}/i;
-const NETWORK_PREFIX_PATTERN = /^(?:(?:upi|imps|neft|rtgs|pos)[_-]|vpa |merchant |\d{6,}[ -]+)+/i;
+/** Payment networks and codes that banks put around the name in "UPI/DR/123456/NAME/HDFC". */
+const NETWORK_CODES = 'upi|imps|neft|rtgs|ach|nach|pos|ecom|mmt|p2[amp]|[cd]r|inb|mob|bil|vps|vin';
+const ROUTING_SEGMENT_PATTERN = new RegExp(`^(?:${NETWORK_CODES}|\\W*)$|\\d{5}`, 'i');
+const ROUTING_PREFIX_PATTERN = new RegExp(
+  `^(?:(?:${NETWORK_CODES})[_*-] ?|(?:vpa|pos|upi|neft|imps) |[a-z]{0,6}\\d{6,30} ?[ -] ?)+`,
+  'i',
+);
+/** A payment handle's provider, a remark in brackets, or a phone number. */
+const SUFFIX_PATTERN = /@.*| \(.*| \+?\d{9}.*/;
 const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]/;
 
+/** The name follows the reference if anything does, else it is the first free segment. */
 function selectPathSegment(path: string): string {
-  const segments = path.split('/');
-  if (!ROUTING_SEGMENT_PATTERN.test(segments[0] ?? '') && !/\/\d{5}/.test(path)) return path;
-  return segments.find((segment) => !ROUTING_SEGMENT_PATTERN.test(segment.trim())) ?? '';
+  const segments = path.split('/').map((segment) => segment.trim());
+  const referenceIndex = segments.findIndex((segment) => /\d{5}/.test(segment));
+  if (referenceIndex < 0 && !ROUTING_SEGMENT_PATTERN.test(segments[0] ?? '')) return path;
+  const candidates = [...segments.slice(referenceIndex + 1), ...segments];
+  return candidates.find((segment) => !ROUTING_SEGMENT_PATTERN.test(segment)) ?? '';
 }
 
 /** Strips routing codes, payment handles and phone numbers. Null when no name remains. */
 export function cleanMerchantName(rawName: string): string | null {
   const clippedName = rawName.slice(0, MAX_NAME_LENGTH);
   const name = (clippedName.includes('/') ? selectPathSegment(clippedName) : clippedName)
-    .replace(NETWORK_PREFIX_PATTERN, '')
-    .replace(/@.*| \(.*| \+?\d{9,}.*/, '')
+    .replace(ROUTING_PREFIX_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '')
     .replace(/ {2,}/g, ' ')
     .trim();
   return LETTER_PATTERN.test(name) ? name : null;

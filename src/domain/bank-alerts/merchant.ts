@@ -1,14 +1,7 @@
 import { isUnspacedLetter, startsWithLowerCase } from './characters';
 import type { Figure } from './figures';
-import { cleanMerchantName } from './merchant-name';
+import { isAttached, type NameMatch, PREPOSITION_TYPES, readName } from './name-span';
 import { getTokenText, getTokenType, type Message, type TokenType } from './tokenize';
-
-/** A name and the token range that it was read from, `endIndex` exclusive. */
-export interface MerchantMatch {
-  name: string;
-  startIndex: number;
-  endIndex: number;
-}
 
 export interface MerchantQuery {
   amount: Figure;
@@ -17,192 +10,135 @@ export interface MerchantQuery {
   direction: 'debit' | 'credit';
 }
 
-type LeadRanks = Partial<Record<TokenType, number>>;
-
-const MAX_NAME_TOKEN_COUNT = 24;
+interface Search extends MerchantQuery {
+  message: Message;
+  /** Tokens that belong to a sum of money, and so end a name. */
+  moneyIndexes: ReadonlySet<number>;
+  /** Prose after the balance is the bank's own. */
+  summaryIndex: number;
+}
 
 /** How likely the name after each lead is the other party. */
-const LEAD_RANKS: Record<MerchantQuery['direction'], LeadRanks> = {
-  debit: { at: 8, to: 7, merchantLabel: 6, from: 4, for: 3, by: 1, of: 1 },
-  credit: { from: 8, at: 7, merchantLabel: 6, by: 5, of: 4, for: 3 },
+const LEAD_RANKS: Record<MerchantQuery['direction'], Partial<Record<TokenType, number>>> = {
+  debit: { at: 9, to: 8, merchantLabel: 7, from: 5, for: 4, by: 2, of: 1 },
+  credit: { from: 9, at: 8, merchantLabel: 7, by: 6, of: 4, for: 4, to: 1 },
 };
-
-/** Tokens that end a name however they are capitalized. */
-const BOUNDARY_TYPES = new Set<TokenType | null>([
-  null,
-  'newline',
-  'sentenceEnd',
-  'date',
-  'url',
-  'masked',
-  'balance',
-  'limit',
-  'amount',
-  'account',
-  'card',
-  'reference',
-  'debited',
-  'credited',
-  'refunded',
-  'success',
-  'failure',
-  'warning',
-  'toUser',
-  'fromUser',
-  'copula',
-  'oneTimeCode',
-]);
-const NAME_TYPES = new Set<TokenType | null>(['word', 'identifier']);
-const PREPOSITION_TYPES = new Set<TokenType | null>(['at', 'to', 'from', 'by', 'for', 'of']);
-
-/** True when no space separates the tokens at `index - 1` and `index`. */
-function isAttached({ tokens }: Message, index: number): boolean {
-  return index > 0 && index < tokens.length && tokens[index - 1]?.end === tokens[index]?.start;
-}
-
-function continuesName(message: Message, index: number): boolean {
-  const type = getTokenType(message, index);
-  const start = message.tokens[index]?.start ?? 0;
-  if (type === 'punctuation') return !';|[]"'.includes(message.text.charAt(start));
-  if (type === 'word' || type === 'identifier' || type === 'number') {
-    return getTokenText(message, index + 1) !== ':';
-  }
-  // A term that runs into a word is part of it, as in "승인테크상점" or "amazon.in".
-  if (isUnspacedLetter(message.text.charCodeAt(start))) {
-    return isAttached(message, index + 1) && getTokenType(message, index + 1) === 'word';
-  }
-  if (BOUNDARY_TYPES.has(type) || getTokenText(message, index + 1) === ':') return false;
-  if (isAttached(message, index) && /[.@*/-]/.test(message.text.charAt(start - 1))) {
-    return type !== 'contact' && type !== 'filler';
-  }
-  if (type === 'at' && isAttached(message, index)) return true;
-  if (type === 'of')
-    return !startsWithLowerCase(message.text, message.tokens[index + 1]?.start ?? 0);
-  return /^[A-Z]/.test(message.text.charAt(start));
-}
-
-function readName(
-  message: Message,
-  startIndex: number,
-  moneyIndexes: ReadonlySet<number>,
-): MerchantMatch | null {
-  let lastNameIndex = -1;
-  let hasWord = false;
-  for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    if (moneyIndexes.has(index) || !continuesName(message, index)) break;
-    const type = getTokenType(message, index);
-    hasWord ||= NAME_TYPES.has(type);
-    const isTrailer = type === 'punctuation' || type === 'filler' || type === 'contact';
-    if (!isTrailer && !PREPOSITION_TYPES.has(type)) lastNameIndex = index;
-  }
-  if (!hasWord) return null;
-  const { text, tokens } = message;
-  const name = cleanMerchantName(text.slice(tokens[startIndex]?.start, tokens[lastNameIndex]?.end));
-  return name ? { name, startIndex, endIndex: lastNameIndex + 1 } : null;
-}
+const LOWER_CASE_PENALTY = 4;
+/** A name that the bank labels or puts after "at" may consist of vocabulary alone. */
+const MIN_EXPLICIT_RANK = 7;
+/** Below this rank, a name in the usual position is the better guess. */
+const MIN_TRUSTED_RANK = 3;
+const ISSUER_PATTERN = /\bban(?:k|co|que)\b|банк|بنك|بانک|은행|뱅크|^.\*.?$|^[가-힣]+\d{4}$/i;
 
 /** Skips the colon after a lead, and a number before the name, as in "to 0712345678 - JANE". */
 function findNameStart(message: Message, leadIndex: number): number {
   let index = leadIndex + 1;
-  for (; index < leadIndex + 5; index += 1) {
+  for (; index < leadIndex + 6; index += 1) {
     const type = getTokenType(message, index);
     const isLongNumber = type === 'number' && getTokenText(message, index).length > 5;
-    const isLabel = type === 'merchantLabel' && getTokenType(message, index + 1) !== 'word';
-    if (type !== 'punctuation' && type !== 'masked' && !isLongNumber && !isLabel) break;
+    const isArticle = type === 'of' && startsWithLowerCase(getTokenText(message, index), 0);
+    const isLabel = type === 'merchantLabel' && !/^[A-Z]{2}/.test(getTokenText(message, index));
+    if (type !== 'punctuation' && type !== 'masked' && !isLongNumber && !isArticle && !isLabel)
+      break;
   }
   return index;
 }
 
-function findIntroducedName(
-  message: Message,
-  { direction, footerIndex }: MerchantQuery,
-  moneyIndexes: ReadonlySet<number>,
-): MerchantMatch | null {
-  const ranks = LEAD_RANKS[direction];
-  let best: MerchantMatch | null = null;
-  let bestRank = 0;
+/** "HDFC Bank Card" and "신한카드" name the user's own bank, and "홍길동님" the user. */
+function namesUserOrIssuer(message: Message, { endIndex }: NameMatch): boolean {
+  const followingType = getTokenType(message, endIndex);
+  if (followingType === 'card' || followingType === 'account') {
+    return getTokenText(message, endIndex + 1) !== ':';
+  }
+  return getTokenText(message, endIndex) === '님';
+}
+
+function findIntroducedName(search: Search): { match: NameMatch; rank: number } | null {
+  const { message, direction, footerIndex, summaryIndex, moneyIndexes } = search;
+  let best: { match: NameMatch; rank: number } | null = null;
   for (let index = 0; index < footerIndex; index += 1) {
     const type = getTokenType(message, index);
     if (type !== 'merchantLabel' && !PREPOSITION_TYPES.has(type)) continue;
-    const leadRank = (type && ranks[type]) ?? 0;
-    if (leadRank <= bestRank) continue;
-    const startIndex = findNameStart(message, index);
-    const match = readName(message, startIndex, moneyIndexes);
+    const leadRank = (type && LEAD_RANKS[direction][type]) ?? 0;
+    const isLabelled = type === 'merchantLabel' || getTokenText(message, index + 1) === ':';
+    if (leadRank <= (best?.rank ?? 0) || (index > summaryIndex && !isLabelled && type !== 'at'))
+      continue;
+
+    const isExplicit = leadRank >= MIN_EXPLICIT_RANK;
+    const match = readName(message, findNameStart(message, index), moneyIndexes, isExplicit);
     if (!match) continue;
-    // "on HDFC Bank Card" names the user's own bank.
-    const followingType = getTokenType(message, match.endIndex);
-    if (type !== 'at' && (followingType === 'card' || followingType === 'account')) continue;
-    const isLowerCase = startsWithLowerCase(match.name, 0);
-    const rank = isLowerCase ? leadRank - 3 : leadRank;
-    if (rank > bestRank) [best, bestRank] = [match, rank];
+    const mayBeIssuer =
+      type !== 'at' && type !== 'merchantLabel' && (type !== 'to' || direction === 'credit');
+    if (mayBeIssuer && namesUserOrIssuer(message, match)) continue;
+    const isProse = !isLabelled && /^[a-zà-я]+(?: |$)/.test(match.name) && !match.isAddress;
+    const rank = isProse ? leadRank - LOWER_CASE_PENALTY : leadRank;
+    if (rank > (best?.rank ?? 0)) best = { match, rank };
     index = match.endIndex - 1;
   }
   return best;
 }
 
-/** Card holders appear as "홍*동" or "홍길동님", and issuers as "신한카드" or "우리(1234)". */
-function isHolderOrIssuer(message: Message, match: MerchantMatch): boolean {
-  const followingType = getTokenType(message, match.endIndex);
-  const isAttachedToLabel =
-    isAttached(message, match.endIndex) &&
-    followingType !== 'debited' &&
-    followingType !== 'newline';
-  const isKorean = /^[가-힣]/.test(match.name);
+function canStartBareName({ text, tokens }: Message, index: number): boolean {
+  const token = tokens[index];
+  if (!token) return false;
+  if (isUnspacedLetter(text.charCodeAt(token.start)) || text.startsWith('(주)', token.start))
+    return true;
+  if (token.type === 'address') return true;
   return (
-    isKorean &&
-    (/^.\*|\d{4}$/.test(match.name) ||
-      (isAttachedToLabel && followingType === 'filler') ||
-      followingType === 'card')
+    (token.type === 'word' || token.type === 'identifier') &&
+    !startsWithLowerCase(text, token.start)
   );
 }
 
-function findBareName(
-  message: Message,
-  startIndex: number,
-  endIndex: number,
-  moneyIndexes: ReadonlySet<number>,
-): MerchantMatch | null {
+function findBareName(search: Search, startIndex: number, endIndex: number): NameMatch | null {
+  const { message, moneyIndexes } = search;
   for (let index = startIndex; index < endIndex; index += 1) {
-    const token = message.tokens[index];
-    if (!token || startsWithLowerCase(message.text, token.start)) continue;
-    const isUnspacedTerm = isUnspacedLetter(message.text.charCodeAt(token.start));
-    const isCompanyMark = message.text.startsWith('(주)', token.start);
-    if (!NAME_TYPES.has(token.type) && !isUnspacedTerm && !isCompanyMark) continue;
-    const match = readName(message, index, moneyIndexes);
+    if (!canStartBareName(message, index)) continue;
+    const match = readName(message, index, moneyIndexes, false);
     if (!match) continue;
-    if (!isHolderOrIssuer(message, match)) return match;
-    index = match.endIndex;
+    const isBeforeCardNumber =
+      isAttached(message, match.endIndex) && getTokenType(message, match.endIndex) === 'masked';
+    const isNoise =
+      isBeforeCardNumber || ISSUER_PATTERN.test(match.name) || /^\S*\d{4}\S*$/.test(match.name);
+    if (!isNoise && !namesUserOrIssuer(message, match)) return match;
+    index = match.endIndex - 1;
   }
   return null;
 }
 
 /** Without a lead, the name is the first run of unknown words after the date or the amount. */
-function findPositionalName(
-  message: Message,
-  { amount, footerIndex }: MerchantQuery,
-  moneyIndexes: ReadonlySet<number>,
-): MerchantMatch | null {
+function findPositionalName(search: Search): NameMatch | null {
+  const { message, amount, footerIndex, summaryIndex } = search;
   const dateIndex = message.tokens.findIndex(({ type }) => type === 'date');
-  const isKorean = amount.currencies.includes('KRW');
   const afterAmount = amount.lastIndex + 1;
+  // Korean alerts put the card holder's name before the date, and may put the shop's last.
+  const isKorean = amount.currencies.includes('KRW') || /[가-힣]/.test(message.text);
   const afterBoth = isKorean ? Math.max(dateIndex, afterAmount) : afterAmount;
+  const endIndex = isKorean ? footerIndex : Math.min(footerIndex, summaryIndex);
+  const hasLeadingName =
+    isKorean || search.direction === 'credit' || /[\n\u0600-\u06ff]/.test(message.text);
   return (
-    findBareName(message, afterBoth, footerIndex, moneyIndexes) ??
-    findBareName(message, afterAmount, afterBoth, moneyIndexes) ??
-    findBareName(message, dateIndex + 1, amount.firstIndex, moneyIndexes) ??
-    findBareName(message, 0, Math.min(dateIndex, amount.firstIndex), moneyIndexes)
+    findBareName(search, afterBoth, endIndex) ??
+    findBareName(search, afterAmount, afterBoth) ??
+    (dateIndex >= 0 ? findBareName(search, dateIndex, amount.firstIndex) : null) ??
+    (hasLeadingName ? findBareName(search, 0, amount.firstIndex) : null)
   );
 }
 
 /** Finds the other party: the payee of a debit, or the payer of a credit. */
-export function findMerchant(message: Message, query: MerchantQuery): MerchantMatch | null {
+export function findMerchant(message: Message, query: MerchantQuery): NameMatch | null {
+  const { amount, figures, footerIndex, direction } = query;
   const moneyIndexes = new Set<number>();
-  for (const figure of query.figures) {
-    if (figure !== query.amount && figure.currencies.length === 0) continue;
+  for (const figure of figures) {
+    if (figure !== amount && figure.currencies.length === 0) continue;
     moneyIndexes.add(figure.firstIndex).add(figure.lastIndex);
   }
-  return (
-    findIntroducedName(message, query, moneyIndexes) ??
-    findPositionalName(message, query, moneyIndexes)
+  const summary = figures.find(
+    ({ index, label }) => index > amount.index && (label === 'balance' || label === 'limit'),
   );
+  const summaryIndex = summary?.index ?? footerIndex;
+  const search = { amount, figures, footerIndex, direction, message, moneyIndexes, summaryIndex };
+  const introduced = findIntroducedName(search);
+  if (introduced && introduced.rank >= MIN_TRUSTED_RANK) return introduced.match;
+  return findPositionalName(search) ?? introduced?.match ?? null;
 }

@@ -1,5 +1,5 @@
 import type { Figure } from './figures';
-import type { MerchantMatch } from './merchant';
+import type { NameMatch } from './name-span';
 import { getTokenType, type Message, type TokenType } from './tokenize';
 
 export type Direction = 'debit' | 'credit';
@@ -7,52 +7,72 @@ export type Direction = 'debit' | 'credit';
 export type AlertKind =
   'payment' | 'refund' | 'deposit' | 'withdrawal' | 'cardBill' | 'ownTransfer';
 
-/** The index of the first token of each type. */
-export type FirstIndexes = ReadonlyMap<TokenType, number>;
+/** The types of token in a part of a message, and where each first occurs. */
+export class TypeIndex {
+  private readonly firstIndexes = new Map<TokenType, number>();
 
-const ABSENT = Number.POSITIVE_INFINITY;
+  /** Call in ascending order of `index`. */
+  add(type: TokenType, index: number): void {
+    if (!this.firstIndexes.has(type)) this.firstIndexes.set(type, index);
+  }
+
+  has(type: TokenType): boolean {
+    return this.firstIndexes.has(type);
+  }
+
+  /** Infinity when there is none, so that an absent type compares as last. */
+  findFirst(type: TokenType): number {
+    return this.firstIndexes.get(type) ?? Infinity;
+  }
+
+  precedes(type: TokenType, otherType: TokenType): boolean {
+    return this.findFirst(type) < this.findFirst(otherType);
+  }
+}
 
 /** Where advice such as "not you? call…" starts. Nothing after it describes the transaction. */
 export function findFooterIndex({ tokens }: Message, amount: Figure): number {
   for (let index = amount.lastIndex + 1; index < tokens.length; index += 1) {
     const type = tokens[index]?.type;
-    if (type === 'warning' || type === 'contact') return index;
+    if (type !== 'warning' && type !== 'contact') continue;
+    // "at CALL CENTER SUPPLIES" is a name.
+    const previousType = tokens[index - 1]?.type;
+    if (type === 'warning' || (previousType !== 'at' && previousType !== 'to')) return index;
   }
   return tokens.length;
 }
 
+/** Indexes the tokens before the footer, except those of `name`. */
 export function indexTokenTypes(
   message: Message,
   figures: readonly Figure[],
   footerIndex: number,
-  merchant: MerchantMatch | null,
-): FirstIndexes {
-  const firstIndexes = new Map<TokenType, number>();
-  // The "Cr" of "Bal 500.00 Cr" describes the balance.
-  const balanceSuffixIndex =
-    (figures.find(({ label }) => label === 'balance')?.lastIndex ?? -2) + 1;
-  for (let index = footerIndex - 1; index >= 0; index -= 1) {
+  name: NameMatch | null,
+): TypeIndex {
+  const types = new TypeIndex();
+  for (let index = 0; index < footerIndex; index += 1) {
     const type = getTokenType(message, index);
-    const isInName = merchant !== null && index >= merchant.startIndex && index < merchant.endIndex;
-    const isBalanceSuffix = index === balanceSuffixIndex && type === 'incoming';
-    if (type && !isInName && !isBalanceSuffix) firstIndexes.set(type, index);
+    if (!type || type === 'word' || type === 'punctuation' || type === 'filler') continue;
+    if (name && index >= name.startIndex && index < name.endIndex) continue;
+    // The "Cr" of "Bal 500.00 Cr" describes the balance.
+    const isBalanceSuffix =
+      type === 'incoming' &&
+      figures.some(({ label, lastIndex }) => label === 'balance' && lastIndex === index - 1);
+    if (!isBalanceSuffix) types.add(type, index);
   }
-  return firstIndexes;
+  return types;
 }
 
-export function findFirst(firstIndexes: FirstIndexes, ...types: TokenType[]): number {
-  return types.reduce((first, type) => Math.min(first, firstIndexes.get(type) ?? ABSENT), ABSENT);
-}
-
-export function hasAny(firstIndexes: FirstIndexes, ...types: TokenType[]): boolean {
-  return types.some((type) => firstIndexes.has(type));
+function isRefund(types: TypeIndex): boolean {
+  // In "debited $20. No refund after 30 days" the noun comes too late to count.
+  return types.has('refunded') || types.precedes('refund', 'debited');
 }
 
 /** Reads a sign, or a two-letter mark as in "50.00 DR" and "CR Amt: 50.00". */
 function readMarkedDirection(message: Message, amount: Figure): Direction | null {
   if (amount.sign) return amount.sign === '-' ? 'debit' : 'credit';
   for (const index of [amount.lastIndex + 1, amount.firstIndex - 1, amount.firstIndex - 3]) {
-    const token = message.tokens[index];
+    const token = index >= 0 ? message.tokens[index] : undefined;
     if (!token || token.end - token.start !== 2) continue;
     if (token.type === 'outgoing') return 'debit';
     if (token.type === 'incoming') return 'credit';
@@ -60,35 +80,57 @@ function readMarkedDirection(message: Message, amount: Figure): Direction | null
   return null;
 }
 
-/** Null when nothing in the message says that money moved. */
-export function findDirection(
-  message: Message,
-  amount: Figure,
-  types: FirstIndexes,
-): Direction | null {
-  if (hasAny(types, 'refunded', 'refund')) return 'credit';
-  const debitIndex = findFirst(types, 'debited');
-  const creditIndex = findFirst(types, 'credited');
-  const isToUser = findFirst(types, 'toUser') < findFirst(types, 'fromUser');
-  if (debitIndex < creditIndex) return 'debit';
-  if (creditIndex < findFirst(types, 'sent') || (creditIndex < ABSENT && isToUser)) return 'credit';
-  const markedDirection = readMarkedDirection(message, amount);
-  if (markedDirection) return markedDirection;
+function readVerbDirection(types: TypeIndex): Direction | null {
+  const isToUser = types.precedes('toUser', 'fromUser');
+  if (types.precedes('debited', 'credited')) return 'debit';
+  return types.precedes('credited', 'sent') || (types.has('credited') && isToUser)
+    ? 'credit'
+    : null;
+}
+
+function readNounDirection(types: TypeIndex): Direction | null {
+  const isToUser = types.precedes('toUser', 'fromUser');
   if (types.has('sent')) return isToUser ? 'credit' : 'debit';
-  if (findFirst(types, 'incoming') < findFirst(types, 'outgoing')) return 'credit';
+  if (types.precedes('incoming', 'outgoing')) return 'credit';
   if (types.has('outgoing')) return 'debit';
   if (types.has('movement')) return isToUser ? 'credit' : 'debit';
   if (types.has('cardBill')) return 'credit';
-  return hasAny(types, 'cash', 'ownTransfer') || (types.has('card') && types.has('at'))
+  const namesAccount = types.has('card') || types.has('account');
+  const namesPlace = types.has('at') || types.has('merchantLabel');
+  return types.has('cash') || types.has('ownTransfer') || (namesAccount && namesPlace)
     ? 'debit'
     : null;
 }
 
-export function findKind(direction: Direction, types: FirstIndexes): AlertKind {
-  if (hasAny(types, 'refunded', 'refund')) return 'refund';
+/** Null when nothing in the message says that money moved. */
+export function findDirection(
+  message: Message,
+  amount: Figure,
+  types: TypeIndex,
+): Direction | null {
+  if (isRefund(types)) return 'credit';
+  return (
+    readVerbDirection(types) ?? readMarkedDirection(message, amount) ?? readNounDirection(types)
+  );
+}
+
+/** "Transfer from JANE" names only a payer, although no word in it gives a direction. */
+export function isTransferFromPayer(message: Message, types: TypeIndex, name: NameMatch): boolean {
+  if (!types.has('movement')) return false;
+  const hasDirection =
+    types.has('debited') || types.has('outgoing') || types.has('sent') || types.has('cash');
+  const leadDistance = name.startIndex - types.findFirst('from');
+  const isTransfer = !types.has('card') && getTokenType(message, name.endIndex) !== 'account';
+  return !hasDirection && isTransfer && !types.has('to') && leadDistance > 0 && leadDistance <= 2;
+}
+
+/** `mentionsCash` covers the name too, which for a withdrawal is often "ATM HIGH STREET". */
+export function findKind(direction: Direction, types: TypeIndex, mentionsCash: boolean): AlertKind {
+  if (isRefund(types)) return 'refund';
   if (types.has('ownTransfer')) return 'ownTransfer';
   if (types.has('cardBill')) return 'cardBill';
-  if (direction === 'debit') return types.has('cash') ? 'withdrawal' : 'payment';
+  if (direction === 'debit') return mentionsCash ? 'withdrawal' : 'payment';
+  if (mentionsCash) return 'ownTransfer';
   // A payment that arrives on a card repays it.
   return types.has('card') && types.has('outgoing') ? 'cardBill' : 'deposit';
 }

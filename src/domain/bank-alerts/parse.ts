@@ -4,7 +4,7 @@ import type { Amount } from '@/domain/money';
 
 import { findAmountFigure, readAmount, resolveCurrency } from './amount';
 import { normalizeText } from './characters';
-import { findAnnouncedCodeType, findCodeSpans } from './codes';
+import { isCodeMessage } from './codes';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
 import { findMerchant } from './merchant';
@@ -15,6 +15,7 @@ import {
   findFooterIndex,
   findKind,
   indexTokenTypes,
+  isTransferFromPayer,
 } from './movement';
 import { reportsCompletedTransaction } from './screening';
 import { tokenize } from './tokenize';
@@ -57,22 +58,29 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const figures = findFigures(message, homeCurrency);
   const amountFigure = findAmountFigure(message, figures, homeCurrency);
   if (!amountFigure) return null;
-  if (findAnnouncedCodeType(message) === 'oneTimeCode') return null;
-  if (findCodeSpans(message, figures).length > 0) return null;
+  const balanceFigure = figures.find(({ label }) => label === 'balance');
+  if (isCodeMessage(message, figures, balanceFigure !== undefined)) return null;
 
   const footerIndex = findFooterIndex(message, amountFigure);
   const allTypes = indexTokenTypes(message, figures, footerIndex, null);
-  const direction = findDirection(message, amountFigure, allTypes);
-  if (!direction) return null;
+  const likelyDirection = findDirection(message, amountFigure, allTypes);
+  if (!likelyDirection) return null;
 
-  const merchant = findMerchant(message, { amount: amountFigure, figures, footerIndex, direction });
-  const balanceFigure = figures.find(({ label }) => label === 'balance');
+  const query = { amount: amountFigure, figures, footerIndex, direction: likelyDirection };
+  const merchant = findMerchant(message, query);
+  // A shop called "Discount Mart" makes no promotion, and "Refund Services" no refund.
+  const types = merchant?.hasTerms
+    ? indexTokenTypes(message, figures, footerIndex, merchant)
+    : allTypes;
+  const direction =
+    merchant && isTransferFromPayer(message, types, merchant)
+      ? 'credit'
+      : (findDirection(message, amountFigure, types) ?? likelyDirection);
   const accountLast4 = findAccountLast4(message, amountFigure);
   const reference = findReference(message);
   const isCompleted = reportsCompletedTransaction(message, {
     amount: amountFigure,
-    // A shop called "Discount Mart" does not make the message a promotion.
-    types: indexTokenTypes(message, figures, footerIndex, merchant),
+    types,
     hasBankDetail: Boolean(accountLast4 ?? reference ?? balanceFigure),
     hasMerchant: merchant !== null,
     sender,
@@ -89,7 +97,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
     amount,
     currency,
     direction,
-    kind: findKind(direction, allTypes),
+    kind: findKind(direction, types, allTypes.has('cash')),
     merchant: merchant?.name ?? null,
     accountLast4,
     balance: readBalance(balanceFigure, currency),

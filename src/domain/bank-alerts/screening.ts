@@ -1,10 +1,10 @@
 import type { Figure } from './figures';
-import { findFirst, type FirstIndexes, hasAny } from './movement';
+import type { TypeIndex } from './movement';
 import type { Message } from './tokenize';
 
 export interface Evidence {
   amount: Figure;
-  types: FirstIndexes;
+  types: TypeIndex;
   /** The message names an account, a balance or a reference, as advertisements and people do not. */
   hasBankDetail: boolean;
   hasMerchant: boolean;
@@ -13,30 +13,48 @@ export interface Evidence {
 
 const PERSONAL_NUMBER_PATTERN = /^\+?(?:[ ()-]{0,2}\d){10,15}$/;
 
-function findVerbIndex(types: FirstIndexes): number {
-  return findFirst(types, 'debited', 'credited', 'refunded', 'sent');
+function findVerbIndex(types: TypeIndex): number {
+  return Math.min(
+    types.findFirst('debited'),
+    types.findFirst('credited'),
+    types.findFirst('refunded'),
+    types.findFirst('sent'),
+  );
+}
+
+function isInLaterSentence({ tokens }: Message, amount: Figure, index: number): boolean {
+  return tokens
+    .slice(amount.index, index)
+    .some(({ type }) => type === 'sentenceEnd' || type === 'newline');
 }
 
 function isFailure({ types }: Evidence): boolean {
   // Money returned for a failed payment did move.
-  const isReturned = hasAny(types, 'refunded') && !types.has('future');
-  return types.has('failure') && !isReturned;
+  const isReturned =
+    types.has('refunded') || (types.has('credited') && types.precedes('refund', 'failure'));
+  return types.has('failure') && (!isReturned || types.has('future'));
 }
 
-function isFuture({ tokens }: Message, { amount, types }: Evidence): boolean {
-  const futureIndex = types.get('future');
-  if (futureIndex === undefined || findVerbIndex(types) < futureIndex) return false;
-  const isInLaterSentence = tokens
-    .slice(amount.index, futureIndex)
-    .some(({ type }) => type === 'sentenceEnd' || type === 'newline');
-  return !(isInLaterSentence && findFirst(types, 'success') < futureIndex);
+function isFuture(message: Message, { amount, types }: Evidence): boolean {
+  const futureIndex = types.findFirst('future');
+  if (futureIndex === Infinity || findVerbIndex(types) < futureIndex) return false;
+  // A purchase alert may go on to say when the card's bill is due.
+  const isPurchase = types.precedes('success', 'future') || types.precedes('at', 'future');
+  return !(isPurchase && isInLaterSentence(message, amount, futureIndex));
 }
 
-function isPromotion({ amount, types, hasBankDetail }: Evidence): boolean {
-  const promotionIndex = types.get('promotion');
-  if (promotionIndex === undefined) return false;
-  const isCompleted = Math.min(findVerbIndex(types), findFirst(types, 'success')) < Infinity;
-  return !hasBankDetail || (!isCompleted && promotionIndex < amount.index);
+function isPromotion(
+  message: Message,
+  { amount, types, hasBankDetail, hasMerchant }: Evidence,
+): boolean {
+  const promotionIndex = types.findFirst('promotion');
+  if (promotionIndex === Infinity) return false;
+  const completionIndex = Math.min(findVerbIndex(types), types.findFirst('success'));
+  if (hasBankDetail)
+    return completionIndex === Infinity && !isInLaterSentence(message, amount, promotionIndex);
+  // Banks append advertisements to real payments; advertisers announce credits that never came.
+  const isPayment = hasMerchant && types.precedes('debited', 'promotion');
+  return !(isPayment && isInLaterSentence(message, amount, promotionIndex));
 }
 
 function lacksEvidence({ amount, types, hasBankDetail, hasMerchant, sender }: Evidence): boolean {
@@ -44,10 +62,10 @@ function lacksEvidence({ amount, types, hasBankDetail, hasMerchant, sender }: Ev
   const hasVerb = findVerbIndex(types) < Infinity;
   if (amount.label === 'fee' && !hasVerb) return true;
   if (hasBankDetail) return false;
-  if (PERSONAL_NUMBER_PATTERN.test(sender) && !hasAny(types, 'account', 'card')) return true;
-  if (amount.currencies.length === 0 && !hasAny(types, 'success', 'account', 'card', 'amount'))
-    return true;
-  return !hasVerb && !hasMerchant && !hasAny(types, 'success', 'amount', 'account', 'card');
+  const namesAccount = types.has('account') || types.has('card');
+  if (PERSONAL_NUMBER_PATTERN.test(sender) && !namesAccount) return true;
+  if (namesAccount || types.has('success') || types.has('amount')) return false;
+  return amount.currencies.length === 0 || (!hasVerb && !hasMerchant);
 }
 
 /** False for declined and scheduled payments, reminders, promotions and personal messages. */
@@ -55,7 +73,7 @@ export function reportsCompletedTransaction(message: Message, evidence: Evidence
   return !(
     isFailure(evidence) ||
     isFuture(message, evidence) ||
-    isPromotion(evidence) ||
+    isPromotion(message, evidence) ||
     lacksEvidence(evidence)
   );
 }

@@ -1,4 +1,4 @@
-import { isDigit, isSpacedLetter, isUnspacedLetter } from './characters';
+import { continuesWord, isDigit, isSpacedLetter, isUnspacedLetter } from './characters';
 import { matchTerm } from './lexicon';
 import type { Role } from './vocabulary';
 
@@ -14,6 +14,8 @@ export type TokenType =
   | 'masked'
   /** Digits mixed with letters or separators, such as a reference. */
   | 'identifier'
+  /** A domain or a payment handle, such as "kite.com" or "jane@bank". */
+  | 'address'
   | 'url'
   | 'newline'
   | 'sentenceEnd'
@@ -33,6 +35,7 @@ export interface Message {
   tokens: readonly Token[];
 }
 
+const MASK_START_CODES = new Set(Array.from('xX*•#.', (character) => character.charCodeAt(0)));
 const NO_CURRENCIES: readonly string[] = [];
 
 // All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
@@ -45,6 +48,13 @@ const MONTH_FIRST_DATE_PATTERN =
 const MASKED_PATTERN =
   /(?:\d[\d-]{0,15})?(?:[x*•#]|\.{2,4}(?=\d{3}))(?:[x*•#\d]|[-.](?=[x*•]|\d{1,4}(?![\d.,/-]))){1,32}(?![a-z])/iy;
 const URL_PATTERN = /(?:https?:\/\/|bit\.ly\/)\S{1,300}/iy;
+const ADDRESS_PATTERN =
+  /[a-z\d][\w.-]{0,48}@[a-z][a-z\d]{1,24}|(?:www\.)?[a-z\d][a-z\d-]{1,40}\.(?:com|net|org|io|co|in|ae|sa|ru|de|fr)(?:\.[a-z]{2})?\b/iy;
+/** Characters after a word that can continue it into an address or a URL. */
+const ADDRESS_CHARACTERS = '.@:-_';
+
+/** A full stop after an initial or a title, as in "M. K. Stores", with four characters before it. */
+const INITIALS_PATTERN = /^(?:.. [A-Z]|. M[RrSs]| M[Rr][Ss])\. [A-Z]/;
 
 /** Labels that banks abbreviate, after which a full stop does not end the sentence. */
 const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
@@ -66,9 +76,29 @@ function matchPattern(pattern: RegExp, type: TokenType, text: string, start: num
 }
 
 function skipAlphanumerics(text: string, start: number): number {
+  const firstCode = text.charCodeAt(start);
   let end = start;
-  while (isDigit(text.charCodeAt(end)) || isSpacedLetter(text.charCodeAt(end))) end += 1;
+  for (; end < text.length; end += 1) {
+    const code = text.charCodeAt(end);
+    if (!isDigit(code) && !continuesWord(firstCode, code)) break;
+  }
   return end;
+}
+
+/** Extends `token` when it is only the first part of a URL or an address. */
+function extendToAddress(text: string, token: Token): Token {
+  const { start, end } = token;
+  if (
+    end + 1 >= text.length ||
+    text[end + 1] === ' ' ||
+    !ADDRESS_CHARACTERS.includes(text.charAt(end))
+  )
+    return token;
+  return (
+    matchPattern(URL_PATTERN, 'url', text, start) ??
+    matchPattern(ADDRESS_PATTERN, 'address', text, start) ??
+    token
+  );
 }
 
 function readNumeric(text: string, start: number): Token {
@@ -78,7 +108,8 @@ function readNumeric(text: string, start: number): Token {
   if (token) return token;
   const number = matchPattern(NUMBER_PATTERN, 'number', text, start);
   const end = number?.end ?? start;
-  const hasUnknownSuffix = isSpacedLetter(text.charCodeAt(end)) && !hasTermSuffix(text, end);
+  const hasUnknownSuffix =
+    continuesWord(text.charCodeAt(start), text.charCodeAt(end)) && !hasTermSuffix(text, end);
   if (number && !hasUnknownSuffix) return number;
   return createToken('identifier', start, skipAlphanumerics(text, end));
 }
@@ -108,29 +139,26 @@ function readUnspacedWord(text: string, start: number): Token {
 
 function readWord(text: string, start: number): Token {
   const end = skipAlphanumerics(text, start);
-  const following = text[end];
-  const token =
-    (following === ':' || following === '.'
-      ? matchPattern(URL_PATTERN, 'url', text, start)
-      : null) ??
-    (isDigit(text.charCodeAt(end + 1))
-      ? matchPattern(MONTH_FIRST_DATE_PATTERN, 'date', text, start)
-      : null);
-  return token ?? createToken('word', start, end);
+  const isBeforeDigit = end + 1 < text.length && isDigit(text.charCodeAt(end + 1));
+  const date = isBeforeDigit ? matchPattern(MONTH_FIRST_DATE_PATTERN, 'date', text, start) : null;
+  return date ?? createToken('word', start, end);
 }
 
 function readPunctuation(text: string, start: number): Token {
   const character = text[start];
   if (character === '\n') return createToken('newline', start, start + 1);
   const isTerminator = character === '.' || character === '!' || character === '?';
-  const isSentenceEnd = isTerminator && !(text.charCodeAt(start + 1) > 0x20);
+  const isSentenceEnd =
+    isTerminator &&
+    !(text.charCodeAt(start + 1) > 0x20) &&
+    !INITIALS_PATTERN.test(text.slice(Math.max(0, start - 4), start + 3));
   return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
 }
 
 function readToken(text: string, start: number): Token {
   const code = text.charCodeAt(start);
   if (isDigit(code)) return readNumeric(text, start);
-  const masked = 'xX*•#.'.includes(text.charAt(start))
+  const masked = MASK_START_CODES.has(code)
     ? matchPattern(MASKED_PATTERN, 'masked', text, start)
     : null;
   const token = masked ?? readTerm(text, start);
@@ -147,7 +175,7 @@ export function tokenize(text: string): Message {
     if (text.charCodeAt(index) === 0x20) {
       index += 1;
     } else {
-      const token = readToken(text, index);
+      const token = extendToAddress(text, readToken(text, index));
       tokens.push(token);
       index = token.end;
     }

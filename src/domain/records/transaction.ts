@@ -17,7 +17,7 @@ const alertDetailsSchema = v.object({
   /** Epoch milliseconds. */
   receivedAt: v.number(),
   isPasted: v.boolean(),
-  isCardBill: v.boolean(),
+  kind: v.picklist(['payment', 'refund', 'deposit', 'withdrawal', 'cardBill', 'ownTransfer']),
   reference: v.nullable(v.string()),
   balance: v.nullable(v.string()),
 });

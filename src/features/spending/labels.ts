@@ -4,8 +4,12 @@ import { formatMonthName } from '@/domain/dates';
 import { type Amount, formatMoney, getAbsoluteAmount } from '@/domain/money';
 import { spendingStrings as strings } from '@/strings/spending';
 
-export function getTitle({ merchant, type }: Pick<Transaction, 'merchant' | 'type'>): string {
-  return merchant || strings.untitled[type];
+export function getTitle({ merchant, type, alert }: Transaction): string {
+  const kind = alert?.alert?.kind;
+  if (merchant !== '') return merchant;
+  return kind === 'withdrawal' || kind === 'cardBill'
+    ? strings.untitledTransfers[kind]
+    : strings.untitled[type];
 }
 
 export function isMoneyIn({ type }: Pick<Transaction, 'type'>): boolean {
@@ -17,14 +21,14 @@ export function formatSignedAmount(transaction: Transaction, locale: string): st
   return isMoneyIn(transaction) ? `+${money}` : money;
 }
 
-/** "940", "1.2k" or "35M". Hermes lacks Intl's compact notation on iOS. */
+/** "1,240", "35k" or "1.2M". Hermes lacks Intl's compact notation on iOS. */
 export function formatCompactAmount(amount: Amount, locale: string): string {
   const value = Number(amount);
   const magnitude = Math.abs(value);
   const [divisor, suffix] =
     magnitude >= 999_500
       ? [1e6, strings.millions]
-      : magnitude >= 1000
+      : magnitude >= 10_000
         ? [1e3, strings.thousands]
         : [1, ''];
   const maximumFractionDigits = suffix && magnitude / divisor < 10 ? 1 : 0;
@@ -53,9 +57,8 @@ export function getAmountColor(transaction: Transaction): ColorName {
   return transaction.type === 'expense' && !transaction.isAwaitingMatch ? 'text' : 'textSecondary';
 }
 
-/** "Groceries · Business", or "Transfer · •• 4410". */
-export function describeTransaction({ type, category, isBusiness, account }: Transaction): string {
+/** "Groceries", "Groceries · Business" or "Transfer". */
+export function describeTransaction({ type, category, isBusiness }: Transaction): string {
   const kind = type === 'expense' ? category : strings.types[type];
-  if (isBusiness) return `${kind} · ${strings.list.business}`;
-  return account ? `${kind} · ${strings.account(account)}` : kind;
+  return isBusiness ? `${kind} · ${strings.list.business}` : kind;
 }

@@ -35,5 +35,5 @@ export const portuguese: Vocabulary = {
   toUser: `na sua conta, para sua, para a sua`,
   fromUser: `da sua conta`,
   copula: `e, e o seu, e seu`,
-  filler: `seu, sua, voce, foi, aos, dia, data, com, caro, novo, o teu, obrigado`,
+  filler: `seu, sua, voce, foi, aos, dia, data, caro, novo, o teu, obrigado`,
 };

@@ -2,14 +2,14 @@ import type { Vocabulary } from './roles';
 
 /** Many banks transliterate, because a Latin SMS holds more characters than a Cyrillic one. */
 export const russian: Vocabulary = {
-  debited: `списан*, оплачен*, снято, spisan*, oplachen*, snyato`,
+  debited: `списан*, оплачен*, снято, spisan*, oplachen*, snyato, отмена зачисления,
+    otmena zachisleniya`,
   credited: `зачислен*, поступил*, поступлен*, пополнен*, получен*, начислен*, zachislen*, postupil*,
     postuplen*, popolnen*, poluchen*`,
   refunded: `возврат*, отмена, vozvrat*, otmena`,
   sent: `переведен*, отправлен*, pereveden*`,
   outgoing: `покупка, оплата, платеж, расход, pokupka, oplata, platezh, platej, rashod`,
-  incoming: `зарплата, аванс, приход, внесение, входящий, перевод от, перевод из, zarplata, prihod,
-    vnesenie, perevod ot`,
+  incoming: `зарплата, аванс, приход, внесение, входящий, перевод из, zarplata, prihod, vnesenie`,
   movement: `перевод, операция, сбп, perevod, operaciya, operatsiya`,
   success: `успешно, выполнен*, исполнен*, одобрен*, uspeshno, vypolnen*`,
   cash: `снятие, выдача, наличны*, snyatie, vydacha, nalichny*`,

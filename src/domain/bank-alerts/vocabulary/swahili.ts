@@ -16,7 +16,7 @@ export const swahili: Vocabulary = {
   reference: `kumbukumbu, risiti`,
   oneTimeCode: `namba ya siri, nambari ya siri, msimbo`,
   failure: `haujafanikiwa, haukufanikiwa, umeshindikana, halitoshi`,
-  contact: `piga`,
+  contact: `piga, kwa msaada`,
   to: `kwenda, kwa`,
   from: `kutoka, kutoka kwa`,
   filler: `tarehe, saa, ndugu, yako, lako`,

@@ -2,7 +2,7 @@ import type { Vocabulary } from './roles';
 
 export const turkish: Vocabulary = {
   debited: `harcama yapil*, odendi, cekildi, cekilmistir, tahsil edil*`,
-  credited: `yatirildi, yatirilmistir, geldi, gelmistir, girisi`,
+  credited: `yatirildi, yatirilmistir, geldi, gelmistir, girisi, giris`,
   sent: `gonderildi, gonderilmistir`,
   outgoing: `harcama*, alisveris*, odeme*, giden, cikisi`,
   incoming: `gelen`,

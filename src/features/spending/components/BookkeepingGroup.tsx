@@ -45,6 +45,7 @@ export function BookkeepingGroup({
       <TextRow
         icon="sticky-note"
         title={strings.note}
+        prompt={strings.notePrompt}
         value={note}
         maxLength={MAX_NOTE_LENGTH}
         autoCapitalize="sentences"

@@ -64,7 +64,7 @@ export function CategoryBreakdown({
         label={strings.title}
         action={categories.length > COLLAPSED_ROW_COUNT ? toggle : undefined}
       />
-      <Card style={styles.card}>
+      <Card padding="md">
         <Layout gap="md" align="center">
           <DonutChart
             segments={segments}
@@ -116,9 +116,8 @@ export function CategoryBreakdown({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { paddingVertical: spacing.md, paddingEnd: spacing.sm },
   legend: { flex: 1 },
-  stackedLegend: { alignSelf: 'stretch', marginStart: -spacing.sm },
+  stackedLegend: { alignSelf: 'stretch' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

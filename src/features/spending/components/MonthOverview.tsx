@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Banner, Chip, ChipRow } from '@/components';
+import { Chip, ChipRow } from '@/components';
 import { BarChart } from '@/components/charts';
 import { Card, spacing, Stack } from '@/design-system';
 import { formatMonth, formatShortMonthName } from '@/domain/dates';
@@ -14,6 +13,7 @@ import type { SpendingModel } from '../hooks/useSpending';
 import { formatCompactAmount } from '../labels';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { MonthTotal } from './MonthTotal';
+import { SuggestionNotice } from './SuggestionNotice';
 import { TransactionFilters } from './TransactionFilters';
 
 /** Everything above the list of transactions. */
@@ -21,7 +21,6 @@ export function MonthOverview({ model }: { model: SpendingModel }): ReactElement
   const locale = useLocaleTag();
   const { summary, suggestions, transactions, filter } = model;
   const { month, currency, currencyTotals, income } = summary;
-  const [firstSuggestion] = suggestions;
 
   return (
     <Stack gap="xl" style={{ paddingTop: spacing.md }}>
@@ -30,7 +29,12 @@ export function MonthOverview({ model }: { model: SpendingModel }): ReactElement
         <MonthTotal
           summary={summary}
           footnote={
-            Number(income) > 0 ? strings.income(formatMoney(income, currency, locale)) : undefined
+            Number(income) > 0
+              ? {
+                  icon: 'arrow-down-left',
+                  text: strings.income(formatMoney(income, currency, locale)),
+                }
+              : undefined
           }
         />
         {currencyTotals.length > 1 && (
@@ -45,20 +49,9 @@ export function MonthOverview({ model }: { model: SpendingModel }): ReactElement
             ))}
           </ChipRow>
         )}
-        {firstSuggestion && (
-          <Banner
-            tone="warning"
-            icon="link"
-            title={strings.suggestion.summary(suggestions.length)}
-            message={strings.suggestion.summaryMessage(suggestions.length)}
-            action={{
-              label: strings.suggestion.review,
-              onPress: () => router.push(`/transactions/${firstSuggestion.receipt.id}`),
-            }}
-          />
-        )}
+        <SuggestionNotice suggestions={suggestions} />
       </Stack>
-      <Card style={{ paddingHorizontal: spacing.sm }}>
+      <Card padding="md">
         <BarChart
           label={strings.trend}
           selectedKey={month}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { HeroAmount } from '@/components';
-import { Icon, Inline, Stack, Text } from '@/design-system';
+import { type ColorName, Icon, type IconName, Inline, Stack, Text } from '@/design-system';
 import type { MonthSummary } from '@/domain/account-book';
 import { formatMonthName } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
@@ -10,12 +10,29 @@ import { spendingStrings as strings } from '@/strings/spending';
 
 import { describeComparison } from '../labels';
 
+interface FootnoteProps {
+  icon: IconName;
+  color?: ColorName;
+  text: string;
+}
+
+function Footnote({ icon, color = 'textSecondary', text }: FootnoteProps): ReactElement {
+  return (
+    <Inline gap="sm">
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
+        {text}
+      </Text>
+    </Inline>
+  );
+}
+
 interface MonthTotalProps {
   summary: MonthSummary;
   /** Marks the block as a link. */
   hasChevron?: boolean;
   /** A further line under the comparison. */
-  footnote?: string;
+  footnote?: FootnoteProps;
 }
 
 export function MonthTotal({ summary, hasChevron, footnote }: MonthTotalProps): ReactElement {
@@ -33,24 +50,13 @@ export function MonthTotal({ summary, hasChevron, footnote }: MonthTotalProps): 
       <HeroAmount text={formatMoney(total, currency, locale)} maxSize={64} />
       <Stack gap="xs">
         {comparison && (
-          <Inline gap="xs">
-            {difference !== 0 && (
-              <Icon
-                name={difference > 0 ? 'arrow-up-right' : 'arrow-down-right'}
-                size={16}
-                color={difference > 0 ? 'warning' : 'accent'}
-              />
-            )}
-            <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
-              {describeComparison(comparison, currency, locale)}
-            </Text>
-          </Inline>
+          <Footnote
+            icon={difference > 0 ? 'trending-up' : 'trending-down'}
+            color={difference > 0 ? 'warning' : 'accent'}
+            text={describeComparison(comparison, currency, locale)}
+          />
         )}
-        {footnote ? (
-          <Text variant="small" color="textSecondary">
-            {footnote}
-          </Text>
-        ) : null}
+        {footnote && <Footnote {...footnote} />}
       </Stack>
     </Stack>
   );

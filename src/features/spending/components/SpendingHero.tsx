@@ -54,7 +54,11 @@ function CurrentMonth(): ReactElement {
       <MonthTotal
         summary={summary}
         hasChevron
-        footnote={otherTotals.length > 0 ? strings.otherCurrencies(otherTotals) : undefined}
+        footnote={
+          otherTotals.length > 0
+            ? { icon: 'globe', text: strings.otherCurrencies(otherTotals) }
+            : undefined
+        }
       />
       <ShareBar segments={segments} />
       <Inline wrap style={{ columnGap: spacing.md, rowGap: spacing.xs }}>

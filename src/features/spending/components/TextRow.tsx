@@ -8,6 +8,8 @@ import { spendingStrings } from '@/strings/spending';
 interface TextRowProps {
   icon: IconName;
   title: string;
+  /** The label of the input in the sheet. */
+  prompt: string;
   value: string;
   maxLength: number;
   autoCapitalize: 'words' | 'sentences';
@@ -18,6 +20,7 @@ interface TextRowProps {
 export function TextRow({
   icon,
   title,
+  prompt,
   value,
   onChange,
   ...inputProps
@@ -46,7 +49,7 @@ export function TextRow({
       <BottomSheet {...sheet.props} title={title} onClose={commitText}>
         <Input
           {...inputProps}
-          label={title}
+          label={prompt}
           value={text}
           autoFocus
           returnKeyType="done"

@@ -16,6 +16,8 @@ interface TransactionCardProps {
 
 function getBadge({ transaction, hasSuggestion }: TransactionCardProps): BadgeProps | undefined {
   if (hasSuggestion) return { label: strings.list.awaitingMatch, tone: 'warning' };
+  if (transaction.receipt && transaction.alert)
+    return { label: strings.list.matched, tone: 'success', icon: 'link' };
   return transaction.receipt ? { label: strings.list.hasReceipt, icon: 'receipt-text' } : undefined;
 }
 

@@ -49,6 +49,7 @@ export function TransactionScreen(): ReactElement {
         <TextRow
           icon="store"
           title={spendingStrings.fields.merchant}
+          prompt={spendingStrings.fields.merchantPrompt}
           value={transaction.merchant}
           maxLength={MAX_MERCHANT_LENGTH}
           autoCapitalize="words"
