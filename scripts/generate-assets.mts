@@ -18,7 +18,7 @@ interface Asset {
   markScale: number;
 }
 
-// Android masks an adaptive icon, and a splash icon, to a circle of about 61% of its side.
+// Android masks an adaptive icon; only a central circle of 61% of its side is sure to show.
 const ASSETS: Asset[] = [
   {
     fileName: 'icon.png',

@@ -23,7 +23,7 @@ const messagesByCode: Record<string, string | undefined> = {
   google_unavailable: 'Google is not responding. Try again in a moment.',
   sign_in_failed: 'Google did not confirm your sign-in. Try again.',
   scope_not_granted:
-    'Sliprow can’t write your rows without it. Sign in again and tick the boxes for Google Sheets.',
+    'Sliprow needs Google Sheets to write your rows. Sign in again and tick the boxes on Google’s page.',
   account_deletion_pending: 'This account is still being deleted. Try again in a few minutes.',
   account_deleted: 'This account has been deleted.',
 

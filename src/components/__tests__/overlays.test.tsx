@@ -64,6 +64,14 @@ test('the back button closes a sheet', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
+test('a sheet that is closing ignores a second request to close', async () => {
+  const onClose = jest.fn();
+  await renderUi(<BottomSheet isVisible title="Month" onClose={onClose} />);
+  await screen.rerender(<BottomSheet isVisible={false} title="Month" onClose={onClose} />);
+  await pressAndroidBack();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 test('a toast leaves after three seconds', async () => {
   await renderUi(<ToastButton toast={{ message: 'Saved' }} />);
   await userEvent.press(screen.getByRole('button', { name: 'Show' }));

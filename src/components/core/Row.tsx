@@ -91,7 +91,14 @@ interface RowProps extends RowContentProps {
 }
 
 export function Row({ onPress, ...content }: RowProps): ReactElement {
-  if (!onPress) return <RowContent {...content} />;
+  if (!onPress) {
+    // A label and its value are read together, unless a control has to stay reachable.
+    return (
+      <View accessible={!content.trailing}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
   const { trailing = <Icon name="chevron-right" size={18} color="textSecondary" /> } = content;
   return (
     <Touchable disabled={content.isDisabled} onPress={onPress}>

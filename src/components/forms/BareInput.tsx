@@ -25,8 +25,6 @@ export function BareInput({ style, ...props }: BareInputProps): ReactElement {
           paddingHorizontal: 0,
           paddingVertical: spacing.md,
           color: colors.text,
-          outlineWidth: 0,
-          outlineStyle: 'solid',
         },
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,

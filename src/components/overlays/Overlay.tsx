@@ -53,6 +53,11 @@ export function Overlay({
     }
   }, [isVisible, isMounted, progress]);
 
+  // The second tap of a double tap can land on the scrim of an overlay that is already closing.
+  function requestClose(): void {
+    if (isVisible) onClose();
+  }
+
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -62,13 +67,13 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       onDismiss={onHidden}
     >
-      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={requestClose}>
         <Animated.View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={requestClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimOpacity]}
         />
         <KeyboardAvoidingView

@@ -8,7 +8,7 @@ import { signIn } from '@/services/session';
 import { getFailureMessage } from '@/strings/errors';
 import { welcomeStrings } from '@/strings/onboarding';
 
-type SignInOutcome = 'pending' | 'signedIn' | 'cancelled' | FailureCode;
+type SignInOutcome = 'signedIn' | 'cancelled' | FailureCode;
 
 interface Welcome {
   banner: BannerProps | null;
@@ -18,7 +18,7 @@ interface Welcome {
 }
 
 function getOutcomeBanner(outcome: SignInOutcome): BannerProps | null {
-  if (outcome === 'pending' || outcome === 'signedIn') return null;
+  if (outcome === 'signedIn') return null;
   if (outcome === 'cancelled') return { tone: 'neutral', ...welcomeStrings.cancelled };
   const message = getFailureMessage(outcome);
   return outcome === 'scope_not_granted'
@@ -30,10 +30,7 @@ export function useWelcome(): Welcome {
   const app = useApp();
   const signOutReason = useAppSelector((state) => state.session.signOutReason);
   const [outcome, setOutcome] = useState<SignInOutcome | null>(null);
-  const signInAction = useAsyncAction(async () => {
-    setOutcome('pending');
-    setOutcome(await signIn(app));
-  }, setOutcome);
+  const signInAction = useAsyncAction(async () => setOutcome(await signIn(app)), setOutcome);
 
   const signOutBanner: BannerProps | null =
     signOutReason === 'accountDeleted'

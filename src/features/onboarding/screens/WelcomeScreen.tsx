@@ -24,6 +24,20 @@ function Benefit({ icon, text }: { icon: IconName; text: string }): ReactElement
   );
 }
 
+function Benefits({ canReadMessages }: { canReadMessages: boolean }): ReactElement {
+  return (
+    <Stack gap="md">
+      <Benefit icon="scan-line" text={strings.benefits.capture} />
+      <Benefit icon="file-spreadsheet" text={strings.benefits.spreadsheet} />
+      {canReadMessages ? (
+        <Benefit icon="message-square-text" text={strings.benefits.sync} />
+      ) : (
+        <Benefit icon="users-round" text={strings.benefits.syncWithoutMessages} />
+      )}
+    </Stack>
+  );
+}
+
 export function WelcomeScreen(): ReactElement {
   const { banner, canReadMessages, signIn, openPrivacyPolicy } = useWelcome();
   const { isLargeText } = useTheme();
@@ -42,21 +56,12 @@ export function WelcomeScreen(): ReactElement {
         <Mark size={32} />
         <Text variant="heading">{commonStrings.appName}</Text>
       </Inline>
-      {banner && <Banner {...banner} />}
-      {hasRoom && !banner && <WelcomeAnimation />}
+      {hasRoom && <WelcomeAnimation />}
       <Stack gap="xl" justify="center" padding="xs" style={{ flexGrow: 1 }}>
         <Text role="heading" variant="display">
           {strings.headline}
         </Text>
-        <Stack gap="md">
-          <Benefit icon="scan-line" text={strings.benefits.capture} />
-          <Benefit icon="file-spreadsheet" text={strings.benefits.spreadsheet} />
-          {canReadMessages ? (
-            <Benefit icon="message-square-text" text={strings.benefits.sync} />
-          ) : (
-            <Benefit icon="users-round" text={strings.benefits.syncWithoutMessages} />
-          )}
-        </Stack>
+        {banner ? <Banner {...banner} /> : <Benefits canReadMessages={canReadMessages} />}
       </Stack>
     </Screen>
   );
