@@ -55,8 +55,9 @@ def test_reads_and_locates_the_total_of_a_turned_photo(pipeline, degrees, expect
     )
 
 
-def test_reads_a_photo_tilted_by_six_degrees(pipeline):
-    photo = open_sample("receipt-cafe.jpg").rotate(6, Image.Resampling.BICUBIC, expand=True)
+@pytest.mark.parametrize("degrees", [6, 105])
+def test_reads_a_tilted_photo(pipeline, degrees):
+    photo = open_sample("receipt-cafe.jpg").rotate(degrees, Image.Resampling.BICUBIC, expand=True)
 
     assert pipeline.extract_fields([encode_image(photo)], "receipt").total.value == "18.40"
 

@@ -8,7 +8,7 @@ import math
 
 import numpy as np
 
-from sliprow.extraction.ocr.geometry import measure_heights, resize_image
+from sliprow.extraction.ocr.geometry import measure_heights, resize_image, start_at_top_edge
 from sliprow.extraction.ocr.models import Corners, OcrModels, Pixels
 
 FIRST_PASS_PIXELS = 400_000
@@ -76,4 +76,6 @@ def _detect_at_scale(models: OcrModels, image: Pixels, scale: float) -> Corners:
         max(1, round(side * scale / SIDE_MULTIPLE)) * SIDE_MULTIPLE for side in (width, height)
     )
     corners = models.detect_lines(resize_image(image, scaled_width, scaled_height))
-    return corners * np.array([width / scaled_width, height / scaled_height], np.float32)
+    return start_at_top_edge(corners) * np.array(
+        [width / scaled_width, height / scaled_height], np.float32
+    )

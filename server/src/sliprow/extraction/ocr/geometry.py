@@ -15,6 +15,17 @@ def measure_heights(corners: Corners) -> NDArray[np.float32]:
     return np.asarray(np.linalg.norm(corners[..., 3, :] - corners[..., 0, :], axis=-1))
 
 
+def start_at_top_edge(all_corners: Corners) -> Corners:
+    """Reorder each quadrilateral so that its first edge is the one that points most to the right.
+
+    Detection orders corners by x, which makes a steep line look like a flat one.
+    """
+    edges = np.roll(all_corners, -1, axis=1) - all_corners
+    first_corners = np.abs(np.arctan2(edges[:, :, 1], edges[:, :, 0])).argmin(axis=1)
+    order = (first_corners[:, None] + np.arange(4)) % 4
+    return np.take_along_axis(all_corners, order[:, :, None], axis=1)
+
+
 def resize_image(image: Pixels, width: int, height: int) -> Pixels:
     is_shrinking = width * height < image.shape[0] * image.shape[1]
     interpolation = cv2.INTER_AREA if is_shrinking else cv2.INTER_CUBIC

@@ -27,7 +27,7 @@ def estimate_quarter_turns(models: OcrModels, image: Pixels, corners: Corners) -
 
 
 def _are_upside_down(models: OcrModels, lines: list[Pixels]) -> bool:
-    """Ask the cheap classifier first; if it has doubts, recognition confidence decides."""
+    """Ask the cheap classifier first; if it has doubts, recognition decides."""
     vote_count = sum(
         models.is_upside_down(line[:, : line.shape[0] * CLASSIFIER_ASPECT_RATIO]) for line in lines
     )
@@ -35,8 +35,10 @@ def _are_upside_down(models: OcrModels, lines: list[Pixels]) -> bool:
         return False
     samples = [line[:, : line.shape[0] * 2 * CLASSIFIER_ASPECT_RATIO] for line in lines]
     turned = [turn_image(line, 2) for line in samples]
-    return _sum_confidence(models, turned) > _sum_confidence(models, samples)
+    return _score_readings(models, turned) > _score_readings(models, samples)
 
 
-def _sum_confidence(models: OcrModels, lines: list[Pixels]) -> float:
-    return sum(models.recognize_line(scale_line(line)).confidence for line in lines)
+def _score_readings(models: OcrModels, lines: list[Pixels]) -> float:
+    """Count letters and digits only, since a row of dashes or stars reads well either way up."""
+    readings = (models.recognize_line(scale_line(line)) for line in lines)
+    return sum(confidence * sum(map(str.isalnum, text)) for text, confidence in readings)
