@@ -44,7 +44,7 @@
   {% if hidden_row_count %}<p>{{ hidden_row_count }} more rows are not shown.</p>{% endif %}
 
   {% for chart in charts %}
-  {% set maximum = chart.groups | map("last") | map("max") | max or 1 %}
+  {% set maximum = chart.groups | map("last") | map("max") | max | default(1, true) %}
   <figure>
     <figcaption>{{ chart.title }}</figcaption>
     <div class="plot">

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sliprow.accounts.models import Account
 from sliprow.errors import ApiError
 from sliprow.sheets import purge
+from sliprow.sheets.lock import lock_spreadsheet
 from sliprow.sheets.models import RowOwner, SpreadsheetState
 from sliprow.sheets.summary import PIVOT_ROW_INDEX
 from tests.support.jobs import run_due_jobs
@@ -127,6 +128,16 @@ def test_account_deletion_leaves_no_state_of_the_spreadsheet(sheet, context):
     with context.session_factory() as session:
         assert session.get(SpreadsheetState, sheet.id) is None
         assert session.scalar(select(RowOwner).filter_by(spreadsheet_id=sheet.id)) is None
+
+
+def test_a_write_that_was_waiting_for_the_lock_is_refused(sheet, context, monkeypatch):
+    def delete_then_lock(*arguments):
+        delete_account(sheet, context)
+        return lock_spreadsheet(*arguments)
+
+    monkeypatch.setattr("sliprow.sheets.writing.lock_spreadsheet", delete_then_lock)
+
+    assert sheet.append({"a": create_receipt()}).json()["code"] == "account_deleted"
 
 
 def test_the_other_account_keeps_writing_after_a_deletion(sheet, shared_sheet, context):

@@ -1,3 +1,4 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
@@ -71,6 +72,16 @@ def test_text_over_the_cell_limit_is_truncated_visibly(sheet):
     sheet.append({"a": create_message(body="😀" * 30_000)}, "Messages")
 
     assert sheet.get_records("Messages")[0]["Body"].endswith("😀" + TRUNCATION_MARKER)
+
+
+def test_half_an_emoji_in_a_message_is_replaced(sheet):
+    records = [{"id": "a", "values": create_message(body="Hi \ud83d")}]
+    body = json.dumps({"spreadsheetId": sheet.id, "target": "Messages", "records": records})
+    headers = {**sheet.user.headers, "Content-Type": "application/json"}
+
+    sheet.client.post("/sheets/append", content=body, headers=headers)
+
+    assert sheet.get_records("Messages")[0]["Body"] == "Hi \ufffd"
 
 
 def test_records_over_the_request_size_limit_are_split(sheet):

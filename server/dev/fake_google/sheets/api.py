@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import time
 from collections.abc import Callable
 
 from fastapi import APIRouter, Request, Response
@@ -50,6 +51,7 @@ class Gateway:
     async def handle(self, request: Request, operation: Operation, handler: Handler) -> Response:
         content = await request.body()
         await asyncio.sleep(self._state.settings.latency_seconds)
+        started_at = time.perf_counter()
         try:
             method = ApiMethod(METHOD_IDS[operation])
             email = self._authenticate(request, method, operation)
@@ -58,11 +60,13 @@ class Gateway:
             body = json.loads(content or b"{}")
             method.validate_request(request.query_params, body)
             paths = parse_field_mask(request.query_params.get("fields", ""))
-            return self._execute(
+            response = self._execute(
                 request, operation, email, lambda: select_fields(handler(email, body), paths)
             )
         except GoogleError as error:
             return error.build_response()
+        self._state.logins[email].processing_seconds += time.perf_counter() - started_at
+        return response
 
     def _authenticate(self, request: Request, method: ApiMethod, operation: Operation) -> str:
         access_token = request.headers.get("authorization", "").removeprefix("Bearer ")

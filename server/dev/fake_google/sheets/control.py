@@ -102,6 +102,10 @@ def create_control_router(state: SheetsState) -> APIRouter:
     async def get_call_counts(email: str) -> dict[str, int]:
         return dict(state.logins[email].call_counts.items())
 
+    @router.get("/logins/{email}/processing-seconds")
+    async def get_processing_seconds(email: str) -> float:
+        return state.logins[email].processing_seconds
+
     @router.post("/logins/{email}/faults", status_code=204)
     async def add_fault(email: str, fault: Fault) -> None:
         state.logins[email].faults.append(fault)

@@ -33,6 +33,7 @@ class DelayedCall:
 class Login:
     faults: list[Fault] = field(default_factory=list)
     call_counts: Counter[Operation] = field(default_factory=Counter)
+    processing_seconds: float = 0
     delayed_calls: list[DelayedCall] = field(default_factory=list)
 
     def apply_due_calls(self) -> None:

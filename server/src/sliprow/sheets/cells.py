@@ -18,7 +18,9 @@ DECIMAL_FORMAT = {"type": "NUMBER", "pattern": "#,##0.00##"}
 INTEGER_FORMAT = {"type": "NUMBER", "pattern": "#,##0"}
 
 # A write replaces only these, so the user's colours and fonts stay.
-CELL_FIELD_MASK = "userEnteredValue,userEnteredFormat(numberFormat,textFormat.link)"
+CELL_FIELD_MASK = (
+    "userEnteredValue,userEnteredFormat.numberFormat,userEnteredFormat.textFormat.link"
+)
 
 
 @dataclass(frozen=True)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, tzinfo
 from decimal import Decimal
+from functools import cached_property
 
 from babel import Locale
 from babel.numbers import get_decimal_symbol
@@ -46,6 +47,10 @@ class RowDecoder:
     locale: Locale
     time_zone: tzinfo
 
+    @cached_property
+    def _decimal_symbol(self) -> str:
+        return get_decimal_symbol(self.locale)
+
     def decode_row(self, cells: RowValues) -> ApiModel | None:
         """Return None if a cell is unreadable or a required one is empty."""
         currency = decode_currency(cells.get("currency", ""))
@@ -73,7 +78,7 @@ class RowDecoder:
             case Kind.TEXT_LIST:
                 return split_list(text)
             case Kind.ITEMS:
-                return parse_items(text, currency, get_decimal_symbol(self.locale))
+                return parse_items(text, currency, self._decimal_symbol)
             case Kind.CURRENCY:
                 return currency
             case Kind.TRANSACTION_TYPE:
@@ -89,7 +94,7 @@ class RowDecoder:
 
     def _decode_amount(self, value: CellValue, currency: str) -> str:
         if isinstance(value, str | bool):
-            return parse_amount(str(value), currency, get_decimal_symbol(self.locale))
+            return parse_amount(str(value), currency, self._decimal_symbol)
         return format_amount(Decimal(str(value)), currency)
 
     def _decode_datetime(self, value: CellValue) -> datetime:

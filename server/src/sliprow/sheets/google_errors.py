@@ -78,7 +78,8 @@ def translate_bad_request(message: str) -> ApiError:
         return TabMissingError()
     if re.search("after last (row|column)|grid (size|limits)|doesn't exist|non-frozen", message):
         return OutOfGridError()
-    if re.search("createDeveloperMetadata.*already", message):
+    # The marker is always the first request. Google does not document the rest of this text.
+    if "requests[0].createDeveloperMetadata" in message and "limit" not in message:
         return DuplicateMarkerError()
     if re.search("addSheet.*already exists", message):
         return ConcurrentEditError()

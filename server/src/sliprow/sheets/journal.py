@@ -7,6 +7,7 @@ that the batch may have hit are reported as displaced, and the phone writes them
 from pydantic import BaseModel
 from sqlalchemy import select
 
+from sliprow.errors import ApiError, ErrorCode
 from sliprow.sheets.batch import Batch
 from sliprow.sheets.columns import ID_FIELD
 from sliprow.sheets.google_errors import TabMissingError
@@ -26,17 +27,16 @@ class JournalEntry(BaseModel):
 
 
 def record_batch(spreadsheet: LockedSpreadsheet, batch: Batch) -> None:
-    """Call just before sending `batch`. Insertions overwrite nothing and need no entry."""
-    if not batch.is_insertion_only:
-        entry = JournalEntry(
-            marker_id=spreadsheet.state.marker_id,
-            target=batch.layout.target,
-            sheet_id=batch.layout.sheet_id,
-            column_indexes=batch.layout.header.column_indexes,
-            updated_ids_by_row_index={update.row_index: update.row_id for update in batch.updates},
-            removed_ids=batch.removed_ids,
-        )
-        spreadsheet.state.unverified_batch = entry.model_dump(mode="json")
+    """Call just before sending a batch that overwrites or deletes."""
+    entry = JournalEntry(
+        marker_id=spreadsheet.state.marker_id,
+        target=batch.layout.target,
+        sheet_id=batch.layout.sheet_id,
+        column_indexes=batch.layout.header.column_indexes,
+        updated_ids_by_row_index={update.row_index: update.row_id for update in batch.updates},
+        removed_ids=batch.removed_ids,
+    )
+    spreadsheet.state.unverified_batch = entry.model_dump(mode="json")
 
 
 def mark_batch_verified(spreadsheet: LockedSpreadsheet) -> None:
@@ -54,7 +54,10 @@ def recover_interrupted_write(spreadsheet: LockedSpreadsheet) -> None:
         layout = read_layout(
             spreadsheet.read_ranges, entry.target, entry.sheet_id, entry.column_indexes[ID_FIELD]
         )
-    except TabMissingError:
+    except ApiError as error:
+        # An unusable tab must not block the writes to the other tabs.
+        if not isinstance(error, TabMissingError) and error.code is not ErrorCode.TAB_CONFLICT:
+            raise
         layout = None
     if layout is not None:
         spreadsheet.report_displaced_rows(find_displaced_ids(spreadsheet, entry, layout))

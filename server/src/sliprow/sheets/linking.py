@@ -53,7 +53,7 @@ def link_spreadsheet(
 ) -> SpreadsheetInfo:
     """Make the spreadsheet the account's. After a failure the earlier link stays."""
 
-    def link(client: GoogleClient) -> SpreadsheetInfo:
+    def run(client: GoogleClient) -> SpreadsheetInfo:
         if client.is_trashed(spreadsheet_id):
             raise create_trashed_error()
         with lock_spreadsheet(context, spreadsheet_id) as session:
@@ -63,28 +63,28 @@ def link_spreadsheet(
                 id=spreadsheet_id, marker_id=generate_marker_id(), time_zone=DEFAULT_TIME_ZONE
             )
             session.add(state)
+            # Even after a failure, the link lets the account's deletion find and delete `state`.
+            link = session.merge(
+                SpreadsheetLink(account_id=account.id, spreadsheet_id=spreadsheet_id)
+            )
             spreadsheet = LockedSpreadsheet(client, session, state)
             sheet_ids = prepare_spreadsheet(spreadsheet, metadata, must_try_write=True)
 
-            session.merge(
-                SpreadsheetLink(
-                    account_id=account.id, spreadsheet_id=spreadsheet_id, recreated_targets=[]
-                )
-            )
+            link.recreated_targets = []
             account.spreadsheet_id = spreadsheet_id
             clear_access_lost(account)
             event = SpreadsheetChangedEvent(spreadsheet_id=spreadsheet_id)
             publish_event(session, account.id, event, excluded_session_id=user_session.id)
             return describe_spreadsheet(context, spreadsheet_id, metadata, sheet_ids, [])
 
-    return run_with_client(context, user_session.account, link)
+    return run_with_client(context, user_session.account, run)
 
 
 def check_linked_spreadsheet(context: AppContext, user_session: UserSession) -> SpreadsheetInfo:
     """Check the trash and recreate missing tabs. A healthy spreadsheet is only read."""
     spreadsheet_id = get_linked_spreadsheet_id(user_session.account)
 
-    def check(client: GoogleClient) -> SpreadsheetInfo:
+    def run(client: GoogleClient) -> SpreadsheetInfo:
         is_trashed = client.is_trashed(spreadsheet_id)
         with lock_spreadsheet(context, spreadsheet_id) as session:
             account = reload_active_account(session, user_session.account)
@@ -108,7 +108,7 @@ def check_linked_spreadsheet(context: AppContext, user_session: UserSession) -> 
             )
 
     with notify_on_lost_access(context, user_session.account):
-        return run_with_client(context, user_session.account, check)
+        return run_with_client(context, user_session.account, run)
 
 
 def prepare_spreadsheet(

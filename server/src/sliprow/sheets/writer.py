@@ -116,9 +116,12 @@ class TabWriter:
         return Snapshot(layout, rows)
 
     def _send(self, batch: Batch) -> Row:
-        """Return the header row as the batch found it."""
-        record_batch(self._spreadsheet, batch)
-        header_address = RowAddress(batch.layout.sheet_id, batch.layout.header.row_index)
+        """For insertions alone, return the header row as the batch found it, which saves a read."""
+        header_address = None
+        if batch.is_insertion_only:
+            header_address = RowAddress(batch.layout.sheet_id, batch.layout.header.row_index)
+        else:
+            record_batch(self._spreadsheet, batch)
         try:
             return self._spreadsheet.send_batch(batch.build_requests(), header_address)
         except ApiError as error:
