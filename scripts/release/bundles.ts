@@ -3,15 +3,25 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { runExpo } from './run-expo';
+import { ROOT_DIRECTORY, runExpo } from './run-expo';
 
 const PLATFORMS = ['android', 'ios'] as const;
 
 /** Source paths in a source map start at the repository root. */
 const DEV_SOURCE =
   /^\/(dev|e2e|server|src\/testing)\/|^\/src\/.*__tests__|\/node_modules\/idb-keyval\//;
-const DEV_TEXT =
-  /[\w.]+@example\.com|phoneControls|consent-callback|\/control\/logins|localhost:800\d/g;
+const DEV_TEXTS = ['phoneControls', 'consent-callback', '/control/', 'localhost:800'];
+
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+function readTestLogins(): string[] {
+  const sourcePath = path.join(ROOT_DIRECTORY, 'server/dev/fake_google/consent.py');
+  const testLogins = readFileSync(sourcePath, 'utf8').match(/[\w.]+@example\.com/g);
+  assert(testLogins, `${sourcePath} defines no test login`);
+  return testLogins;
+}
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
@@ -34,9 +44,10 @@ export function checkBundles(outputDirectory: string): void {
 
   for (const platform of PLATFORMS) {
     const bundle = readOutput(fileMetadata[platform].bundle);
-    const sources: string[] = JSON.parse(
+    const sourceMap: IndexSourceMap = JSON.parse(
       readOutput(`${fileMetadata[platform].bundle}.map`),
-    ).sources;
+    );
+    const sources = sourceMap.sections.flatMap((section) => section.map.sources);
 
     assert(
       sources.includes('/src/device/native/index.ts'),
@@ -44,7 +55,7 @@ export function checkBundles(outputDirectory: string): void {
     );
     const devSources = sources.filter((source) => DEV_SOURCE.test(source));
     assert.deepEqual(devSources, [], `${platform}: the bundle includes ${devSources.join(', ')}`);
-    const devTexts = bundle.match(DEV_TEXT) ?? [];
+    const devTexts = [...DEV_TEXTS, ...readTestLogins()].filter((text) => bundle.includes(text));
     assert.deepEqual(devTexts, [], `${platform}: the bundle contains ${devTexts.join(', ')}`);
 
     console.log(
