@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DayHeader, useRefreshControl, type Refresh } from '@/components';
 import { spacing } from '@/design-system';
@@ -49,6 +49,14 @@ export function HistoryList({
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
+  // After a save the user arrives here and expects to see it. A list in use stays where it is.
+  const isFocused = useIsFocused();
+  const newestCaptureId = items.find((item) => item.type === 'capture')?.id;
+  const revealNewestCapture = useEffectEvent(() => {
+    if (!isFocused) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => revealNewestCapture(), [newestCaptureId]);
+
   return (
     <FlashList
       ref={listRef}
@@ -67,7 +75,7 @@ export function HistoryList({
       // By default the list would stay put and hide a newly saved capture above its top edge.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     />
@@ -76,5 +84,5 @@ export function HistoryList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  row: { paddingTop: spacing.sm },
+  row: { paddingVertical: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { selectDrafts } from '@/data/drafts-slice';
 import { selectAccountState, selectCaptures } from '@/data/selectors';
@@ -46,11 +46,10 @@ export function useHistory(): History {
     (state) => state.sync.isRefreshing && selectAccountState(state).lastRefreshAt === null,
   );
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  // Typing stays responsive while a long list is filtered.
-  const appliedFilter = useDeferredValue(filter);
-  const isFiltered = !isFilterEmpty(appliedFilter);
+  const isFiltered = !isFilterEmpty(filter);
 
-  const matches = useMemo(() => filterCaptures(captures, appliedFilter), [captures, appliedFilter]);
+  // Not deferred: FlashList updates its layout during render and breaks if React interrupts one.
+  const matches = useMemo(() => filterCaptures(captures, filter), [captures, filter]);
   const items = useMemo(
     () => [...listDraftItems(isFiltered ? [] : drafts), ...insertDayHeaders(matches)],
     [drafts, isFiltered, matches],

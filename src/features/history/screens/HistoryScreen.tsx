@@ -36,7 +36,7 @@ export function HistoryScreen(): ReactElement {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <Stack style={{ paddingHorizontal: spacing.lg }}>
+      <Stack style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.xs }}>
         <HistoryFilters captures={captures} filter={filter} changeFilter={changeFilter} />
       </Stack>
       <HistoryList
