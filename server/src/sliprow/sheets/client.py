@@ -1,5 +1,6 @@
 """The Sheets and Drive calls. Each is sent exactly once; its errors are typed."""
 
+import threading
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from functools import cache
@@ -61,13 +62,21 @@ class Transport:
         return httplib2.Response({"status": str(response.status_code)}), response.content
 
 
-@cache
+resource_lock = threading.Lock()
+
+
 def get_resource(url: str, api_name: str, version: str, *path: str) -> Any:
-    """Building a resource takes about 100 ms, so each is built once, without credentials."""
-    resource = build(api_name, version, http=Transport(""), client_options={"api_endpoint": url})
-    for name in path:
-        resource = getattr(resource, name)()
-    return resource
+    """Building a resource takes about 100 ms and 20 MB, so concurrent first calls share one."""
+    with resource_lock:
+        return build_resource(url, api_name, version, path)
+
+
+@cache
+def build_resource(url: str, api_name: str, version: str, path: tuple[str, ...]) -> Any:
+    """The resource has no credentials; each call brings its own transport."""
+    if not path:
+        return build(api_name, version, http=Transport(""), client_options={"api_endpoint": url})
+    return getattr(build_resource(url, api_name, version, path[:-1]), path[-1])()
 
 
 def execute_request(request: Any, transport: Transport) -> Json:
