@@ -24,9 +24,10 @@ const ownStack: PlaywrightTestConfig['webServer'] = [
   {
     name: 'app',
     command: [
-      `expo export dev --platform web --output-dir "${EXPORT_DIRECTORY}"`,
+      `expo export --platform web --output-dir "${EXPORT_DIRECTORY}"`,
       `sirv "${EXPORT_DIRECTORY}" --single --quiet --host 127.0.0.1 --port ${PORTS.app}`,
     ].join(' && '),
+    cwd: 'dev',
     port: PORTS.app,
     env: {
       EXPO_OFFLINE: '1',
