@@ -2,6 +2,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from sliprow.extraction.card import parse_card
+from sliprow.extraction.card.parser import MAX_BOX_COUNT
 from sliprow.extraction.fields import REVIEW_THRESHOLD, CardFields
 from tests.extraction.card.drawing import build_boxes, parse_drawing
 from tests.extraction.card.layouts import LAYOUTS
@@ -76,3 +77,7 @@ def test_joins_a_street_and_a_town_at_the_two_ends_of_a_line():
     address = parse_drawing("40 Quarry Avenue                  Tulsa, OK 74103").address
 
     assert address.value == "40 Quarry Avenue, Tulsa, OK 74103"
+
+
+def test_ignores_text_past_what_a_card_can_hold():
+    assert parse_drawing("Terms apply\n" * MAX_BOX_COUNT + "jo@acme.com").emails.value == []

@@ -101,9 +101,8 @@ def _grow_block(seed: Segment, segments: Sequence[Segment]) -> list[Segment]:
 
 def _continues_address(segment: Segment, line: Segment) -> bool:
     """Tell whether `segment` belongs to the same address as its neighbour `line`."""
-    is_heading = segment.text_height > 1.25 * line.text_height and not re.search(
-        r"\d", segment.text
-    )
+    is_larger = segment.text_height > 1.25 * line.text_height
+    is_heading = is_larger and not re.search(r"\d", segment.text)
     if is_heading or measure_height_ratio(segment, line) < 0.6:
         return False
     is_after = _follows_line(segment, line)

@@ -31,6 +31,8 @@ from sliprow.extraction.card.vocabulary import squash_text
 from sliprow.extraction.fields import CardFields, TextField
 from sliprow.extraction.text_box import TextBox
 
+MAX_BOX_COUNT = 120
+"""Several times what a card holds. The cost of comparing neighbours grows with its square."""
 MIN_PERSON_SCORE = 2.5
 """A weaker name is only large text of the right shape, which is more often the company."""
 MIN_COMPANY_SCORE = 3.0
@@ -40,7 +42,7 @@ DOMAIN_COMPANY_SCORE = 0.8
 
 def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardFields:
     """Return the fields of one card. `region` applies where the card names no country."""
-    all_segments = build_segments(boxes)
+    all_segments = build_segments(boxes[:MAX_BOX_COUNT])
     if not all_segments:
         return CardFields()
     emails, segments = find_emails(all_segments)
