@@ -10,10 +10,14 @@ const ORIENTATION_6_SEGMENT = Buffer.from(
 );
 
 function getImageSize(page, name) {
-  return page.getByRole('img', { name, exact: true }).evaluate(async (image) => {
-    await image.decode();
-    return { width: image.naturalWidth, height: image.naturalHeight };
-  });
+  // While the converted image replaces the original, both are in the page.
+  return page
+    .getByRole('img', { name, exact: true })
+    .last()
+    .evaluate(async (image) => {
+      await image.decode();
+      return { width: image.naturalWidth, height: image.naturalHeight };
+    });
 }
 
 test('Acceptance check 1: Receipt capture', async ({ phone, google }) => {
@@ -182,7 +186,7 @@ test('a photo with EXIF orientation 6 is cropped as it was shown', async ({
     Buffer.concat([jpeg.subarray(0, 2), ORIENTATION_6_SEGMENT, jpeg.subarray(2)]),
   );
   await phone.setUp();
-  await phone.press('Business card');
+  await getTile(phone, 'Business card').click();
   await phone.pickFiles(/^Choose from gallery/, [filePath]);
   const { width, height } = await getImageSize(page, 'Photo to crop');
   expect(height).toBeGreaterThan(width);
@@ -194,4 +198,20 @@ test('a photo with EXIF orientation 6 is cropped as it was shown', async ({
   await expect
     .poll(() => getImageSize(page, 'Photo'))
     .toEqual({ width, height: height - Math.round(height * 0.05) });
+});
+
+test('Retake replaces the photo', async ({ phone }) => {
+  await phone.setUp({ cameraSample: 'receipt-cafe.jpg' });
+  await getTile(phone, 'Receipt').click();
+  await phone.press(/^Take photo./);
+  await phone.press('Take photo');
+  await expect(phone.getButton('Use photo')).toBeVisible();
+  await phone.control('updateState', { cameraSample: 'receipt-bakery.jpg' });
+
+  await phone.press('Retake');
+  await phone.press('Take photo');
+  await phone.press('Use photo');
+  await phone.press('Close');
+
+  await expect(phone.getButton(/Ready$/)).toHaveText([/Bäckerei Linde/]);
 });

@@ -85,7 +85,7 @@ export const reviewStrings = {
   image: {
     label: (position: number, count: number) =>
       count === 1 ? 'Photo' : `Photo ${position} of ${count}`,
-    page: (position: number, count: number) => `${position}/${count}`,
+    page: (position: number, count: number) => `${position} of ${count}`,
     nextPage: (position: number, count: number) => `Photo ${position} of ${count}. Show the next`,
     add: 'Add a photo',
     remove: 'Remove this photo',
@@ -123,7 +123,8 @@ export const reviewStrings = {
     sum: (sum: string) => `Items add up to ${sum}.`,
     differs: (sum: string, expectedSum: string, hasTax: boolean) =>
       `Items add up to ${sum}, not ${expectedSum}${hasTax ? ' before tax' : ''}`,
-    canStillSave: 'A tip, fee or missed line can explain it. You can still save.',
+    sumTooLow: 'A tip, fee or missed line can explain it. You can still save.',
+    sumTooHigh: 'Check the total, or look for a discount. You can still save.',
     taxIncluded: 'Tax looks included.',
   },
 

@@ -35,7 +35,7 @@ async function convertImage(
     return true;
   }
   // The server decodes more formats than the phone, so a retry that fails too leaves it to the
-  // server. A cropped image is never sent whole: the user chose to leave the rest out.
+  // server. Not for a cropped image: the server would read the part that the user left out.
   const canServerConvert = image.hasConversionFailed && isFullCrop(image.crop);
   await updateImage(account, draftId, image.fileName, {
     hasConversionFailed: true,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
 import { Text } from '@/design-system';
-import { formatMoney } from '@/domain/money';
+import { compareAmounts, formatMoney } from '@/domain/money';
 import { checkTypedItemSum } from '@/domain/validation';
 import { reviewStrings } from '@/strings/review';
 
@@ -18,13 +18,14 @@ export function ItemSumWarning({
 }): ReactElement | null {
   const check = checkTypedItemSum(values, context);
   if (check?.result !== 'differs') return null;
+  const isSumTooLow = compareAmounts(check.itemSum, check.expectedSum) < 0;
   const itemSum = formatMoney(check.itemSum, values.currency, context.locale);
   const expectedSum = formatMoney(check.expectedSum, values.currency, context.locale);
   return (
     <Banner
       tone="warning"
       title={strings.differs(itemSum, expectedSum, values.tax.trim() !== '')}
-      message={strings.canStillSave}
+      message={isSumTooLow ? strings.sumTooLow : strings.sumTooHigh}
     />
   );
 }
