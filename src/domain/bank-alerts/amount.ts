@@ -11,7 +11,10 @@ import {
 
 /** A longer run of digits is a reference. */
 const MAX_INTEGER_DIGIT_COUNT = 12;
+const TOP_RANK = 4;
 const MAX_UNFORMATTED_DIGIT_COUNT = 8;
+
+const PLAIN_AMOUNT_PATTERN = /^[1-9]\d{0,11}(?:\.\d\d?)?$/;
 
 const AMOUNT_LEAD_TYPES = new Set<TokenType | null>([
   'amount',
@@ -30,6 +33,7 @@ export function resolveCurrency(figure: Figure, homeCurrency: string): string | 
 
 /** Reads "1,234.56", "1.234,56", "1,23,456" and "1 234,5". Null when it is too long for money. */
 export function readAmount(digits: string, currency: string | null): Amount | null {
+  if (PLAIN_AMOUNT_PATTERN.test(digits)) return digits;
   const separatorIndex = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
   const separator = digits.charAt(separatorIndex);
   const head = digits.slice(0, Math.max(separatorIndex, 0));
@@ -58,9 +62,9 @@ function rankFigure(message: Message, figure: Figure): number {
   if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
   // A fee is the amount only when the message reports nothing else.
   if (label === 'fee') return currencies.length > 0 ? 1 : 0;
-  if (currencies.length > 0) return 4;
+  if (currencies.length > 0) return TOP_RANK;
   const hasLead = followsAmountLead(message, figure);
-  if (isFormatted(digits)) return hasLead || figure.sign ? 4 : 3;
+  if (isFormatted(digits)) return hasLead || figure.sign ? TOP_RANK : 3;
   const isShort = digits.length <= MAX_UNFORMATTED_DIGIT_COUNT;
   return isShort && (hasLead || figure.sign) ? 2 : 0;
 }
@@ -88,9 +92,11 @@ export function findAmountFigure(
   let bestIndex = -1;
   let bestRank = 0;
   figures.forEach((figure, index) => {
-    const rank = rankFigure(message, figure);
-    if (rank > bestRank) [bestIndex, bestRank] = [index, rank];
+    const rank = bestRank < TOP_RANK ? rankFigure(message, figure) : 0;
+    if (rank <= bestRank) return;
+    bestIndex = index;
+    bestRank = rank;
   });
-  const best = figures[bestIndex];
+  const best = bestIndex >= 0 ? figures[bestIndex] : undefined;
   return best ? findBilledFigure(message, best, figures[bestIndex + 1], homeCurrency) : null;
 }

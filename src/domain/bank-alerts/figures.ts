@@ -138,9 +138,9 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
   const figures: Figure[] = [];
   let label: FigureLabel | null = null;
   let usedIndex = -1;
-  message.tokens.forEach(({ type }, index) => {
-    if (type === 'word' || type === 'punctuation' || type === 'filler') return;
+  message.tokens.forEach(({ type, isTerm }, index) => {
     if (type !== 'number') {
+      if (!isTerm && label === null) return;
       // A label reaches into the next line only when it ends its own.
       const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
       label = isStale ? null : advanceLabel(label, type);

@@ -6,9 +6,9 @@ const MIN_REFERENCE_LENGTH = 5;
 
 function isAccountNumber(message: Message, index: number, amount: Figure): boolean {
   const type = getTokenType(message, index);
-  if (type === 'masked') return true;
-  if (type !== 'number' || index === amount.index) return false;
+  if ((type !== 'number' && type !== 'masked') || index === amount.index) return false;
   const labelType = getTokenType(message, findPreviousIndex(message, index));
+  if (type === 'masked') return labelType !== 'reference';
   const digits = getTokenText(message, index);
   const isParenthesized = digits.length === 4 && getTokenText(message, index - 1) === '(';
   return (
@@ -27,8 +27,9 @@ export function findAccountLast4(message: Message, amount: Figure): string | nul
 }
 
 export function findReference(message: Message): string | null {
-  for (let index = 0; index < message.tokens.length; index += 1) {
-    if (getTokenType(message, index) !== 'reference') continue;
+  const { tokens } = message;
+  for (let index = 0; index < tokens.length; index += 1) {
+    if (tokens[index]?.type !== 'reference') continue;
     for (let valueIndex = index + 1; valueIndex <= index + 4; valueIndex += 1) {
       const type = getTokenType(message, valueIndex);
       if (type === 'punctuation' || type === 'filler' || type === 'copula') continue;

@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@/domain/money';
 
 import { continuesWord, foldCode, isSpacedLetter } from './characters';
+import { NO_NODE, ROOT_NODE, Trie } from './trie';
 import { type Role, splitPhrases, VOCABULARIES } from './vocabulary';
 import { CURRENCY_MARKS } from './vocabulary/currency-marks';
 
@@ -19,71 +20,62 @@ export interface TermMatch {
   end: number;
 }
 
-interface TrieNode {
-  children: Map<number, TrieNode>;
-  term: Term | null;
-}
-
 const SPACE = 0x20;
 
-function createNode(): TrieNode {
-  return { children: new Map(), term: null };
-}
-
-function insertPhrase(root: TrieNode, phrase: string, term: Term): void {
-  let node = root;
-  for (let index = 0; index < phrase.length; index += 1) {
-    const code = foldCode(phrase.charCodeAt(index));
-    const child = node.children.get(code) ?? createNode();
-    node.children.set(code, child);
-    node = child;
+function buildTrie(): Trie<Term> {
+  const terms = new Trie<Term>();
+  function insertPhrase(
+    phrase: string,
+    role: Term['role'],
+    currencies: string[],
+    requiresUpperCase: boolean,
+  ): void {
+    const codes = Array.from(phrase.replace('*', ''), (character) =>
+      foldCode(character.charCodeAt(0)),
+    );
+    terms.insert(codes, { role, currencies, isStem: phrase.endsWith('*'), requiresUpperCase });
   }
-  node.term ??= term;
-}
 
-function buildTrie(): TrieNode {
-  const root = createNode();
-  const base = { currencies: [], isStem: false, requiresUpperCase: false };
   for (const [role, phraseList] of VOCABULARIES.flatMap((entry) => Object.entries(entry))) {
-    for (const phrase of splitPhrases(phraseList)) {
-      const term = { ...base, role: role as Role, isStem: phrase.endsWith('*') };
-      insertPhrase(root, phrase.replace('*', ''), term);
-    }
+    for (const phrase of splitPhrases(phraseList)) insertPhrase(phrase, role as Role, [], false);
   }
   for (const [codes, markList] of Object.entries(CURRENCY_MARKS)) {
     for (const mark of splitPhrases(markList)) {
-      const requiresUpperCase = /^[a-z]$/.test(mark);
-      const currencies = codes.split(' ');
-      insertPhrase(root, mark, { ...base, role: 'currency', currencies, requiresUpperCase });
+      insertPhrase(mark, 'currency', codes.split(' '), /^[a-z]$/.test(mark));
     }
   }
-  for (const { code } of CURRENCIES) {
-    const currencies = [code];
-    insertPhrase(root, code, { ...base, role: 'currency', currencies, requiresUpperCase: true });
-  }
-  return root;
+  for (const { code } of CURRENCIES) insertPhrase(code, 'currency', [code], true);
+  return terms;
 }
 
 // Built on first use, which keeps it out of the app's start-up.
-let trie: TrieNode | null = null;
+let trie: Trie<Term> | null = null;
 
 function isUpperCaseAscii(code: number): boolean {
   return code >= 0x41 && code <= 0x5a;
 }
 
+function isWordEnd(text: string, index: number): boolean {
+  const code = text.charCodeAt(index);
+  if (index + 1 === text.length || !isSpacedLetter(code)) return true;
+  // "A/cXX7001" runs a label into a masked number.
+  return !continuesWord(code, text.charCodeAt(index + 1)) || text.startsWith('XX', index + 1);
+}
+
 /** Finds the longest phrase that starts at `start` and ends at a word boundary. */
 export function matchTerm(text: string, start: number): TermMatch | null {
-  let node: TrieNode | undefined = (trie ??= buildTrie());
+  const terms = (trie ??= buildTrie());
+  let node = ROOT_NODE;
   let longestTerm: Term | null = null;
   let end = start;
   for (let index = start; index < text.length; index += 1) {
     const code = text.charCodeAt(index);
     if (code === SPACE && text.charCodeAt(index - 1) === SPACE) continue;
-    node = node.children.get(foldCode(code));
-    if (!node) break;
-    const { term } = node;
+    node = terms.getChild(node, foldCode(code));
+    if (node === NO_NODE) break;
+    const term = terms.getValue(node);
     if (!term || (term.requiresUpperCase && !isUpperCaseAscii(code))) continue;
-    if (term.isStem || !isSpacedLetter(code) || !continuesWord(code, text.charCodeAt(index + 1))) {
+    if (term.isStem || isWordEnd(text, index)) {
       longestTerm = term;
       end = index + 1;
     }

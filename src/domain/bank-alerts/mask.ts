@@ -5,9 +5,8 @@ import { tokenize } from './tokenize';
 
 const VISIBLE_CARD_DIGIT_COUNT = 4;
 const CARD_NUMBER_PATTERN =
-  /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}(?:\3\d{4})?|3\d{3}[ -]\d{6}[ -]\d{4,5}|(?:2[2-7]|[3-6]\d)\d{11,17})(?!\d)/g;
-/** Five groups of four are a prepaid meter's token, which the user needs to read. */
-const METER_TOKEN_PATTERN = /^\d{4}(?:[ -]\d{4}){4}$/;
+  /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}|3\d{3}[ -]\d{6}[ -]\d{4,5}|(?:2[2-7]|[3-6]\d)\d{11,17})(?!\d)/g;
+const FURTHER_GROUP_PATTERN = /^[ -]\d{4}/;
 
 function passesLuhnCheck(digits: string): boolean {
   const sum = Array.from(digits, Number)
@@ -17,18 +16,20 @@ function passesLuhnCheck(digits: string): boolean {
   return sum % 10 === 0;
 }
 
-/** A number grouped like a card is one. Ungrouped digits must pass the check digit as well. */
+/**
+ * A number grouped like a card is one. Ungrouped digits must pass the check digit, and so must
+ * groups that continue, since a prepaid meter's token has five and the user needs to read it.
+ */
 function findCardSpans(text: string): Span[] {
   return Array.from(text.matchAll(CARD_NUMBER_PATTERN)).flatMap((match) => {
     const [, prefix = '', cardNumber = ''] = match;
-    if (/^\d+$/.test(cardNumber) && !passesLuhnCheck(cardNumber)) return [];
-    if (
-      METER_TOKEN_PATTERN.test(cardNumber) &&
-      !passesLuhnCheck(cardNumber.replace(/\D/g, '').slice(0, 16))
-    )
-      return [];
     const start = match.index + prefix.length;
-    return [{ start, end: start + cardNumber.length - VISIBLE_CARD_DIGIT_COUNT }];
+    const end = start + cardNumber.length;
+    const digits = cardNumber.replace(/\D/g, '');
+    const isDoubtful =
+      digits === cardNumber || FURTHER_GROUP_PATTERN.test(text.slice(end, end + 5));
+    if (isDoubtful && !passesLuhnCheck(digits)) return [];
+    return [{ start, end: end - VISIBLE_CARD_DIGIT_COUNT }];
   });
 }
 

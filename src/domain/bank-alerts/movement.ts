@@ -7,13 +7,13 @@ export type Direction = 'debit' | 'credit';
 export type AlertKind =
   'payment' | 'refund' | 'deposit' | 'withdrawal' | 'cardBill' | 'ownTransfer';
 
-/** The types of token in a part of a message, and where each first occurs. */
+/** The roles of the terms in a part of a message, and where each first occurs. */
 export class TypeIndex {
   private readonly firstIndexes = new Map<TokenType, number>();
 
-  /** Call in ascending order of `index`. */
+  /** Call in descending order of `index`. */
   add(type: TokenType, index: number): void {
-    if (!this.firstIndexes.has(type)) this.firstIndexes.set(type, index);
+    this.firstIndexes.set(type, index);
   }
 
   has(type: TokenType): boolean {
@@ -42,23 +42,20 @@ export function findFooterIndex({ tokens }: Message, amount: Figure): number {
   return tokens.length;
 }
 
-/** Indexes the tokens before the footer, except those of `name`. */
+/** Indexes the terms before the footer, except those of `name`. */
 export function indexTokenTypes(
-  message: Message,
-  figures: readonly Figure[],
+  { tokens }: Message,
+  balance: Figure | undefined,
   footerIndex: number,
   name: NameMatch | null,
 ): TypeIndex {
   const types = new TypeIndex();
-  for (let index = 0; index < footerIndex; index += 1) {
-    const type = getTokenType(message, index);
-    if (!type || type === 'word' || type === 'punctuation' || type === 'filler') continue;
-    if (name && index >= name.startIndex && index < name.endIndex) continue;
-    // The "Cr" of "Bal 500.00 Cr" describes the balance.
-    const isBalanceSuffix =
-      type === 'incoming' &&
-      figures.some(({ label, lastIndex }) => label === 'balance' && lastIndex === index - 1);
-    if (!isBalanceSuffix) types.add(type, index);
+  // The "Cr" of "Bal 500.00 Cr" describes the balance.
+  const balanceSuffixIndex = (balance?.lastIndex ?? -2) + 1;
+  for (let index = footerIndex - 1; index >= 0; index -= 1) {
+    const token = tokens[index];
+    if (!token?.isTerm || (name && index >= name.startIndex && index < name.endIndex)) continue;
+    if (index !== balanceSuffixIndex || token.type !== 'incoming') types.add(token.type, index);
   }
   return types;
 }
@@ -94,7 +91,7 @@ function readNounDirection(types: TypeIndex): Direction | null {
   if (types.precedes('incoming', 'outgoing')) return 'credit';
   if (types.has('outgoing')) return 'debit';
   if (types.has('movement')) return isToUser ? 'credit' : 'debit';
-  if (types.has('cardBill')) return 'credit';
+  if (types.has('cardBill')) return types.has('at') || types.has('fromUser') ? 'debit' : 'credit';
   const namesAccount = types.has('card') || types.has('account');
   const namesPlace = types.has('at') || types.has('merchantLabel');
   return types.has('cash') || types.has('ownTransfer') || (namesAccount && namesPlace)
@@ -124,13 +121,26 @@ export function isTransferFromPayer(message: Message, types: TypeIndex, name: Na
   return !hasDirection && isTransfer && !types.has('to') && leadDistance > 0 && leadDistance <= 2;
 }
 
-/** `mentionsCash` covers the name too, which for a withdrawal is often "ATM HIGH STREET". */
-export function findKind(direction: Direction, types: TypeIndex, mentionsCash: boolean): AlertKind {
+export interface KindEvidence {
+  direction: Direction;
+  types: TypeIndex;
+  hasMerchant: boolean;
+  /** In the name too, which for a withdrawal is often "ATM HIGH STREET". */
+  mentionsCash: boolean;
+}
+
+export function findKind({ direction, types, hasMerchant, mentionsCash }: KindEvidence): AlertKind {
   if (isRefund(types)) return 'refund';
   if (types.has('ownTransfer')) return 'ownTransfer';
-  if (types.has('cardBill')) return 'cardBill';
-  if (direction === 'debit') return mentionsCash ? 'withdrawal' : 'payment';
+  if (direction === 'debit') {
+    if (mentionsCash) return 'withdrawal';
+    // "Credit card payment at KITE" is a purchase.
+    return types.has('cardBill') && !(hasMerchant && types.has('at')) ? 'cardBill' : 'payment';
+  }
   if (mentionsCash) return 'ownTransfer';
-  // A payment that arrives on a card repays it.
-  return types.has('card') && types.has('outgoing') ? 'cardBill' : 'deposit';
+  // Money that arrives on a credit card repays it, unless it comes from a shop.
+  const isPayment = types.has('outgoing');
+  if (types.has('cardBill'))
+    return hasMerchant && !isPayment && types.has('by') ? 'refund' : 'cardBill';
+  return types.has('card') && isPayment ? 'cardBill' : 'deposit';
 }

@@ -11,11 +11,12 @@ export interface NameMatch {
   isAddress: boolean;
   /** Some of its words are also in the vocabulary. */
   hasTerms: boolean;
+  hasUnknownWord: boolean;
 }
 
 const MAX_NAME_TOKEN_COUNT = 24;
 
-export const PREPOSITION_TYPES = new Set<TokenType | null>(['at', 'to', 'from', 'by', 'for', 'of']);
+const PREPOSITION_TYPES = new Set<TokenType | null>(['at', 'to', 'from', 'by', 'for', 'of']);
 const UNKNOWN_WORD_TYPES = new Set<TokenType | null>(['word', 'identifier', 'address']);
 /** Tokens that end a name even when they are attached to it. */
 const HARD_BOUNDARY_TYPES = new Set<TokenType | null>([
@@ -48,7 +49,7 @@ const BOUNDARY_TYPES = new Set<TokenType | null>([
 const JOINING_CHARACTERS = '.*/-_#&';
 
 /** True when no space separates the tokens at `index - 1` and `index`. */
-export function isAttached({ tokens }: Message, index: number): boolean {
+function isAttached({ tokens }: Message, index: number): boolean {
   return index > 0 && index < tokens.length && tokens[index - 1]?.end === tokens[index]?.start;
 }
 
@@ -72,22 +73,21 @@ function continuesName(message: Message, index: number): boolean {
   }
   if (isAttached(message, index) && type !== 'date') {
     const isJoined = JOINING_CHARACTERS.includes(text.charAt(start - 1)) || type === 'masked';
-    if (isJoined) return type !== 'contact' && (type !== 'filler' || text[start - 1] !== '.');
+    // A full stop without a space may still end the sentence: "KITE.Avl Bal".
+    const startsSentence =
+      text[start - 1] === '.' && (type === 'filler' || BOUNDARY_TYPES.has(type));
+    if (isJoined) return type !== 'contact' && !startsSentence;
   }
   if (BOUNDARY_TYPES.has(type)) return false;
   // "Café de Flore" and "Marks and Spencer" go on after the small word.
   return isCapitalized(message, type === 'of' ? index + 1 : index);
 }
 
-/**
- * Reads the name that starts at `startIndex`. Unless `isExplicit`, it must contain a word that the
- * vocabulary lacks.
- */
+/** Reads the name that starts at `startIndex`. */
 export function readName(
   message: Message,
   startIndex: number,
   moneyIndexes: ReadonlySet<number>,
-  isExplicit: boolean,
 ): NameMatch | null {
   let endIndex = startIndex;
   let hasUnknownWord = false;
@@ -96,17 +96,16 @@ export function readName(
     if (moneyIndexes.has(index) || !continuesName(message, index)) break;
     const type = getTokenType(message, index);
     // After a comma, a label or a lower-case word starts the next clause.
-    const isAfterComma = getTokenText(message, index - 1) === ',';
-    if (isAfterComma && index > startIndex && !(type === 'word' && isCapitalized(message, index)))
-      break;
+    const isAfterComma = index > startIndex && getTokenText(message, index - 1) === ',';
+    if (isAfterComma && !(type === 'word' && isCapitalized(message, index))) break;
     hasUnknownWord ||= UNKNOWN_WORD_TYPES.has(type);
-    hasTerms ||= !UNKNOWN_WORD_TYPES.has(type) && type !== 'punctuation' && type !== 'number';
+    hasTerms ||= message.tokens[index]?.isTerm ?? false;
     const isTrailer = type === 'punctuation' || type === 'filler' || type === 'contact';
     if (!isTrailer && !PREPOSITION_TYPES.has(type)) endIndex = index + 1;
   }
-  if (endIndex === startIndex || !(hasUnknownWord || isExplicit)) return null;
+  if (endIndex === startIndex) return null;
   const { text, tokens } = message;
   const name = cleanMerchantName(text.slice(tokens[startIndex]?.start, tokens[endIndex - 1]?.end));
   const isAddress = getTokenType(message, startIndex) === 'address';
-  return name === null ? null : { name, startIndex, endIndex, isAddress, hasTerms };
+  return name === null ? null : { name, startIndex, endIndex, isAddress, hasTerms, hasUnknownWord };
 }

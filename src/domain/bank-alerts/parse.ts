@@ -8,6 +8,7 @@ import { isCodeMessage } from './codes';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
 import { findMerchant } from './merchant';
+import { nameCashMachine } from './merchant-name';
 import {
   type AlertKind,
   type Direction,
@@ -43,7 +44,19 @@ export interface BankAlert {
 /** More than ten concatenated SMS parts. Longer text is not an alert and is refused unread. */
 export const MAX_ALERT_LENGTH = 2000;
 
+const TIME_PATTERN = /\d:\d\d/;
+
 const currenciesByRegion: Readonly<Record<string, string | undefined>> = countryToCurrency;
+
+function chooseCurrency(
+  amount: Figure,
+  balance: Figure | undefined,
+  homeCurrency: string,
+): string | null {
+  const printedCurrency =
+    resolveCurrency(amount, homeCurrency) ?? (balance && resolveCurrency(balance, homeCurrency));
+  return printedCurrency ?? (homeCurrency || null);
+}
 
 function readBalance(figure: Figure | undefined, currency: string | null): Amount | null {
   const balance = figure ? readAmount(figure.digits, figure.currencies[0] ?? currency) : null;
@@ -56,51 +69,55 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const homeCurrency = currenciesByRegion[region?.toUpperCase() ?? ''] ?? '';
   const message = tokenize(normalizeText(body));
   const figures = findFigures(message, homeCurrency);
-  const amountFigure = findAmountFigure(message, figures, homeCurrency);
-  if (!amountFigure) return null;
-  const balanceFigure = figures.find(({ label }) => label === 'balance');
-  if (isCodeMessage(message, figures, balanceFigure !== undefined)) return null;
+  const amount = findAmountFigure(message, figures, homeCurrency);
+  const balance = figures.find(({ label }) => label === 'balance');
+  if (!amount || isCodeMessage(message, figures, balance !== undefined)) return null;
 
-  const footerIndex = findFooterIndex(message, amountFigure);
-  const allTypes = indexTokenTypes(message, figures, footerIndex, null);
-  const likelyDirection = findDirection(message, amountFigure, allTypes);
+  const footerIndex = findFooterIndex(message, amount);
+  const allTypes = indexTokenTypes(message, balance, footerIndex, null);
+  const likelyDirection = findDirection(message, amount, allTypes);
   if (!likelyDirection) return null;
 
-  const query = { amount: amountFigure, figures, footerIndex, direction: likelyDirection };
-  const merchant = findMerchant(message, query);
-  // A shop called "Discount Mart" makes no promotion, and "Refund Services" no refund.
-  const types = merchant?.hasTerms
-    ? indexTokenTypes(message, figures, footerIndex, merchant)
-    : allTypes;
-  const direction =
-    merchant && isTransferFromPayer(message, types, merchant)
-      ? 'credit'
-      : (findDirection(message, amountFigure, types) ?? likelyDirection);
-  const accountLast4 = findAccountLast4(message, amountFigure);
+  const merchant = findMerchant(
+    { message, amount, footerIndex, direction: likelyDirection },
+    figures,
+  );
+  const accountLast4 = findAccountLast4(message, amount);
   const reference = findReference(message);
-  const isCompleted = reportsCompletedTransaction(message, {
-    amount: amountFigure,
-    types,
-    hasBankDetail: Boolean(accountLast4 ?? reference ?? balanceFigure),
-    hasMerchant: merchant !== null,
-    sender,
-  });
-  if (!isCompleted) return null;
+  const hasBankDetail = Boolean(accountLast4 ?? reference ?? balance);
+  const hasTime = TIME_PATTERN.test(message.text);
+  // A shop called "Discount Mart" makes no promotion, and "Refund Services" no refund.
+  const hidesTerms =
+    merchant?.match.hasTerms &&
+    (merchant.isIntroduced || (hasTime && merchant.match.hasUnknownWord));
+  const types = hidesTerms
+    ? indexTokenTypes(message, balance, footerIndex, merchant.match)
+    : allTypes;
+  const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender };
+  if (!reportsCompletedTransaction(message, evidence)) return null;
 
-  const currency =
-    resolveCurrency(amountFigure, homeCurrency) ??
-    (balanceFigure && resolveCurrency(balanceFigure, homeCurrency)) ??
-    (homeCurrency || null);
-  const amount = readAmount(amountFigure.digits, currency);
-  if (amount === null) return null;
+  const currency = chooseCurrency(amount, balance, homeCurrency);
+  const value = readAmount(amount.digits, currency);
+  if (value === null) return null;
+  const direction =
+    merchant && isTransferFromPayer(message, types, merchant.match)
+      ? 'credit'
+      : (findDirection(message, amount, types) ?? likelyDirection);
+  const name = merchant?.match.name ?? null;
+  const kind = findKind({
+    direction,
+    types,
+    hasMerchant: name !== null,
+    mentionsCash: allTypes.has('cash'),
+  });
   return {
-    amount,
+    amount: value,
     currency,
     direction,
-    kind: findKind(direction, types, allTypes.has('cash')),
-    merchant: merchant?.name ?? null,
+    kind,
+    merchant: kind === 'withdrawal' && /\bATM\b/i.test(body) ? nameCashMachine(name) : name,
     accountLast4,
-    balance: readBalance(balanceFigure, currency),
+    balance: readBalance(balance, currency),
     reference,
   };
 }

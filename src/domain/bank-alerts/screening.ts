@@ -1,13 +1,16 @@
 import type { Figure } from './figures';
+import type { Merchant } from './merchant';
 import type { TypeIndex } from './movement';
-import type { Message } from './tokenize';
+import { getTokenText, type Message } from './tokenize';
 
 export interface Evidence {
   amount: Figure;
   types: TypeIndex;
   /** The message names an account, a balance or a reference, as advertisements and people do not. */
   hasBankDetail: boolean;
-  hasMerchant: boolean;
+  merchant: Merchant | null;
+  /** It states a time of day, as notices and bills do not. */
+  hasTime: boolean;
   sender: string;
 }
 
@@ -35,45 +38,55 @@ function isFailure({ types }: Evidence): boolean {
   return types.has('failure') && (!isReturned || types.has('future'));
 }
 
-function isFuture(message: Message, { amount, types }: Evidence): boolean {
+function isFuture(message: Message, { amount, types, hasTime }: Evidence): boolean {
   const futureIndex = types.findFirst('future');
   if (futureIndex === Infinity || findVerbIndex(types) < futureIndex) return false;
   // A purchase alert may go on to say when the card's bill is due.
-  const isPurchase = types.precedes('success', 'future') || types.precedes('at', 'future');
+  const isPurchase =
+    types.precedes('success', 'future') ||
+    types.precedes('at', 'future') ||
+    (hasTime && types.precedes('balance', 'future'));
   return !(isPurchase && isInLaterSentence(message, amount, futureIndex));
 }
 
 function isPromotion(
   message: Message,
-  { amount, types, hasBankDetail, hasMerchant }: Evidence,
+  { amount, types, hasBankDetail, merchant }: Evidence,
 ): boolean {
   const promotionIndex = types.findFirst('promotion');
   if (promotionIndex === Infinity) return false;
-  const completionIndex = Math.min(findVerbIndex(types), types.findFirst('success'));
-  if (hasBankDetail)
-    return completionIndex === Infinity && !isInLaterSentence(message, amount, promotionIndex);
+  // "Get $20", "you can transfer $500".
+  if (promotionIndex < amount.index && promotionIndex >= amount.firstIndex - 2) return true;
+  const isAppended = isInLaterSentence(message, amount, promotionIndex);
+  if (hasBankDetail) {
+    const isCompleted = findVerbIndex(types) < Infinity || types.has('success');
+    return !isCompleted && !isAppended;
+  }
   // Banks append advertisements to real payments; advertisers announce credits that never came.
-  const isPayment = hasMerchant && types.precedes('debited', 'promotion');
-  return !(isPayment && isInLaterSentence(message, amount, promotionIndex));
+  return !(isAppended && merchant?.isIntroduced && types.precedes('debited', 'promotion'));
 }
 
-function lacksEvidence({ amount, types, hasBankDetail, hasMerchant, sender }: Evidence): boolean {
-  if (types.has('conversation')) return true;
+function lacksEvidence(message: Message, evidence: Evidence): boolean {
+  const { amount, types, hasBankDetail, hasTime, merchant, sender } = evidence;
   const hasVerb = findVerbIndex(types) < Infinity;
   if (amount.label === 'fee' && !hasVerb) return true;
   if (hasBankDetail) return false;
   const namesAccount = types.has('account') || types.has('card');
-  if (PERSONAL_NUMBER_PATTERN.test(sender) && !namesAccount) return true;
-  if (namesAccount || types.has('success') || types.has('amount')) return false;
-  return amount.currencies.length === 0 || (!hasVerb && !hasMerchant);
+  if (!namesAccount && PERSONAL_NUMBER_PATTERN.test(sender)) return true;
+  const isField = amount.label === 'amount' && getTokenText(message, amount.firstIndex - 1) === ':';
+  if (isField || types.has('success')) return false;
+  if (amount.currencies.length === 0 && !namesAccount) return true;
+  // A noun such as "payment" also appears in bills and offers.
+  return !hasVerb && !merchant?.isIntroduced && !(hasTime && (namesAccount || merchant !== null));
 }
 
 /** False for declined and scheduled payments, reminders, promotions and personal messages. */
 export function reportsCompletedTransaction(message: Message, evidence: Evidence): boolean {
   return !(
+    evidence.types.has('exclusion') ||
     isFailure(evidence) ||
     isFuture(message, evidence) ||
     isPromotion(message, evidence) ||
-    lacksEvidence(evidence)
+    lacksEvidence(message, evidence)
   );
 }

@@ -1,4 +1,10 @@
-import { continuesWord, isDigit, isSpacedLetter, isUnspacedLetter } from './characters';
+import {
+  continuesWord,
+  isDigit,
+  isSpacedLetter,
+  isUnspacedLetter,
+  MASK_CHARACTER,
+} from './characters';
 import { matchTerm } from './lexicon';
 import type { Role } from './vocabulary';
 
@@ -25,6 +31,8 @@ export interface Token {
   type: TokenType;
   start: number;
   end: number;
+  /** It was found in the vocabulary. */
+  isTerm: boolean;
   /** For a currency token, the ISO codes that it can stand for. */
   currencies: readonly string[];
 }
@@ -35,7 +43,10 @@ export interface Message {
   tokens: readonly Token[];
 }
 
-const MASK_START_CODES = new Set(Array.from('xX*•#.', (character) => character.charCodeAt(0)));
+const SPACE = 0x20;
+const COLON = 0x3a;
+const FULL_STOP = 0x2e;
+const UNDERSCORE = 0x5f;
 const NO_CURRENCIES: readonly string[] = [];
 
 // All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
@@ -47,11 +58,11 @@ const MONTH_FIRST_DATE_PATTERN =
   /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\.? \d\d?(?:, \d{4})?(?![\d.]\d)/iy;
 const MASKED_PATTERN =
   /(?:\d[\d-]{0,15})?(?:[x*•#]|\.{2,4}(?=\d{3}))(?:[x*•#\d]|[-.](?=[x*•]|\d{1,4}(?![\d.,/-]))){1,32}(?![a-z])/iy;
-const URL_PATTERN = /(?:https?:\/\/|bit\.ly\/)\S{1,300}/iy;
+const URL_PATTERN = /https?:\/\/\S{1,300}/iy;
 const ADDRESS_PATTERN =
-  /[a-z\d][\w.-]{0,48}@[a-z][a-z\d]{1,24}|(?:www\.)?[a-z\d][a-z\d-]{1,40}\.(?:com|net|org|io|co|in|ae|sa|ru|de|fr)(?:\.[a-z]{2})?\b/iy;
+  /[a-z\d][\w.-]{0,48}@[a-z][a-z\d]{1,24}|(?:www\.)?[a-z\d][a-z\d-]{1,40}\.(?:com|net|org|io|co|ly|in|ae|sa|ru|de|fr)(?:\.[a-z]{2})?\b/iy;
 /** Characters after a word that can continue it into an address or a URL. */
-const ADDRESS_CHARACTERS = '.@:-_';
+const ADDRESS_CODES = Array.from('.@:-', (character) => character.charCodeAt(0));
 
 /** A full stop after an initial or a title, as in "M. K. Stores", with four characters before it. */
 const INITIALS_PATTERN = /^(?:.. [A-Z]|. M[RrSs]| M[Rr][Ss])\. [A-Z]/;
@@ -67,7 +78,7 @@ const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
 ]);
 
 function createToken(type: TokenType, start: number, end: number): Token {
-  return { type, start, end, currencies: NO_CURRENCIES };
+  return { type, start, end, isTerm: false, currencies: NO_CURRENCIES };
 }
 
 function matchPattern(pattern: RegExp, type: TokenType, text: string, start: number): Token | null {
@@ -80,7 +91,7 @@ function skipAlphanumerics(text: string, start: number): number {
   let end = start;
   for (; end < text.length; end += 1) {
     const code = text.charCodeAt(end);
-    if (!isDigit(code) && !continuesWord(firstCode, code)) break;
+    if (!isDigit(code) && !continuesWord(firstCode, code) && code !== UNDERSCORE) break;
   }
   return end;
 }
@@ -88,17 +99,13 @@ function skipAlphanumerics(text: string, start: number): number {
 /** Extends `token` when it is only the first part of a URL or an address. */
 function extendToAddress(text: string, token: Token): Token {
   const { start, end } = token;
-  if (
-    end + 1 >= text.length ||
-    text[end + 1] === ' ' ||
-    !ADDRESS_CHARACTERS.includes(text.charAt(end))
-  )
+  if (end + 1 >= text.length) return token;
+  const code = text.charCodeAt(end);
+  if (code === SPACE || !ADDRESS_CODES.includes(code) || text.charCodeAt(end + 1) <= SPACE)
     return token;
-  return (
-    matchPattern(URL_PATTERN, 'url', text, start) ??
-    matchPattern(ADDRESS_PATTERN, 'address', text, start) ??
-    token
-  );
+  return code === COLON
+    ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)
+    : (matchPattern(ADDRESS_PATTERN, 'address', text, start) ?? token);
 }
 
 function readNumeric(text: string, start: number): Token {
@@ -124,11 +131,13 @@ function readTerm(text: string, start: number): Token | null {
   const match = matchTerm(text, start);
   if (!match) return null;
   const { role, currencies } = match.term;
-  const isShortPrefix = match.end - start < 3 && isDigit(text.charCodeAt(match.end));
-  const isLatin = text.charCodeAt(start) < 0x80 && isSpacedLetter(text.charCodeAt(start));
-  if (isShortPrefix && isLatin && role !== 'currency') return null;
-  const hasFullStop = text[match.end] === '.' && ABBREVIATED_TYPES.has(role);
-  return { type: role, start, end: match.end + Number(hasFullStop), currencies };
+  const nextCode = match.end < text.length ? text.charCodeAt(match.end) : SPACE;
+  // The "A" of "A7K9" is no word.
+  const isShortPrefix =
+    isDigit(nextCode) && match.end - start < 3 && /[a-z]/i.test(text.charAt(start));
+  if (isShortPrefix && role !== 'currency') return null;
+  const hasFullStop = nextCode === FULL_STOP && ABBREVIATED_TYPES.has(role);
+  return { type: role, start, end: match.end + Number(hasFullStop), isTerm: true, currencies };
 }
 
 function readUnspacedWord(text: string, start: number): Token {
@@ -150,15 +159,26 @@ function readPunctuation(text: string, start: number): Token {
   const isTerminator = character === '.' || character === '!' || character === '?';
   const isSentenceEnd =
     isTerminator &&
-    !(text.charCodeAt(start + 1) > 0x20) &&
+    !(text.charCodeAt(start + 1) > SPACE) &&
     !INITIALS_PATTERN.test(text.slice(Math.max(0, start - 4), start + 3));
   return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
+}
+
+function canStartMask(character: string | undefined): boolean {
+  return (
+    character === 'X' ||
+    character === 'x' ||
+    character === '*' ||
+    character === '#' ||
+    character === '.' ||
+    character === MASK_CHARACTER
+  );
 }
 
 function readToken(text: string, start: number): Token {
   const code = text.charCodeAt(start);
   if (isDigit(code)) return readNumeric(text, start);
-  const masked = MASK_START_CODES.has(code)
+  const masked = canStartMask(text[start])
     ? matchPattern(MASKED_PATTERN, 'masked', text, start)
     : null;
   const token = masked ?? readTerm(text, start);
@@ -172,7 +192,7 @@ export function tokenize(text: string): Message {
   const tokens: Token[] = [];
   let index = 0;
   while (index < text.length) {
-    if (text.charCodeAt(index) === 0x20) {
+    if (text.charCodeAt(index) === SPACE) {
       index += 1;
     } else {
       const token = extendToAddress(text, readToken(text, index));

@@ -4,7 +4,7 @@ import type { RowValues } from '@/api';
 import { getSyncSettings, type RecordWriter } from '@/data/database';
 import { type EntryLookup, getSourceIds, getTransaction } from '@/domain/account-book';
 
-import { enqueueAppend, enqueueClear, enqueueUpdate } from '../outbox/enqueue';
+import { enqueueAppend, enqueueClear, enqueueNewRow, enqueueUpdate } from '../outbox/enqueue';
 
 export type TransactionRow = RowValues['Transactions'];
 
@@ -37,7 +37,8 @@ function setHasRow(writer: RecordWriter, id: string, hasRow: boolean): void {
 export function enqueueTransaction(writer: RecordWriter, id: string): void {
   const row = getRow(writer.getCollection('bookEntries'), id);
   if (!row || !getSyncSettings(writer).accountBookEnabled) return;
-  enqueueAppend(writer, 'Transactions', id, row);
+  const enqueueRow = writer.get('bookEntries', id)?.hasRow ? enqueueAppend : enqueueNewRow;
+  enqueueRow(writer, 'Transactions', id, row);
   setHasRow(writer, id, true);
 }
 

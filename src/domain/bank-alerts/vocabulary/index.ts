@@ -1,4 +1,5 @@
 import { arabic } from './arabic';
+import { czech } from './czech';
 import { english } from './english';
 import { french } from './french';
 import { german } from './german';
@@ -28,6 +29,7 @@ export const VOCABULARIES: readonly Vocabulary[] = [
   russian,
   swahili,
   turkish,
+  czech,
 ];
 
 export function splitPhrases(phraseList: string): string[] {

@@ -31,7 +31,8 @@ export type Role =
   | 'failure'
   | 'future'
   | 'promotion'
-  | 'conversation'
+  /** Rules a message out wherever it stands: chat, and notices in languages without tense. */
+  | 'exclusion'
   /** Starts of a footer: "if this was not you", "never share", "call". */
   | 'warning'
   | 'contact'
@@ -47,6 +48,8 @@ export type Role =
   | 'fromUser'
   /** "is", which links a label to its value. */
   | 'copula'
+  /** Words such as "online", which can be part of a name but do not make one. */
+  | 'qualifier'
   /** Words that are never part of a name, and phrases that shadow a shorter phrase. */
   | 'filler';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, DateField, Dialog, FormScreen, Header, Input, SectionLabel } from '@/components';
-import { Card, Inline, Stack, Text } from '@/design-system';
+import { Card, Inline, Stack, Text, useTheme } from '@/design-system';
 import type { Transaction } from '@/domain/account-book';
 import { useGoBack, useLocaleTag } from '@/hooks';
 import { spendingStrings } from '@/strings/spending';
@@ -40,6 +40,7 @@ function Preview({ transaction }: { transaction: Transaction }): ReactElement {
 export function PasteMessageScreen(): ReactElement {
   const model = usePasteMessage();
   const goBack = useGoBack();
+  const { fontScale } = useTheme();
 
   return (
     <FormScreen
@@ -55,7 +56,7 @@ export function PasteMessageScreen(): ReactElement {
         multiline
         autoCorrect={false}
         onChangeText={model.setText}
-        style={{ minHeight: MESSAGE_FIELD_HEIGHT }}
+        style={{ minHeight: MESSAGE_FIELD_HEIGHT * fontScale }}
       />
       {model.preview ? (
         <Preview transaction={model.preview} />

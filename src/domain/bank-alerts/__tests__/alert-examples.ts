@@ -1,0 +1,358 @@
+/** Invented messages: region, body, and the expected "amount currency direction merchant". */
+export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] = [
+  // United States and United Kingdom
+  [
+    'US',
+    'Harbor Bank: You made a $42.10 transaction with KITE BOOKS on Jan 5, 2027 at 1:56 PM ET.',
+    '42.10 USD debit KITE BOOKS',
+  ],
+  [
+    'US',
+    'A charge of $9.99 at LUMEN.COM on your card ending in 4410 exceeds your $1.00 alert limit.',
+    '9.99 USD debit LUMEN.COM',
+  ],
+  [
+    'US',
+    'Alert: A purchase larger than $20.00 was made. $64.20 at NORTHSIDE FUEL, card 4410.',
+    '64.20 USD debit NORTHSIDE FUEL',
+  ],
+  [
+    'US',
+    'Heads up. We processed a debit card withdrawal: $25.00 at Elm Grocer. Acct CK0412 has a $310.12 bal (1/05/27 9:02 AM ET).',
+    '25.00 USD debit Elm Grocer',
+  ],
+  [
+    'US',
+    'Transaction for $3.26 was approved on debit card 4410 at Fern Coffee at 08:19 PM EDT on 01/05/27. Txt STOP to opt-out.',
+    '3.26 USD debit Fern Coffee',
+  ],
+  [
+    'US',
+    'Card Alert: A transaction of $25.00 at WWW.KITE.COM on January 5, 2027. No action needed. Text STOP to end',
+    '25.00 USD debit WWW.KITE.COM',
+  ],
+  ['US', 'Maya Okafor sent you $35.00. It is now in your account.', '35.00 USD credit Maya Okafor'],
+  [
+    'US',
+    'A direct deposit of $2,150.00 from NORTHLIGHT posted to account ending 7001.',
+    '2150.00 USD credit NORTHLIGHT',
+  ],
+  ['US', 'PIN purchase of $20.00 approved at MART 1234 on card 4410', '20.00 USD debit MART 1234'],
+  ['US', 'You spent $12.00 at DISCOUNT DEPOT', '12.00 USD debit DISCOUNT DEPOT'],
+  ['US', 'You spent $12.00 at Refund Services', '12.00 USD debit Refund Services'],
+  [
+    'US',
+    'You paid $8.50 to Fern Coffee. Earn 5% back when you shop online!',
+    '8.50 USD debit Fern Coffee',
+  ],
+  ['CA', 'Purchase of $15.75 made with card ****4410 at MAPLE DELI.', '15.75 CAD debit MAPLE DELI'],
+  [
+    'GB',
+    'You spent £7.20 at Birch and Bean. You have £120.00 left to spend.',
+    '7.20 GBP debit Birch and Bean',
+  ],
+  [
+    'GB',
+    '£250.00 has been paid into your account ending 7001 from J SMITH.',
+    '250.00 GBP credit J SMITH',
+  ],
+  // India and its neighbours
+  [
+    'IN',
+    'Sent Rs.1,23,456.00\nFrom Lotus Bank A/C *7001\nTo RAVI TRADERS\nOn 05/01/27\nRef 500112233445\nNot You?\nCall 18001000000',
+    '123456.00 INR debit RAVI TRADERS',
+  ],
+  [
+    'IN',
+    'Dear UPI user A/C X7001 debited by 150.0 on date 05Jan27 trf to ANITA STORES Refno 500112233445. If not u? call 1800100000',
+    '150.0 INR debit ANITA STORES',
+  ],
+  [
+    'IN',
+    'INR 499.00 debited\nA/c no. XX7001\n05-01-27, 10:15:02\nUPI/P2M/500112233445/CHAI POINT\nNot you? SMS BLOCK to 9100000000',
+    '499.00 INR debit CHAI POINT',
+  ],
+  [
+    'IN',
+    'Spent INR 780\nLotus Bank Card no. XX4410\n05-01-27 19:20:11 IST\nSPICE HUT\nAvl Limit: INR 52,000.50\nNot you? SMS BLOCK 4410',
+    '780 INR debit SPICE HUT',
+  ],
+  [
+    'IN',
+    'Lotus Bank Acct XX701 debited for Rs 240.00 on 05-Jan-27; MEERA RAO credited. UPI:500112233445. Call 18001000 for dispute.',
+    '240.00 INR debit MEERA RAO',
+  ],
+  [
+    'IN',
+    'Rs.500.00 Dr. from A/C XXXXXX7001 and Cr. to chai.point@oklotus. Ref:500112233445. AvlBal:Rs1200.00',
+    '500.00 INR debit chai.point',
+  ],
+  [
+    'IN',
+    'Rs 2,000.00 credited to a/c XX7001 on 05-01-27 by a/c linked to VPA ravi99@lotus (UPI Ref No 500112233445).',
+    '2000.00 INR credit ravi99',
+  ],
+  [
+    'IN',
+    'Rs 75 sent via UPI on 05-01-2027 at 10:11:12 to M. K. STORES.Ref:500112233445.Not you? Call 18001000',
+    '75 INR debit M. K. STORES',
+  ],
+  [
+    'IN',
+    'Txn Rs.120.00\nOn Lotus Bank Card 4410\nAt kite.pay@lotus\nby UPI 500112233445\nOn 05-01',
+    '120.00 INR debit kite.pay',
+  ],
+  [
+    'IN',
+    'Rs.350/- paid thru A/C XX7001 on 5-1-27 to RAVI, UPI Ref 500112233445. Never share OTP/PIN.',
+    '350 INR debit RAVI',
+  ],
+  [
+    'IN',
+    'Your A/C XXXXX7001 has a debit by transfer of Rs 590.00 on 05/01/27. Avl Bal Rs 4,100.00.',
+    '590.00 INR debit',
+  ],
+  [
+    'IN',
+    'Your a/c XX7001 is debited with Rs 17.70 towards SMS charges. Avl Bal Rs 982.30',
+    '17.70 INR debit',
+  ],
+  [
+    'IN',
+    'Rs 300.00 has been reversed to a/c XX7001 for your failed transaction at KITE.',
+    '300.00 INR credit KITE',
+  ],
+  [
+    'IN',
+    'Rs.1,050.00 spent on your card ending 4410 at SPICE HUT on 05/01/27. Total due Rs.9,000.00, due by 20 Jan.',
+    '1050.00 INR debit SPICE HUT',
+  ],
+  [
+    'IN',
+    'NEFT of INR 9,000.00 has been credited to the beneficiary RAVI KUMAR. Ref N500112233',
+    '9000.00 INR debit RAVI KUMAR',
+  ],
+  ['IN', 'आपके A/c XX7001 से ₹१,२५०.०० debited', '1250.00 INR debit'],
+  [
+    'PK',
+    'PKR 3,400.00 sent to ALI RAZA from your A/C *7001 on 05-JAN-2027. Fee Rs 10',
+    '3400.00 PKR debit ALI RAZA',
+  ],
+  [
+    'BD',
+    'Cash In Tk 2,000.00 from 01700000000 successful. Fee Tk 0.00. Balance Tk 2,340.50. TrxID 9AB12CD34E at 05/01/2027 10:15',
+    '2000.00 BDT credit',
+  ],
+  [
+    'IN',
+    'Rs.200.00 debited A/cXX7001 and credited to SAI STORES via UPI Ref No 500112233445',
+    '200.00 INR debit SAI STORES',
+  ],
+  [
+    'IN',
+    'Ac XX7001 debited with Rs.5000.00 thru ATM. Aval Bal Rs.900.00 CR. -LOTUS',
+    '5000.00 INR debit ATM withdrawal',
+  ],
+  [
+    'PK',
+    'PKR 1,500.00 received from ALI RAZA A/C *1234 in A/C *7001',
+    '1500.00 PKR credit ALI RAZA',
+  ],
+  // Africa
+  [
+    'KE',
+    'QA12BC34DE Confirmed.You have received Ksh1,500.00 from AMINA ALI 0700000000 on 5/1/27 at 9:10 AM New balance is Ksh2,000.00.',
+    '1500.00 KES credit AMINA ALI',
+  ],
+  [
+    'KE',
+    'QA12BC34DE Confirmed.on 5/1/27 at 9:10 AMWithdraw Ksh500.00 from 123456 - Baraka Shop New balance is Ksh90.00. Transaction cost, Ksh29.00.',
+    '500.00 KES debit Baraka Shop',
+  ],
+  [
+    'NG',
+    'Debit\nAmt:NGN5,000.00\nAcc:012******701\nDesc:POS PURCHASE LAGOON FOODS\nTime:05/01/2027\nAvail Bal:NGN20,000.00',
+    '5000.00 NGN debit LAGOON FOODS',
+  ],
+  [
+    'NG',
+    'Txn: Credit\nAc:2XX..70X\nAmt:N12,000.00\nDes:ADA OKEKE\nDate:05-Jan-2027 10:15\nBal:N15,000.00',
+    '12000.00 NGN credit ADA OKEKE',
+  ],
+  [
+    'ZA',
+    'Karoo:-) R249.90 reserved for purchase @ Protea Foods from cheq a/c..700100 using card..4410. Avail R1500. 5Jan 10:15',
+    '249.90 ZAR debit Protea Foods',
+  ],
+  [
+    'GH',
+    'Payment made for GHS 45.00 to KOFI MENSAH. Current Balance: GHS 100.00. Fee charged: GHS 0.45.',
+    '45.00 GHS debit KOFI MENSAH',
+  ],
+  [
+    'TZ',
+    'Umepokea TZS 20,000 kutoka JUMA SAID. Salio lako ni TZS 31,000',
+    '20000 TZS credit JUMA SAID',
+  ],
+  // The Gulf, in English and Arabic
+  [
+    'AE',
+    'Your Cr.Card XXX4410 was used for AED35.50 on 05/01/2027 10:15:02 at DUNE CAFE,DUBAI-AE. Avl. Cr.limit is AED9000.00',
+    '35.50 AED debit DUNE CAFE,DUBAI-AE',
+  ],
+  [
+    'AE',
+    'Thank you for using your card ending 4410 for AED 20.00 at DUNE CAFE on 05-JAN-2027. Available limit is AED 900',
+    '20.00 AED debit DUNE CAFE',
+  ],
+  [
+    'AE',
+    'A Cr. transaction of AED 700.00 on your account no. XXX7001 was successful. Available balance is AED 950.00',
+    '700.00 AED credit',
+  ],
+  [
+    'AE',
+    'Inward Remittance\nCredit\nAccount XXXX7001\nAED 4,000.00\nValue Date 05/01/2027\nAvailable Balance AED 4,500.00',
+    '4000.00 AED credit',
+  ],
+  ['KW', 'KWD 12.500 debited from account 7001 at SOUK MART', '12.500 KWD debit SOUK MART'],
+  [
+    'SA',
+    'شراء عبر نقاط البيع\nبطاقة: *4410\nمبلغ: ٤٥٫٥٠ ريال\nلدى: مطعم النخيل\nرصيد: ٩٠٠ ريال',
+    '45.50 SAR debit مطعم النخيل',
+  ],
+  ['SA', 'حوالة واردة\nبـSAR 300\nمن: خالد سعيد', '300 SAR credit خالد سعيد'],
+  ['SA', 'Online Purchase\nAmount: USD 10.00 (SAR 37.50)\nAt: KITE', '37.50 SAR debit KITE'],
+  [
+    'EG',
+    'تم خصم 250 جنيه من بطاقة الخصم المباشر رقم 4410 عند NILE FOODS يوم 05/01 المتاح 1200 جنيه',
+    '250 EGP debit NILE FOODS',
+  ],
+  ['OM', 'تم إيداع 80.250 ر.ع في حسابك رقم 7001 رصيدك الحالي هو 100.000 ر.ع', '80.250 OMR credit'],
+  // Persian, Thai and Korean
+  ['IR', 'برداشت: ۱٬۲۰۰٬۰۰۰ ریال\nحساب: ۷۰۰۱\nمانده: ۵٬۰۰۰٬۰۰۰', '1200000 IRR debit'],
+  ['IR', 'حساب700100200\nخريد:450,000-\nمانده:2,000,000\n1015-12:10', '450000 IRR debit'],
+  ['IR', 'انتقال:+900,000\nحساب:7001\nمانده:2,900,000', '900000 IRR credit'],
+  ['IR', '50,000 تومان واریز شد. موجودی: 70,000 تومان', '50000 IRT credit'],
+  ['TH', '05/01/70 10:15 บช X-7001 เงินเข้า ๑,๕๐๐.๐๐ คงเหลือ 2,000.00 บ.', '1500.00 THB credit'],
+  [
+    'TH',
+    'ใช้จ่ายบัตร 4410 จำนวน 320.00 บาท ที่ LOTUS NOODLE วงเงินคงเหลือ 9,000.00 บาท',
+    '320.00 THB debit LOTUS NOODLE',
+  ],
+  [
+    'KR',
+    '[Web발신] 하나카드 승인 이*준님 일시불 8,400원 05/06 12:10 달빛분식',
+    '8400 KRW debit 달빛분식',
+  ],
+  [
+    'KR',
+    '별빛카드(4410) 승인취소\n김*아님\n15,000원 일시불\n01/05 10:15\n바다서점\n누적80,000원',
+    '15000 KRW credit 바다서점',
+  ],
+  [
+    'KR',
+    '[별빛은행]01/05 10:15\n700100**123\n김하늘\n입금\n50,000\n잔액150,000',
+    '50000 KRW credit 김하늘',
+  ],
+  ['KR', '별빛카드 해외승인 김*아님 USD 12.99 01/05 10:15 KITE.COM', '12.99 USD debit KITE.COM'],
+  // Spanish, Portuguese, French, German and Russian
+  ['US', 'Compra 1.204,60 EUR en OPTICA SOL', '1204.60 EUR debit OPTICA SOL'],
+  [
+    'CO',
+    'Banco Andino: Compraste $45.900,00 en TIENDA LUNA con tu T.Deb *4410, el 05/01/2027. Dudas al 6040000000',
+    '45900.00 COP debit TIENDA LUNA',
+  ],
+  [
+    'CO',
+    'Recibiste una transferencia por $120.000 de ANA RUIZ en tu cuenta *7001',
+    '120000 COP credit ANA RUIZ',
+  ],
+  [
+    'MX',
+    'Retiro/Compra CAFE DEL SOL tarjeta 4410 monto $85.50 el 05/01/27. Saldo $1,200.00',
+    '85.50 MXN debit CAFE DEL SOL',
+  ],
+  [
+    'BR',
+    'Compra aprovada no cartao final 4410 de R$ 1.089,90 em LOJA AURORA, 05/01 as 10h15.',
+    '1089.90 BRL debit LOJA AURORA',
+  ],
+  ['BR', 'Você recebeu um Pix de R$ 50,00 de Ana Souza.', '50.00 BRL credit Ana Souza'],
+  [
+    'BR',
+    'Compra no cartão 4410 CANCELADA: estorno de R$ 30,00 em LOJA AURORA',
+    '30.00 BRL credit LOJA AURORA',
+  ],
+  [
+    'FR',
+    'Paiement de 1 234,50 € chez Café de Flore avec votre carte 4410. Solde : 800,00 €',
+    '1234.50 EUR debit Café de Flore',
+  ],
+  [
+    'SN',
+    'Vous avez reçu 15 000 FCFA de Awa Diop. Nouveau solde: 20 000 FCFA',
+    '15000 XOF credit Awa Diop',
+  ],
+  [
+    'DE',
+    'Kartenzahlung über 23,40 EUR bei Bäckerei Linde am 05.01.2027. Kontostand: 1.200,00 EUR',
+    '23.40 EUR debit Bäckerei Linde',
+  ],
+  [
+    'CH',
+    "Gutschrift von CHF 1'250.00 von Alpenblick AG auf Ihr Konto",
+    '1250.00 CHF credit Alpenblick AG',
+  ],
+  ['RU', 'MIR-4410 10:15 Покупка 1 250р БЕРЁЗКА Баланс: 8 000.50р', '1250 RUB debit БЕРЁЗКА'],
+  ['RU', 'СЧЁТ7001 10:15 Перевод 500р от Анна К. Баланс: 900р', '500 RUB credit Анна К'],
+  [
+    'RU',
+    'Karta *4410: Pokupka 300.00 RUR; SEVER MARKET; 05.01.2027 10:15; Dostupno 700.00 RUR',
+    '300.00 RUB debit SEVER MARKET',
+  ],
+];
+
+/** Invented messages that mention money but report no completed transaction. */
+export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
+  ['US', '482913 is your code for a payment of $54.00 at KITE'],
+  ['US', 'Your card ending 4410 was declined for $54.00 at KITE.'],
+  ['US', 'Did you make a $410.00 purchase at KITE with card 4410? Reply YES or NO'],
+  ['US', 'Your payment of $120.00 from account 7001 is scheduled for Jan 9.'],
+  ['US', 'Your statement is ready. Minimum payment $35.00 due Jan 20 for card 4410.'],
+  ['US', 'Your account 7001 balance is $84.10, below your $100.00 alert.'],
+  ['US', 'Get $20 off your next purchase of $100 at KITE!'],
+  ['US', 'Spend $500 with your card ending 4410 and earn 2,000 points.'],
+  ['US', 'Jane requested $25.00 from you.'],
+  ['US', 'I paid $20 at the bar, your turn next'],
+  ['US', 'Your daily transfer limit on account 7001 was changed to $2,000.00 successfully.'],
+  ['GB', 'Your Direct Debit of £45.00 to WATER CO will be taken on 9 Jan.'],
+  ['IN', 'Rs 649.00 will be debited from A/c XX7001 on 09-Jan for KITE'],
+  ['IN', 'OTP for txn of Rs 2,000.00 at KITE on card XX4410 is 771204.'],
+  ['IN', 'Congratulations! Rs 500 credited to your wallet. Use code FUN500. T&C apply'],
+  ['IN', 'Pre-approved loan of Rs 5,00,000 can be credited to your A/c XX7001 in minutes.'],
+  ['IN', 'E-mandate of Rs 199.00 for KITE has been successfully registered on card XX4410.'],
+  ['IN', 'Txn of Rs 900 on card XX4410 failed. Any amount debited will be reversed.'],
+  ['IN', 'Payment of Rs 4,000 on your credit card XX4410 is overdue. Ignore if paid.'],
+  ['SA', 'عملية مرفوضة لعدم كفاية الرصيد\nمبلغ: 90 ريال\nلدى: KITE'],
+  ['SA', 'رمز التحقق 4821 لعملية شراء بمبلغ 90 ريال'],
+  ['IR', 'خرید\nمبلغ 450,000 ریال\nرمز: 48291376'],
+  ['TH', 'ยอดชำระบัตร 4410 จำนวน 2,000.00 บาท ครบกำหนด 20/01'],
+  ['KR', '[별빛카드] 01/20 결제예정금액 320,000원'],
+  ['KR', '별빛카드(4410) 승인거절 15,000원 잔액부족'],
+  ['KR', '(광고) 지금 결제하면 5,000원 쿠폰 증정'],
+  ['KR', '주문하신 상품 23,000원 결제 완료, 오늘 배송됩니다'],
+  ['KR', '[별빛은행] 01/25 자동이체 50,000원 출금 예정입니다'],
+  ['KR', '[별빛카드]김하늘님 1월 이용대금 320,000원 01/25 출금됩니다'],
+  ['KR', '[별빛통신] 1월 요금 55,000원 납부 안내'],
+  ['KR', '첫 결제 시 3,000원 캐시백 지급'],
+  ['IN', 'We have received your request for a refund of Rs 500 on card XX4410.'],
+  ['IN', 'Your txn of Rs 12,000 at KITE on card XX4410 has been converted into 6 EMIs'],
+  ['IN', 'Payee added successfully. You can transfer Rs 50,000 from A/c XX7001'],
+  ['KR', '어제 밥값 12,000원 입금해줘'],
+  ['ES', 'Compra de 30,00 EUR en KITE rechazada por saldo insuficiente'],
+  ['BR', 'Sua fatura de R$ 900,00 vence em 10/01. Pagamento minimo R$ 90,00'],
+  ['FR', 'Un prélèvement de 45,00 € sera effectué le 09/01 sur votre compte'],
+  ['DE', 'Ihre TAN für die Überweisung von 100,00 EUR lautet 482913'],
+  ['RU', 'Списание 500р в KITE. Код: 4829. Никому не сообщайте'],
+];

@@ -1,0 +1,135 @@
+import * as fc from 'fast-check';
+
+import { maskSensitiveText, MAX_ALERT_LENGTH, parseBankAlert } from '..';
+import { normalizeText } from '../characters';
+import { matchTerm } from '../lexicon';
+import { splitPhrases, VOCABULARIES } from '../vocabulary';
+import { ALERT_EXAMPLES, NON_TRANSACTION_EXAMPLES } from './alert-examples';
+
+const RUN_OPTIONS = { seed: 7, numRuns: 300 };
+
+function parseMasked(body: string, region: string | null = 'US', sender = 'BANK') {
+  return parseBankAlert({ sender, body: maskSensitiveText(body), region });
+}
+
+describe('parseBankAlert', () => {
+  it.each(ALERT_EXAMPLES)('reads (%s) %j', (region, body, expected) => {
+    const alert = parseMasked(body, region);
+    const fields = [alert?.amount, alert?.currency, alert?.direction, alert?.merchant];
+
+    expect(fields.filter(Boolean).join(' ')).toBe(expected);
+  });
+
+  it.each(NON_TRANSACTION_EXAMPLES)('finds no transaction in (%s) %j', (region, body) => {
+    expect(parseMasked(body, region)).toBeNull();
+  });
+
+  it('reads the account, the balance and the reference', () => {
+    expect(
+      parseMasked('Rs 640 debited from A/c XX7001, ref 77120. Avl Bal Rs 1,200.50', 'IN'),
+    ).toMatchObject({
+      accountLast4: '7001',
+      balance: '1200.50',
+      reference: '77120',
+    });
+  });
+
+  it('takes the amount that follows a balance and a fee', () => {
+    expect(parseMasked('Balance $900.00. Fee $1.50. You sent $40.00 to Ana')?.amount).toBe('40.00');
+  });
+
+  it.each([
+    ['We received Rs 900 towards your card 4410', 'cardBill'],
+    ['Payment of $300.00 received on your credit card ending 4410. Thank you', 'cardBill'],
+    ['Rs 120 debited to your credit card ending 4410 at KITE', 'payment'],
+    ['Credit card payment of $12.00 at KITE on card 4410', 'payment'],
+    ['$60.00 withdrawn at ATM HIGH STREET with card 4410', 'withdrawal'],
+    ['$8.00 has been credited to your credit card 4410 by KITE', 'refund'],
+    ['$900.00 deposited to account 7001', 'deposit'],
+  ])('classes %j as %s', (body, kind) => {
+    expect(parseMasked(body)?.kind).toBe(kind);
+  });
+
+  it('leaves the currency open when neither the message nor the region names one', () => {
+    expect(parseMasked('A/c XX7001 debited by 150.00', null)?.currency).toBeNull();
+  });
+
+  it("does not take a friend's message for an alert", () => {
+    expect(parseMasked('Sent $20 to Sam for the tickets', 'US', '+14155550188')).toBeNull();
+  });
+
+  it('refuses text over the length limit', () => {
+    expect(parseMasked('You spent $5.00 at KITE.'.padEnd(MAX_ALERT_LENGTH + 1))).toBeNull();
+  });
+});
+
+describe('properties', () => {
+  const phrases = VOCABULARIES.flatMap((vocabulary) =>
+    Object.values(vocabulary).flatMap(splitPhrases),
+  );
+  const fragmentArbitrary = fc.oneof(
+    fc.constantFrom(...phrases),
+    fc.constantFrom('$', 'Rs', '€', '원', '\n', '.', ':', '-', '*', '(', 'KITE'),
+    fc.stringMatching(/^\d{1,15}([.,]\d{1,3}){0,2}$/),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+
+  it('returns null or a positive decimal amount for any text', async () => {
+    await fc.assert(
+      fc.property(
+        fc.array(fragmentArbitrary, { maxLength: 30 }),
+        fc.constantFrom(' ', ''),
+        (fragments, separator) => {
+          const amount = parseMasked(fragments.join(separator))?.amount ?? '1';
+
+          expect(amount).toMatch(/^\d{1,12}(\.\d{1,4})?$/);
+          expect(Number(amount)).toBeGreaterThan(0);
+        },
+      ),
+      RUN_OPTIONS,
+    );
+  });
+
+  it('reads an amount, and not the balance, in any grouping and digits', async () => {
+    const locales = [
+      'en-US',
+      'en-IN',
+      'de-DE',
+      'de-CH',
+      'fr-FR',
+      'ru-RU',
+      'ar-EG',
+      'fa-IR',
+      'th-TH-u-nu-thai',
+    ];
+    const centsArbitrary = fc.integer({ min: 1, max: 999_999_999 });
+    await fc.assert(
+      fc.property(
+        centsArbitrary,
+        centsArbitrary,
+        fc.constantFrom(...locales),
+        (amount, balance, locale) => {
+          const { format } = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
+          const body = `EUR ${format(amount / 100)} debited at KITE. Balance EUR ${format(balance / 100)}`;
+
+          expect(parseMasked(body)).toMatchObject({
+            amount: (amount / 100).toFixed(2),
+            balance: (balance / 100).toFixed(2),
+          });
+        },
+      ),
+      RUN_OPTIONS,
+    );
+  });
+});
+
+it('gives every phrase of the vocabulary one role', () => {
+  const conflicts = VOCABULARIES.flatMap((vocabulary) => Object.entries(vocabulary)).flatMap(
+    ([role, phraseList]) =>
+      splitPhrases(phraseList).filter(
+        (phrase) => matchTerm(normalizeText(phrase.replace('*', '')), 0)?.term.role !== role,
+      ),
+  );
+
+  expect(conflicts).toEqual([]);
+});
