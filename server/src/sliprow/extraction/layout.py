@@ -16,6 +16,7 @@ MAX_LINE_OFFSET = 0.6
 MAX_CELL_OVERLAP = 0.9
 SLOPE_NEIGHBOURHOOD = 4.0
 
+MAX_SLOPE = 0.3
 # Between two links with the same vertical offset, the shorter one is made first.
 DISTANCE_PENALTY = 0.004
 
@@ -134,7 +135,7 @@ def _rotate_box(box: TextBox, angle: float) -> Cell:
         right=(top_right[0] + bottom_right[0]) / 2,
         middle=sum(y for _, y in corners) / 4,
         height=max(height, 1.0),
-        slope=float(np.clip(math.tan(_measure_angle(box) - angle), -0.3, 0.3)),
+        slope=max(-MAX_SLOPE, min(MAX_SLOPE, math.tan(_measure_angle(box) - angle))),
     )
 
 

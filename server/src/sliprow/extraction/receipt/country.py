@@ -3,7 +3,7 @@
 import re
 from collections import Counter, defaultdict
 from collections.abc import Callable, Hashable, Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import phonenumbers
 from babel import Locale
@@ -63,20 +63,22 @@ def _index_country_names() -> dict[str, str]:
     return {strip_accents(name).upper(): country for name, country in names.items()}
 
 
-_PATTERNS: list[tuple[re.Pattern[str], Evidence]] = [
-    *(
-        (_compile_words("|".join(patterns)), ([country], MARK_SCORE))
-        for country, patterns in COUNTRY_DATA["marks"].items()
-    ),
-    *(
-        (_compile_words(clue["pattern"]), (clue["countries"], clue["score"]))
-        for clue in COUNTRY_DATA["clues"]
-    ),
+_MARKS: list[tuple[re.Pattern[str], Evidence]] = [
+    (_compile_words("|".join(patterns)), ([country], MARK_SCORE))
+    for country, patterns in COUNTRY_DATA["marks"].items()
+]
+_INSTITUTIONS: list[tuple[re.Pattern[str], Evidence]] = [
+    (_compile_words(pattern), ([country], MARK_SCORE))
+    for country, pattern in COUNTRY_DATA["institutions"].items()
+]
+_CLUES: list[tuple[re.Pattern[str], Evidence]] = [
+    (_compile_words(clue["pattern"]), (clue["countries"], clue["score"]))
+    for clue in COUNTRY_DATA["clues"]
 ]
 _COUNTRIES_BY_NAME = _index_country_names()
 # A country ends an address; elsewhere it is a name or a dish ("China Garden", "Roast turkey").
 _ADDRESS_END = re.compile(r"(?:^|[,-] ?|\d )([A-Z][A-Z ]+?)[ \d.]*$", re.MULTILINE)
-_PRICE = re.compile(r"\d[.,]\d\d\b")
+_PRICE = re.compile(r"(?<![\d.])\d[\d,]*[.,]\d\d(?![\d.])")
 _WHOLE_THOUSANDS = re.compile(r"(?<![\d.,])[1-9]\d{1,2}[.,]\d{3}$")
 _DOMAIN_SUFFIX = re.compile(r"(?:WWW\.|@|//)[A-Z\d.-]{3,}\.([A-Z]{2})(?![A-Z\d.])")
 _INTERNATIONAL_PHONE = re.compile(r"\+ ?\d[\d ()./-]{7,18}\d")
@@ -96,7 +98,8 @@ def infer_country(
     for countries, score in (
         *_find_language_evidence(language_scores),
         *_find_currency_evidence(signs),
-        *_find_pattern_evidence("\n".join(texts)),
+        *_find_pattern_evidence("\n".join(texts), [*_INSTITUTIONS, *_CLUES]),
+        *_find_pattern_evidence(unpriced_text, _MARKS),
         *_find_denomination_evidence(texts),
         *_find_name_evidence(unpriced_text),
         *_find_phone_evidence(unpriced_text),
@@ -106,17 +109,12 @@ def infer_country(
             scores[country] += score
     hint = region.upper() if region and region.upper() in COUNTRIES else None
     guess = CountryGuess(hint or DEFAULT_COUNTRY, dict(scores), hint)
-    return CountryGuess(
-        max(
-            [guess.code, *(c for c in scores if scores[c] >= MIN_PRINTED_SCORE)],
-            key=guess.get_score,
-        ),
-        dict(scores),
-        hint,
-    )
+    printed = [country for country, score in scores.items() if score >= MIN_PRINTED_SCORE]
+    return replace(guess, code=max([guess.code, *printed], key=guess.get_score))
 
 
 def _find_language_evidence(language_scores: dict[str, float]) -> Iterator[Evidence]:
+    """One foreign term scores just below the hint, and two outrank it."""
     best_score = max(language_scores.values(), default=0)
     for code, score in sorted(language_scores.items()):
         if score >= max(1, best_score * 0.6):
@@ -135,8 +133,10 @@ def _list_users(currency: str) -> list[str]:
     return sorted(COUNTRIES_BY_CURRENCY[currency], key=lambda code: code != currency[:2])
 
 
-def _find_pattern_evidence(text: str) -> Iterator[Evidence]:
-    return (evidence for pattern, evidence in _PATTERNS if pattern.search(text))
+def _find_pattern_evidence(
+    text: str, patterns: Iterable[tuple[re.Pattern[str], Evidence]]
+) -> Iterator[Evidence]:
+    return (evidence for pattern, evidence in patterns if pattern.search(text))
 
 
 def _find_denomination_evidence(texts: Sequence[str]) -> Iterator[Evidence]:

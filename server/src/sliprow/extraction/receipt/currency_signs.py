@@ -14,25 +14,6 @@ from sliprow.extraction.text_box import TextBox
 
 # Receipts are kept for years, so currencies that were replaced since this day still count.
 OLDEST_CURRENCY_DAY = date(2010, 1, 1)
-# ISO 4217 codes that are far more often a word or an abbreviation on a receipt.
-WORD_LIKE_CODES = frozenset(
-    (
-        "ALL",
-        "AMD",
-        "BAM",
-        "BHD",
-        "BOB",
-        "BSD",
-        "BTN",
-        "CUP",
-        "CUC",
-        "GEL",
-        "MOP",
-        "PEN",
-        "PKR",
-        "SOS",
-    )
-) | frozenset(("STD", "STN", "SVC", "TOP", "TRY", "CDF", "ERN", "MRO", "RUB", "SLL", "TMT", "LTL"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,8 +39,9 @@ _DATA = load_data_file(DATA_DIRECTORY / "currencies.toml")
 _CODES_BY_SIGN: dict[str, list[str]] = (
     {code: [code] for code in COUNTRIES_BY_CURRENCY} | _DATA["signs"] | _DATA["local_signs"]
 )
-_LOCAL_SIGNS = WORD_LIKE_CODES | _DATA["local_signs"].keys()
+_LOCAL_SIGNS = {*_DATA["word_like_codes"], *_DATA["local_signs"]}
 _SIGN = re.compile(r"(?<![^\W\d])(?:[A-Z]{0,2}\$|S/|[A-ZČŁĐ]{1,5}(?![^\W\d]))|[$€£¥円元₡-₿฿]")
+_SIGN_IN_ANY_CASE = re.compile(_SIGN.pattern, re.IGNORECASE)
 _NUMBER_AFTER = re.compile(r"[ .:)\]]{0,4}-?(?:\d+[.,]\d|\d+$)")
 _NUMBER_BEFORE = re.compile(r"(?:[.,]\d{2,3}|[.,]-|(?:^| )\d+) ?$")
 
@@ -79,7 +61,7 @@ def remove_currency_signs(text: str) -> str:
         is_sign = match[0].upper() in _CODES_BY_SIGN and match[0].upper() not in _LOCAL_SIGNS
         return " " if is_sign else match[0]
 
-    return re.sub(_SIGN.pattern, replace_sign, text, flags=re.IGNORECASE)
+    return _SIGN_IN_ANY_CASE.sub(replace_sign, text)
 
 
 def _find_box(line: Line, sign: str) -> TextBox:

@@ -33,28 +33,38 @@ class PrintedDate:
 _YEAR = r"(?P<y>(?:19|20)\d\d(?!:)|\d\d(?![\d:])|\d\d(?=\d\d:\d\d))"
 # Digits stand for misread letters in "0ct", "N0V" and "Ju1".
 _MONTH_NAME = r"(?P<name>[^\W\d_]{3,12}|0[^\W\d_]{2,8}|[^\W\d_]0[^\W\d_]{1,7}|Ju1)"
+# "4.9.26", "2026-09-04"; the last field may run into a time: "04.09.202614:02".
 _NUMERIC = re.compile(
     r"(?<![\d])(?P<a>\d{1,4})(?P<s> ?[./-] ?)(?P<b>\d\d?)(?P<t> ?[./,-] ?)"
     r"(?P<c>(?:19|20|25)\d\d(?!:\d\d(?!:?\d))|\d\d?(?![\d:])|\d\d(?=\d?\d:\d\d))"
 )
+# "2026年9月4日", "令和8年9月4日"
 _CJK = re.compile(r"(?P<era>令和|R)? ?(?P<y>\d{1,4}) ?年 ?(?P<m>\d\d?) ?月 ?(?P<d>\d\d?)")
-_WORDED = re.compile(r"(?i)(?P<d>\d\d?) ?th[aá]ng ?(?P<m>\d\d?),? ?(?:n[aă]m)? ?(?P<y>\d{4})")
+# Vietnamese: "4 tháng 9 năm 2026"
+_WORDED = re.compile(r"(?i)(?P<d>\d\d?) ?th(?:[aá]n)?g ?(?P<m>\d\d?),? ?(?:n[aă]m)? ?(?P<y>\d{4})")
+# "4 Sep'26", "September 4th, 2026", "2026. szept. 4."
 _NAMED = (
     re.compile(
-        rf"(?<!\d)(?<!\d:)(?P<d>\d\d?)(?i:st|nd|rd|th|er| de)?[ ./-]{{0,2}}{_MONTH_NAME}"
-        rf"(?i: del?)?[ .,/'’`-]{{0,3}}{_YEAR}"
+        rf"(?<!\d)(?<!\d:)(?P<d>\d\d?)(?i:st|nd|rd|th|er| de(?= )| d')?[ ./-]{{0,2}}{_MONTH_NAME}"
+        rf"(?i:\.? del?)?[ .,/'’`-]{{0,3}}{_YEAR}"
     ),
     re.compile(
         rf"(?<![^\W\d]){_MONTH_NAME}[ ./-]{{0,2}}(?P<d>\d\d?)(?i:st|nd|rd|th)?"
         rf"(?![.,]\d\d(?:$| ?[A-Z]$))(?:[ .,/'’`-]{{1,3}}|(?=20\d\d))(?:\d\d:\d\d:\d\d )?{_YEAR}"
     ),
     re.compile(
-        rf"(?P<y>20\d\d)[ ./-]{{1,2}}(?:m\. )?{_MONTH_NAME}[ ./-]{{1,2}}(?P<d>\d\d?)(?![\d:])"
+        rf"(?P<y>20\d\d)[ ./-]{{1,2}}(?i:m\. )?{_MONTH_NAME}[ ./-]{{1,2}}(?P<d>\d\d?)(?![\d:])"
     ),
 )
+# Dates whose separators are absent or misread. Each alternative has exactly three groups.
 _UNSEPARATED = re.compile(
-    r"(?<![\w/-])(?:(?P<a>\d\d)[ 7]?(?P<b>\d\d)[ 7/]?(?P<c>20\d\d)|(?P<y>20\d\d) ?(?P<m>\d\d) ?(?P<d>\d\d))(?![\w-])"
-    r"|(?P<e>\d\d)/(?P<f>\d\d)/(?P<g>20\d\d)"
+    r"""
+    (?<![\w/-]) (\d\d) [ 7]? (\d\d) [ 7/]? (20\d\d) (?![\w-])   # "27032018", "27 03 2018"
+    | (?<![\w/-]) (20\d\d) [ ]? (\d\d) [ ]? (\d\d) (?![\w-])    # "20180327"
+    | (?<![\w/-]) (\d\d) [ ] (\d\d) [ ] (\d\d) (?=[ ]\d\d:\d\d) # "27 03 18 14:02"
+    | (\d\d) / (\d\d) / (20\d\d)                                # joined to a number before it
+    """,
+    re.VERBOSE,
 )
 _MISREAD_DIGIT = re.compile(r"(?<=[\d/.-])[OoIl](?=[\d/])|(?<![A-Za-z])[Oo](?=\d[/.-])")
 _DIGIT_LOOKALIKES = str.maketrans("OoIl", "0011")
@@ -147,7 +157,7 @@ def _index_months(language_code: str) -> dict[str, int]:
     months_by_key: dict[str, set[int]] = {}
     for widths in Locale.parse(language_code).months.values():
         for month, name in (*widths["wide"].items(), *widths["abbreviated"].items()):
-            key = build_key(name.removeprefix("de "))
+            key = build_key(name.removeprefix("de ").removeprefix("d’"))
             for length in range(3, len(key) + 1):
                 months_by_key.setdefault(key[:length], set()).add(month)
     return {key: min(months) for key, months in months_by_key.items() if len(months) == 1}

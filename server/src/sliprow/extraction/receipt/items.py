@@ -12,6 +12,7 @@ from sliprow.extraction.receipt.purchases import Purchase
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Row, list_entries
 from sliprow.extraction.receipt.text import restore_greek
+from sliprow.extraction.receipt.vocabulary import Concept
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 SUM_ROLES = (Role.SUBTOTAL, Role.TOTAL)
@@ -53,19 +54,27 @@ def list_expected_sums(
     summary: Sequence[Row], total: Decimal | None, tax: Decimal, item_sum: Decimal
 ) -> set[Decimal]:
     """Return the amounts that the items may add up to."""
-    sums = {entry.value for entry in list_entries(summary) if entry.role in SUM_ROLES}
-    has_subtotal = any(entry.role is Role.SUBTOTAL for entry in list_entries(summary))
-    if total and summary:
-        sums |= {total, total - tax}
-        if total in add_up_summary(list_entries(summary), item_sum) and not has_subtotal:
-            sums.add(item_sum)
-    return sums - {Decimal(0)}
+    entries = list_entries(summary)
+    if not total or not entries:
+        return set()
+    # "Taxable" and small subtotals cover only some of the items.
+    sums = {
+        entry.value
+        for entry in entries
+        if entry.role in SUM_ROLES and not entry.label.has(Concept.NET) and entry.value * 2 > total
+    }
+    has_subtotal = any(entry.role is Role.SUBTOTAL for entry in entries)
+    if not has_subtotal and total in add_up_summary(entries, item_sum):
+        sums.add(item_sum)
+    if any(entry.role is Role.SUBTOTAL and entry.value == item_sum for entry in entries):
+        sums.add(item_sum)
+    return sums | {total, total - tax}
 
 
 def _list_exclusions(count: int) -> Iterator[Sequence[int]]:
     """Yield the sets of indexes that may not be purchases, the likeliest first."""
     yield ()
-    yield from (range(start, count) for start in range(count - 1, 0, -1))
+    yield from (range(start, count) for start in range(count - 1, (count - 1) // 3, -1))
     yield from (range(end) for end in range(1, min(count // 2 + 1, MAX_HEADER_PURCHASES)))
     if count > 2:
         yield from combinations(range(count), 1)

@@ -31,8 +31,8 @@ def get_locale(country: str) -> Locale:
 
 @cache
 def get_date_order(country: str) -> DateOrder:
-    if country in COUNTRY_DATA["month_first"]:
-        return DateOrder.MONTH_FIRST
+    if country in COUNTRY_DATA["date_orders"]:
+        return DateOrder(COUNTRY_DATA["date_orders"][country])
     pattern = get_locale(country).date_formats["short"].pattern.lower()
     first_field = next(letter for letter in pattern if letter in "dmy")
     return next(order for order in DateOrder if order.startswith(first_field))
@@ -49,4 +49,4 @@ def groups_digits_with_spaces(country: str) -> bool:
 def list_currencies(country: str, day: date) -> list[str]:
     """Return the legal tenders of `country` on `day`, its own and newest first."""
     codes: list[str] = get_territory_currencies(country, day)
-    return sorted(reversed(codes), key=lambda code: not code.startswith(country))
+    return sorted(codes[::-1], key=lambda code: not code.startswith(country))

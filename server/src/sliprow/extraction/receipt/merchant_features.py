@@ -35,7 +35,8 @@ BOILERPLATE = {
 _DOMAIN = re.compile(r"(?i)(?:www\.|@|//)([a-z\d-]{3,})\.|([a-z\d-]{4,})\.com\b")
 # A postal code beside a town, or a house number at either end of a street.
 _ADDRESS = re.compile(
-    r"(?:^|[ ,])\d{4,6}(?: [^\W\d]|$)|^\d{2,5},? [^\W\d]|[^\W\d],? \d{1,3}[a-z]?,|[a-z] \d{1,3}[a-z]?$"
+    r"(?:^|[ ,])\d{4,6}(?: [^\W\d]|$)|^\d{2,5},? [^\W\d]|"
+    r"[^\W\d],? \d{1,3}[a-z]?,|[a-z] \d{1,3}[a-z]?$"
 )
 _PHONE = re.compile(r"\d{2,4}\)?[ ./-]\d{3,4}[ .-]?\d{2,4}")
 

@@ -28,13 +28,10 @@ _WEB_ADDRESS = re.compile(r"(?i)www\.|https?:|\w@[\w-]+\.|\.com\b")
 @dataclass(frozen=True, slots=True)
 class Name:
     text: str
+    key: str
     label: Label
     rows: Sequence[Row]
     is_greeted: bool
-
-    @property
-    def key(self) -> str:
-        return build_key(self.text)
 
     @property
     def boxes(self) -> list[TextBox]:
@@ -46,15 +43,18 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
     names = []
     index = 0
     while index < len(rows):
+        if _is_priced(rows[index]):
+            index += 1
+            continue
         name_rows = _collect_name_rows(rows, index)
         text = " ".join(_select_column(row, vocabulary) for row in name_rows)
         text, is_greeted = _remove_greeting(text, name_rows[0].label)
         is_greeted |= index > 0 and _ends_with_greeting(rows[index - 1])
         text = _remove_numbers(text).strip(_DECORATION)[:MAX_NAME_LENGTH]
         is_text = count_letters(text) >= MIN_NAME_LETTERS and not _WEB_ADDRESS.search(text)
-        if is_text and not _is_priced(rows[index]):
+        if is_text:
             label = vocabulary.read_label(text)
-            names.append(Name(restore_greek(text), label, name_rows, is_greeted))
+            names.append(Name(restore_greek(text), build_key(text), label, name_rows, is_greeted))
         index += len(name_rows)
     return names
 

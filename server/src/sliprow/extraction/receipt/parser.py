@@ -8,7 +8,6 @@ from babel.numbers import get_currency_precision
 
 from sliprow.extraction.fields import ReceiptFields
 from sliprow.extraction.layout import build_lines
-from sliprow.extraction.receipt.amounts import detect_number_format
 from sliprow.extraction.receipt.country import infer_country
 from sliprow.extraction.receipt.currency import choose_currency
 from sliprow.extraction.receipt.currency_signs import find_currency_signs
@@ -16,6 +15,7 @@ from sliprow.extraction.receipt.detached_labels import attach_detached_labels
 from sliprow.extraction.receipt.items import choose_items, list_expected_sums
 from sliprow.extraction.receipt.language import score_languages, select_languages
 from sliprow.extraction.receipt.merchant import choose_merchant
+from sliprow.extraction.receipt.number_format import detect_number_format
 from sliprow.extraction.receipt.pages import remove_page_overlaps
 from sliprow.extraction.receipt.payment import read_payment_method
 from sliprow.extraction.receipt.purchase_date import choose_date

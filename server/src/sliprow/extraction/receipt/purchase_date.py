@@ -1,4 +1,4 @@
-"""Chooses the date of the purchase among the printed dates, and the order of its fields."""
+"""Chooses the date of the purchase among the printed dates."""
 
 import re
 from collections import defaultdict
@@ -9,7 +9,7 @@ from datetime import date, timedelta
 from sliprow.extraction.fields import TextField
 from sliprow.extraction.receipt.country import CountryGuess
 from sliprow.extraction.receipt.date_formats import PrintedDate, find_printed_dates
-from sliprow.extraction.receipt.locale_facts import DateOrder, get_date_order, has_mixed_date_order
+from sliprow.extraction.receipt.date_order import rank_readings
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.text import CJK_PATTERN
 from sliprow.extraction.receipt.vocabulary import Concept, Vocabulary, build_vocabulary
@@ -23,9 +23,9 @@ PRICED_ROW_SCORE = -1.0
 REPEAT_SCORE = 1.0
 CERTAIN_LEAD = 1.0
 MIN_OCR_CONFIDENCE = 0.85
+MAX_ALTERNATIVES = 3
 
 _TIME = re.compile(r"(?:[01]?\d|2[0-3]) ?[:：h] ?[0-5]\d")
-_TWELVE_HOUR_TIME = re.compile(r"\d:\d\d ?[AP]M")
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,17 +41,7 @@ class Mention:
 def choose_date(
     rows: Sequence[Row], country: CountryGuess, language_codes: Sequence[str], today: date
 ) -> TextField:
-    # The phone's time zone may be a day ahead of the server's.
-    latest = today + timedelta(days=1)
-    vocabulary = build_vocabulary(frozenset(language_codes))
-    mentions = [
-        _interpret_date(
-            printed, row, _score_context(printed, row, rows, vocabulary), country, latest
-        )
-        for row in rows
-        for printed in find_printed_dates(row.text, language_codes)
-        if min(printed.readings.values()) <= latest
-    ]
+    mentions = _list_mentions(rows, country, language_codes, today)
     mentions_by_day: dict[date, list[Mention]] = defaultdict(list)
     for mention in mentions:
         resolved = _resolve_by_others(mention, mentions)
@@ -65,55 +55,35 @@ def choose_date(
     best_day, *other_days = sorted(scores, key=scores.__getitem__, reverse=True)
     best = max(mentions_by_day[best_day], key=lambda item: (item.is_order_certain, item.score))
     lead = scores[best_day] - (scores[other_days[0]] if other_days else 0)
-    is_legible = len(mentions_by_day[best_day]) > 1 or _is_legible(best.row)
     is_certain = (
         best.is_order_certain
-        and is_legible
+        and (len(mentions_by_day[best_day]) > 1 or _is_legible(best.row))
         and lead >= CERTAIN_LEAD
         and scores[best_day] >= WELL_FORMED_SCORE
     )
+    alternatives = list(dict.fromkeys([*best.days[1:2], *other_days]))[:MAX_ALTERNATIVES]
     return TextField(
         value=best_day.isoformat(),
         confidence=round(min(0.98, 0.7 + 0.06 * lead), 2) if is_certain else 0.5,
         bounding_box=merge_bounding_boxes(_list_date_boxes(best.row)),
-        alternatives=[day.isoformat() for day in dict.fromkeys([*best.days[1:2], *other_days])][:3],
+        alternatives=[day.isoformat() for day in alternatives],
     )
 
 
-def _interpret_date(
-    printed: PrintedDate, row: Row, score: float, country: CountryGuess, latest: date
-) -> Mention:
-    orders = _rank_orders(printed, row, country.code)
-    readings = {order: printed.readings[order] for order in orders if order in printed.readings}
-    days = list(dict.fromkeys(day for day in readings.values() if day <= latest))
-    if DateOrder.YEAR_FIRST is not orders[0] and len(days) > 1:
-        # A two-digit year comes first only where that is the custom.
-        days = [day for day in days if day != readings.get(DateOrder.YEAR_FIRST)] or days
-    is_customary = readings.get(orders[0]) == days[0]
-    is_order_certain = len(days) == 1 or (is_customary and _is_order_known(printed, row, country))
-    return Mention(days, is_order_certain, score, row)
-
-
-def _rank_orders(printed: PrintedDate, row: Row, country: str) -> list[DateOrder]:
-    customary = get_date_order(country)
-    if customary is DateOrder.MONTH_FIRST and printed.separator == ".":
-        customary = DateOrder.DAY_FIRST
-    if (
-        has_mixed_date_order(country)
-        and printed.separator == "/"
-        and _TWELVE_HOUR_TIME.search(row.text)
-    ):
-        customary = DateOrder.MONTH_FIRST
-    return list(dict.fromkeys([customary, *DateOrder]))
-
-
-def _is_order_known(printed: PrintedDate, row: Row, country: CountryGuess) -> bool:
-    if has_mixed_date_order(country.code) or country.measure_support(get_date_order) < 1:
-        return False
-    # Tills left on their US settings print "7/10/2019 9:18 PM" anywhere.
-    is_unpadded = re.match(r"\d/|\d\d/\d/", row.text[printed.start :])
-    is_us_style = bool(is_unpadded and _TWELVE_HOUR_TIME.search(row.text))
-    return not is_us_style or get_date_order(country.code) is DateOrder.MONTH_FIRST
+def _list_mentions(
+    rows: Sequence[Row], country: CountryGuess, language_codes: Sequence[str], today: date
+) -> list[Mention]:
+    # The phone's time zone may be a day ahead of the server's.
+    latest = today + timedelta(days=1)
+    vocabulary = build_vocabulary(frozenset(language_codes))
+    mentions = []
+    for row in rows:
+        for printed in find_printed_dates(row.text, language_codes):
+            if min(printed.readings.values()) <= latest:
+                days, is_order_certain = rank_readings(printed, row.text, country, latest)
+                score = _score_context(printed, row, rows, vocabulary)
+                mentions.append(Mention(days, is_order_certain, score, row))
+    return mentions
 
 
 def _find_label_text(printed: PrintedDate, row: Row, rows: Sequence[Row]) -> str:
@@ -145,7 +115,12 @@ def _score_context(
 def _resolve_by_others(mention: Mention, mentions: Sequence[Mention]) -> Mention:
     """Settle an ambiguous date by an unambiguous print of one of its readings."""
     for other in mentions:
-        if len(other.days) == 1 and len(mention.days) > 1 and other.days[0] in mention.days:
+        if (
+            other.is_order_certain
+            and len(other.days) == 1
+            and len(mention.days) > 1
+            and other.days[0] in mention.days
+        ):
             return Mention(other.days, True, mention.score, mention.row)
     return mention
 

@@ -6,8 +6,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from sliprow.extraction.layout import Line
-from sliprow.extraction.receipt.amounts import Amount, NumberFormat, read_amounts
+from sliprow.extraction.receipt.amounts import Amount, read_amounts
 from sliprow.extraction.receipt.currency_signs import remove_currency_signs
+from sliprow.extraction.receipt.number_format import NumberFormat
 from sliprow.extraction.receipt.roles import Role, classify_label
 from sliprow.extraction.receipt.text import count_letters
 from sliprow.extraction.receipt.vocabulary import Concept, Label, Vocabulary

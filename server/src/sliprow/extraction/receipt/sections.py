@@ -87,7 +87,7 @@ def _list_resumed_items(later_rows: Sequence[Row]) -> list[Row]:
     for row in later_rows:
         if _is_closing(row):
             return items if row.entries[-1].role is not Role.CHANGE else []
-        if _is_item_like(row) and _has_words(row) and row.entries[0].role is Role.UNKNOWN:
+        if _is_item_like(row) and _has_words(row) and row.entries[0].label.coverage <= 0.5:
             items.append(row)
     return []
 

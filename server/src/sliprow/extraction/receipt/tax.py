@@ -16,8 +16,9 @@ from sliprow.extraction.receipt.vocabulary import Concept
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 MAX_COMPONENT_COUNT = 8
+CENT_TOLERANCE = Decimal("0.011")
 # These are percentages of the subtotal too.
-UNTAXED_ROLES = (Role.TIP, Role.FEE, Role.DISCOUNT)
+NON_TAX_ROLES = (Role.TIP, Role.FEE, Role.DISCOUNT)
 # How many rows below a heading with a tax term belong to its table.
 TABLE_ROW_COUNT = 5
 
@@ -55,7 +56,7 @@ def _read_tax_rows(rows: Sequence[Row], total: Decimal | None, decimal_count: in
     ]
     if not components:
         return _derive_tax(rows, total, decimal_count)
-    differences = {total - entry.value for entry in list_entries(rows)} if total else set()
+    differences = {total - entry.value for entry in list_entries(rows) if total}
     chosen = _choose_components(_remove_repeats(components)[:MAX_COMPONENT_COUNT], differences)
     value = sum((component.value for component in chosen), Decimal(0))
     is_verified = value in differences or all(component.is_verified for component in chosen)
@@ -71,7 +72,7 @@ def _read_tax_rows(rows: Sequence[Row], total: Decimal | None, decimal_count: in
 def _read_components(
     row: Row, rows_above: Sequence[Row], total: Decimal | None
 ) -> list[TaxComponent]:
-    if any(entry.is_clear and entry.role in UNTAXED_ROLES for entry in row.entries[:1]):
+    if any(entry.is_clear and entry.role in NON_TAX_ROLES for entry in row.entries[:1]):
         return []
     splits = find_tax_splits([row])
     if splits:
@@ -93,19 +94,22 @@ def _is_labelled_tax(entry: Entry) -> bool:
 
 
 def _find_rated_tax(row: Row, total: Decimal | None) -> Decimal | None:
-    """Return the price on `row` that is a printed rate of another price, net or gross."""
-    rates = {Decimal(text.replace(",", ".")) / 100 for text in _RATE.findall(row.text)}
+    """Return the price on `row` that is a printed rate of another price there, or of `total`."""
     values = [price.value for price in row.prices]
-    for tax, base in permutations([*values, *([total] if total and len(values) == 1 else [])], 2):
-        tolerance = Decimal("0.011") if tax % 1 else Decimal(1 if tax > 20 else "0.011")
-        if tax in values and tax > Decimal("0.01"):
-            for rate in rates - {tax / 100, base / 100}:
-                if 0 < rate <= MAX_TAX_RATE and (
-                    abs(base * rate - tax) <= tolerance
-                    or abs(base * rate / (1 + rate) - tax) <= tolerance
-                ):
-                    return tax
+    rates = {Decimal(text.replace(",", ".")) / 100 for text in _RATE.findall(row.text)}
+    pairs = [(values[0], total)] if total and len(values) == 1 else permutations(values, 2)
+    for tax, base in pairs:
+        if any(_is_tax_at_rate(tax, base, rate) for rate in rates - {tax / 100, base / 100}):
+            return tax
     return None
+
+
+def _is_tax_at_rate(tax: Decimal, base: Decimal, rate: Decimal) -> bool:
+    """Return whether `tax` is `rate` of `base`, whether `base` includes it or not."""
+    is_rounded_to_units = tax % 1 == 0 and tax > 20
+    tolerance = Decimal(1) if is_rounded_to_units else CENT_TOLERANCE
+    errors = (abs(base * rate - tax), abs(base * rate / (1 + rate) - tax))
+    return 0 < rate <= MAX_TAX_RATE and tax > CENT_TOLERANCE and min(errors) <= tolerance
 
 
 def _remove_repeats(components: Sequence[TaxComponent]) -> list[TaxComponent]:

@@ -13,7 +13,12 @@ _LOOKALIKES = str.maketrans(
 )
 _DIGIT_LOOKALIKES = str.maketrans("015", "ols")
 _MISREAD_DIGITS = re.compile(
-    r"(?<![\d.,])[015]{1,2}(?=[A-Za-z]{2})|(?<=[A-Za-z])[015](?=[A-Za-z])|(?<=[a-z])1{1,2}\b"
+    r"""
+    (?<![\d.,]) (?: [05](?=[A-Za-z]{2}) | 1(?=[a-z]{2}) )   # "0rder", "1tem"
+    | (?<=[A-Za-z]) (?: 00 | 11 | [015] ) (?=[A-Za-z])      # "T0TAL"
+    | (?<=[a-z]) 11? \b                                     # "Tota1", "Bi11"
+    """,
+    re.VERBOSE,
 )
 _GREEK_CAPITALS = str.maketrans("ABEZHIKMNOPTYX∑∩", "ΑΒΕΖΗΙΚΜΝΟΡΤΥΧΣΠ")
 _GREEK_LETTER = re.compile("[Α-Ω∑]")
@@ -23,6 +28,8 @@ _WORD = re.compile(rf"[{CJK_RANGE}]|[^\W\d_{CJK_RANGE}]+")
 
 
 def strip_accents(text: str) -> str:
+    if text.isascii():
+        return text
     return unicodedata.normalize("NFC", _ACCENTS.sub("", unicodedata.normalize("NFKD", text)))
 
 

@@ -37,14 +37,17 @@ def choose_total(sections: Sections, item_sum: Decimal) -> Total | None:
     others = [candidate for candidate in candidates if candidate is not best]
     confidence = estimate_confidence(best, others, summary)
     printed = [other.value for other in others if other.score > 0 or other.is_called_total]
-    if confidence >= REVIEW_THRESHOLD:
-        return Total(best.value, best.entry, confidence, printed)
 
     # The printed total may be misread or cut off while the amounts that give it are not.
-    computed = [*add_up_summary(summary, item_sum), *sorted(sums.net_payments)]
-    twice_computed = [value for value in computed if computed.count(value) > 1]
-    if twice_computed and best.value not in computed and not best.is_confirmed:
-        return Total(twice_computed[0], None, COMPUTED_CONFIDENCE, [best.value, *printed])
+    summed = add_up_summary(summary, item_sum)
+    computed = [*summed, *sorted(sums.net_payments)]
+    agreed = [value for value in summed if value in sums.net_payments]
+    if agreed and best.value not in sums.net_payments:
+        if best.is_confirmed:
+            return Total(best.value, best.entry, COMPUTED_CONFIDENCE, [*agreed, *printed])
+        return Total(agreed[0], None, COMPUTED_CONFIDENCE, [best.value, *printed])
+    if confidence >= REVIEW_THRESHOLD:
+        return Total(best.value, best.entry, confidence, printed)
     is_last_price = best.entry.row_index == list_entries(sections.rows)[-1].row_index
     if best.score <= 0 and computed and not (is_last_price or best.is_called_total):
         return Total(computed[0], None, confidence, [best.value])

@@ -1,6 +1,7 @@
 """Turns the evidence for a total into a confidence."""
 
 from collections.abc import Sequence
+from decimal import Decimal
 
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Entry
@@ -12,6 +13,7 @@ CERTAIN_LEAD = 1.5
 DOUBTFUL_CONFIDENCE = 0.55
 ONLY_AMOUNT_CONFIDENCE = 0.65
 MIN_OCR_CONFIDENCE = 0.97
+MAX_SURCHARGE_FACTOR = Decimal("1.35")
 ADDED_ROLES = (Role.TAX, Role.TIP, Role.FEE)
 
 
@@ -33,6 +35,7 @@ def estimate_confidence(
         or (bool(others) and not best.is_confirmed)
         or _is_other_amount_called_total(best, others)
         or _is_total_cut_off(best, summary)
+        or _is_larger_amount_unexplained(best, summary)
     )
     return DOUBTFUL_CONFIDENCE if is_doubtful else round(min(0.99, 0.55 + 0.15 * certainty), 2)
 
@@ -50,11 +53,21 @@ def _is_other_amount_called_total(best: Candidate, others: Sequence[Candidate]) 
 
 def _is_total_cut_off(best: Candidate, summary: Sequence[Entry]) -> bool:
     """Return whether `best` is a subtotal that a tax or a tip follows, and nothing after that."""
-    payments = {Evidence.EQUALS_PAYMENT, Evidence.EQUALS_PAYMENT_MINUS_CHANGE}
-    if best.is_called_total or best.evidence & payments:
+    if best.is_called_total or best.is_paid:
         return False
     last_index = max((entry.row_index for entry in summary if entry.value == best.value), default=0)
     return any(
         entry.role in ADDED_ROLES and entry.value > 0 and entry.row_index > last_index
         for entry in summary
+    )
+
+
+def _is_larger_amount_unexplained(best: Candidate, summary: Sequence[Entry]) -> bool:
+    """Return whether `best` may be the subtotal of a larger amount whose tax was not read."""
+    if best.is_called_total or best.is_paid:
+        return False
+    return any(
+        best.value < entry.value <= best.value * MAX_SURCHARGE_FACTOR
+        for entry in summary
+        if entry.row_index > best.entry.row_index and entry.role is not Role.NOTE
     )

@@ -57,16 +57,13 @@ WEIGHTS = {
 
 
 FIRM_LABELS = frozenset((Evidence.LABELLED_DUE, Evidence.LABELLED_TOTAL))
-CONFIRMATIONS = frozenset(
-    (
-        Evidence.EQUALS_PAYMENT,
-        Evidence.EQUALS_PAYMENT_MINUS_CHANGE,
-        Evidence.EQUALS_ITEM_SUM,
-        Evidence.EQUALS_NET_PLUS_TAX,
-        Evidence.FOLLOWS_FROM_ADJUSTMENTS,
-        Evidence.REPEATED,
-    )
-)
+PAYMENTS = frozenset((Evidence.EQUALS_PAYMENT, Evidence.EQUALS_PAYMENT_MINUS_CHANGE))
+CONFIRMATIONS = PAYMENTS | {
+    Evidence.EQUALS_ITEM_SUM,
+    Evidence.EQUALS_NET_PLUS_TAX,
+    Evidence.FOLLOWS_FROM_ADJUSTMENTS,
+    Evidence.REPEATED,
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -87,6 +84,10 @@ class Candidate:
     @property
     def is_called_total(self) -> bool:
         return not self.evidence.isdisjoint(FIRM_LABELS)
+
+    @property
+    def is_paid(self) -> bool:
+        return not self.evidence.isdisjoint(PAYMENTS)
 
     @property
     def is_confirmed(self) -> bool:

@@ -13,7 +13,6 @@ from sliprow.extraction.receipt.data_files import DATA_DIRECTORY, load_data_file
 from sliprow.extraction.receipt.text import CJK_PATTERN, build_key, count_letters, split_words
 
 BASE_LANGUAGE = "en"
-MAX_TERM_WORDS = 7
 MIN_DISTINCTIVE_LETTERS = 5
 
 
@@ -119,7 +118,7 @@ class Vocabulary:
     def _match_exactly(self, words: Sequence[str], start: int) -> tuple[Term | None, int]:
         match: tuple[Term | None, int] = (None, 1)
         key = ""
-        for word_count, word in enumerate(words[start : start + MAX_TERM_WORDS], 1):
+        for word_count, word in enumerate(words[start:], 1):
             key += word
             if key not in self._prefixes:
                 break
