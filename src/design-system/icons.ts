@@ -2,7 +2,6 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -22,7 +21,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crop from 'lucide-react-native/icons/crop';
 import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -43,7 +41,6 @@ import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Layers from 'lucide-react-native/icons/layers';
 import Link from 'lucide-react-native/icons/link';
-import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -87,7 +84,6 @@ export const icons = {
   'arrow-down-left': ArrowDownLeft,
   'arrow-left': ArrowLeft,
   'arrow-left-right': ArrowLeftRight,
-  'arrow-right': ArrowRight,
   'arrow-up-right': ArrowUpRight,
   'battery-low': BatteryLow,
   'book-open': BookOpen,
@@ -107,7 +103,6 @@ export const icons = {
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   copy: Copy,
-  'credit-card': CreditCard,
   crop: Crop,
   download: Download,
   'external-link': ExternalLink,
@@ -128,7 +123,6 @@ export const icons = {
   keyboard: Keyboard,
   layers: Layers,
   link: Link,
-  list: List,
   lock: Lock,
   'log-in': LogIn,
   'log-out': LogOut,
