@@ -81,3 +81,9 @@ def test_a_page_that_is_not_a_receipt_gives_no_confident_field():
     fields = parse_text("Chapter 3 / The total silence of the valley / lasted until 1984 / page 12")
 
     assert max(field.confidence for _, field in fields) < REVIEW_THRESHOLD
+
+
+def test_a_postal_code_on_a_business_card_is_not_a_total():
+    fields = parse_text("Maya Okafor / Northlight Ltd / 12 Pier Road / San Francisco, CA 94107")
+
+    assert (fields.total.value, fields.items.value) == (None, [])

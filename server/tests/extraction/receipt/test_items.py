@@ -65,3 +65,9 @@ def test_items_that_add_up_are_certain():
 
 def test_items_that_do_not_add_up_are_flagged():
     assert parse_text("Soup|8.00 / Pie|6.00 / Total|19.00").items.confidence < REVIEW_THRESHOLD
+
+
+def test_a_service_charge_is_an_alternative():
+    items = parse_text("Soup|10.00 / Subtotal|10.00 / Service charge|1.00 / Total|11.00").items
+
+    assert [(item.name, item.amount) for item in items.alternatives] == [("Service charge", "1.00")]

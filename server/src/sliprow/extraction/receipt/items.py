@@ -24,7 +24,10 @@ MAX_PURCHASES_FOR_PAIRS = 20
 
 
 def choose_items(
-    purchases: Sequence[Purchase], expected_sums: Collection[Decimal], decimal_count: int
+    purchases: Sequence[Purchase],
+    surcharges: Sequence[Purchase],
+    expected_sums: Collection[Decimal],
+    decimal_count: int,
 ) -> LineItemsField:
     """Return `purchases` without the few rows, if any, that keep them from an expected sum."""
     if all(purchase.value < 0 for purchase in purchases):
@@ -42,9 +45,10 @@ def choose_items(
     kept = [item for index, item in enumerate(purchases) if index not in (excluded or ())]
     if not kept:
         return LineItemsField()
+    left_out = [*(purchases[index] for index in excluded or ()), *surcharges]
     return LineItemsField(
         value=[_convert_to_item(purchase, decimal_count) for purchase in kept],
-        alternatives=[_convert_to_item(purchases[i], decimal_count) for i in excluded or ()],
+        alternatives=[_convert_to_item(purchase, decimal_count) for purchase in left_out],
         confidence=UNRECONCILED_CONFIDENCE if excluded is None else RECONCILED_CONFIDENCE,
         bounding_box=merge_bounding_boxes(box for item in kept for box in item.row.line.boxes),
     )

@@ -15,7 +15,6 @@ from sliprow.extraction.receipt.merchant_features import (
     share_stem,
 )
 from sliprow.extraction.receipt.merchant_names import Name, list_names
-from sliprow.extraction.receipt.rows import list_entries
 from sliprow.extraction.receipt.sections import Sections
 from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Vocabulary
 from sliprow.extraction.text_box import merge_bounding_boxes
@@ -58,8 +57,6 @@ def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
         best.score >= CERTAIN_SCORE
         and best.score - max(rivals, default=MIN_SCORE) >= CERTAIN_LEAD
         and min(box.confidence for box in name.boxes) >= MIN_OCR_CONFIDENCE
-        # Any page has a first line; only on a receipt is it likely to be a merchant.
-        and any(entry.is_clear for entry in list_entries(rows))
     )
     others = dict.fromkeys(item.name.text for item in candidates if item.name.text != name.text)
     return TextField(

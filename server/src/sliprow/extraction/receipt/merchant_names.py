@@ -43,7 +43,7 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
     names = []
     index = 0
     while index < len(rows):
-        if _is_priced(rows[index]):
+        if rows[index].is_priced:
             index += 1
             continue
         name_rows = _collect_name_rows(rows, index)
@@ -75,13 +75,6 @@ def _select_column(row: Row, vocabulary: Vocabulary) -> str:
 
 def _remove_numbers(text: str) -> str:
     return _TRAILING_NUMBER.sub("", _LEADING_NUMBER.sub("", text))
-
-
-def _is_priced(row: Row) -> bool:
-    """A whole number right after a name is more often a branch than a price."""
-    return any(
-        not row.text[p.start : p.end].isdigit() or len(row.line.cells) > 1 for p in row.prices
-    )
 
 
 def _collect_name_rows(rows: Sequence[Row], start: int) -> Sequence[Row]:
@@ -122,7 +115,7 @@ def _continues_name(upper: Row, lower: Row) -> bool:
 def _is_name_part(row: Row) -> bool:
     is_address = row.label.has(Concept.ADDRESS) and not row.label.has(Concept.BUSINESS)
     is_other_text = is_address or row.label.has(Concept.HEADING, Concept.GREETING, Concept.CASH)
-    return count_letters(row.text) >= 3 and not is_other_text and not _is_priced(row)
+    return count_letters(row.text) >= 3 and not is_other_text and not row.is_priced
 
 
 def _remove_greeting(text: str, label: Label) -> tuple[str, bool]:

@@ -18,8 +18,9 @@ from sliprow.extraction.receipt.merchant import choose_merchant
 from sliprow.extraction.receipt.number_format import detect_number_format
 from sliprow.extraction.receipt.pages import remove_page_overlaps
 from sliprow.extraction.receipt.payment import read_payment_method
+from sliprow.extraction.receipt.plausibility import limit_to_evidence
 from sliprow.extraction.receipt.purchase_date import choose_date
-from sliprow.extraction.receipt.purchases import read_purchases
+from sliprow.extraction.receipt.purchases import list_surcharges, read_purchases
 from sliprow.extraction.receipt.rows import read_rows
 from sliprow.extraction.receipt.sections import split_sections
 from sliprow.extraction.receipt.suggested_tips import remove_suggested_tips
@@ -62,12 +63,15 @@ def parse_receipt(boxes: Sequence[TextBox], region: str | None, today: date) -> 
     purchase_date = choose_date(rows, country, language_codes, today)
     day = date.fromisoformat(purchase_date.value) if purchase_date.value else today
 
-    return ReceiptFields(
+    fields = ReceiptFields(
         merchant=choose_merchant(sections, vocabulary),
         date=purchase_date,
         total=build_total_field(total, decimal_count),
         currency=choose_currency(signs, country, day, total_line),
         tax=tax,
         payment_method=read_payment_method(rows, total_value),
-        items=choose_items(purchases, expected_sums, decimal_count),
+        items=choose_items(
+            purchases, list_surcharges(sections.summary), expected_sums, decimal_count
+        ),
     )
+    return limit_to_evidence(fields, sections)

@@ -60,6 +60,16 @@ def read_purchases(sections: Sections) -> list[Purchase]:
     return purchases
 
 
+def list_surcharges(summary: Sequence[Row]) -> list[Purchase]:
+    """Return the tips and fees, which are not items but explain a gap between items and total."""
+    return [
+        Purchase(read_name(row), Decimal(1), entry.value, row)
+        for row in summary
+        for entry in row.entries
+        if entry.is_clear and entry.role in (Role.TIP, Role.FEE) and entry.value > 0
+    ]
+
+
 def _has_line_total(row: Row) -> bool:
     """Return whether `row` ends with a charge, unlike "2 x 0.69" or "was 5.99"."""
     if not row.entries:

@@ -54,6 +54,12 @@ class Row:
     def prices(self) -> list[Amount]:
         return [price for entry in self.entries for price in entry.prices]
 
+    @property
+    def is_priced(self) -> bool:
+        """A whole number right after words is more often a branch or a postal code than a price."""
+        has_columns = len(self.line.cells) > 1
+        return any(has_columns or not self.text[p.start : p.end].isdigit() for p in self.prices)
+
 
 def read_rows(
     lines: Sequence[Line], vocabulary: Vocabulary, number_format: NumberFormat
