@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosError } from 'axios';
 
 import type { components } from './schema';
 
@@ -19,11 +19,16 @@ export class ApiError extends Error {
   }
 }
 
-/** Converts an axios failure to an ApiError and returns any other error unchanged. */
-export function toApiError(error: unknown): unknown {
+/** React Native on Android reports an expired timeout as a network error, so the time decides. */
+function isTimeout({ code, config }: AxiosError, elapsedMs: number): boolean {
+  return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout ?? Infinity);
+}
+
+/** Converts the axios failure of a call that took `elapsedMs`; returns other errors unchanged. */
+export function toApiError(error: unknown, elapsedMs: number): unknown {
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return error;
   if (!error.response) {
-    return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', error.message);
+    return new ApiError(isTimeout(error, elapsedMs) ? 'timeout' : 'unreachable', error.message);
   }
   const { data, headers, status } = error.response;
   // A proxy in front of the server answers without the API's error shape.

@@ -18,9 +18,10 @@ export async function sendRequest<Body>(
   http: AxiosInstance,
   config: AxiosRequestConfig,
 ): Promise<Body> {
+  const startedAt = Date.now();
   try {
     return (await http.request<Body>(config)).data;
   } catch (error) {
-    throw toApiError(error);
+    throw toApiError(error, Date.now() - startedAt);
   }
 }

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { AxiosError } from 'axios';
+
 import { createHttpClient, sendRequest } from '../http';
 
 async function requestFrom(handler, config = {}) {
@@ -14,6 +16,8 @@ async function requestFrom(handler, config = {}) {
     server.close();
   }
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('a refusal carries its code and its Retry-After', async () => {
   const request = requestFrom((_request, response) => {
@@ -38,4 +42,16 @@ test('a dropped connection counts as unreachable', async () => {
 
 test('a call with no answer is a timeout', async () => {
   await expect(requestFrom(() => {}, { timeout: 20 })).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test("Android's network error at the end of the timeout is a timeout", async () => {
+  jest.useFakeTimers();
+  async function adapter(config) {
+    jest.advanceTimersByTime(config.timeout);
+    throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+  }
+
+  const request = sendRequest(createHttpClient('https://api.sliprow.test'), { url: '/', adapter });
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });
