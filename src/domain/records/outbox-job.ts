@@ -19,6 +19,13 @@ export const outboxJobSchema = v.object({
   op: v.picklist(['append', 'update', 'clear']),
   /** All values for `append`, the changed ones for `update`, none for `clear`. */
   payload: v.record(v.string(), v.unknown()),
+  /** An `append` for a record that has had no row before, so it has nothing to overwrite. */
+  isNewRow: v.boolean(),
+  /**
+   * Null until a new row has been sent. From then on the row may exist and hold the user's own
+   * edits, so a retry writes only these values, unless the server finds no row.
+   */
+  changesSinceSent: v.nullable(v.record(v.string(), v.unknown())),
   attempts: v.number(),
   /** Epoch milliseconds. Null once the job has failed and waits for a manual retry. */
   nextAttemptAt: v.nullable(v.number()),

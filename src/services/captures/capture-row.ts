@@ -2,7 +2,7 @@ import type { RowValues } from '@/api';
 import type { RecordWriter } from '@/data/database';
 import type { Capture } from '@/domain/records';
 
-import { enqueueAppend, enqueueUpdate } from '../outbox/enqueue';
+import { enqueueAppend, enqueueNewRow, enqueueUpdate } from '../outbox/enqueue';
 
 export type CaptureTarget = 'Receipts' | 'BusinessCards';
 
@@ -12,6 +12,12 @@ export function getCaptureTarget({ kind }: Pick<Capture, 'kind'>): CaptureTarget
 
 function getRowValues(capture: Capture): RowValues[CaptureTarget] {
   return { ...capture.data, savedAt: capture.createdAt };
+}
+
+/** Stores a `capture` that was just saved, with the job that adds its row. */
+export function queueNewCapture(writer: RecordWriter, capture: Capture): void {
+  writer.put('captures', capture);
+  enqueueNewRow(writer, getCaptureTarget(capture), capture.id, getRowValues(capture));
 }
 
 /** Stores `capture` as queued, with a job that writes its whole row. */

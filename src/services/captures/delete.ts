@@ -5,7 +5,7 @@ import { removeReceipt } from '../account-book';
 import type { AccountContext } from '../context';
 import { runUnattended } from '../errors';
 import { removeImageFiles } from '../images';
-import { enqueueClear, enqueueMediaDeletion } from '../outbox/enqueue';
+import { enqueueClear, enqueueMediaDeletions } from '../outbox/enqueue';
 import { getCaptureTarget } from './capture-row';
 
 export const UNDO_WINDOW_MS = 6000;
@@ -38,9 +38,7 @@ export function undoCaptureDeletion(account: AccountContext, captureId: string):
 
 function purgeCapture(writer: RecordWriter, capture: Capture): void {
   enqueueClear(writer, getCaptureTarget(capture), capture.id);
-  for (const { mediaKey } of capture.images) {
-    if (mediaKey !== null) enqueueMediaDeletion(writer, mediaKey);
-  }
+  enqueueMediaDeletions(writer, capture.images);
   if (capture.kind === 'receipt') removeReceipt(writer, capture.id);
   writer.remove('captures', capture.id);
 }

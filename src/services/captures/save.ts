@@ -9,10 +9,10 @@ import {
   type CaptureImage,
 } from '@/domain/records';
 
-import { applyReceipt } from '../account-book';
+import { applyReceipt, enqueueTransaction } from '../account-book';
 import type { AccountContext } from '../context';
 import { restartJob } from '../outbox/retry';
-import { getCaptureTarget, queueCapture, queueCaptureEdit } from './capture-row';
+import { getCaptureTarget, queueCapture, queueCaptureEdit, queueNewCapture } from './capture-row';
 
 export type CaptureInput = CaptureContent & {
   id: string;
@@ -33,7 +33,7 @@ function addCapture(writer: RecordWriter, input: CaptureInput, now: string): Cap
     createdAt: now,
     updatedAt: now,
   };
-  queueCapture(writer, capture);
+  queueNewCapture(writer, capture);
   return capture;
 }
 
@@ -70,6 +70,8 @@ export function retryCapture(account: AccountContext, captureId: string): Promis
     const job = writer.get('jobs', getJobId(getCaptureTarget(capture), captureId));
     if (job && !capture.isRowMissing) restartJob(writer, job);
     else queueCapture(writer, capture);
+    // A change of spreadsheet and a deletion on another phone both take the transaction's row too.
+    if (capture.isRowMissing && capture.kind === 'receipt') enqueueTransaction(writer, captureId);
   });
 }
 

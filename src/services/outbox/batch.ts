@@ -24,6 +24,11 @@ export interface Batch {
   jobs: OutboxJob[];
 }
 
+/** A new row that was sent before is updated, to find out whether it exists. */
+export function getRequestOp(job: OutboxJob): Batch['op'] {
+  return job.changesSinceSent ? 'update' : job.op;
+}
+
 function takeWithinLimits(jobs: OutboxJob[]): OutboxJob[] {
   const taken: OutboxJob[] = [];
   let characterCount = 0;
@@ -42,7 +47,8 @@ export function selectNextBatch(jobs: OutboxJob[], now: number): Batch | null {
   );
   const firstJob = minBy(dueJobs, (job) => TARGET_PRIORITIES[job.target]);
   if (!firstJob) return null;
-  const { target, op } = firstJob;
-  const matchingJobs = dueJobs.filter((job) => job.target === target && job.op === op);
+  const { target } = firstJob;
+  const op = getRequestOp(firstJob);
+  const matchingJobs = dueJobs.filter((job) => job.target === target && getRequestOp(job) === op);
   return { target, op, jobs: takeWithinLimits(matchingJobs) };
 }

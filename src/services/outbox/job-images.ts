@@ -1,10 +1,11 @@
 import type { RecordWriter } from '@/data/database';
-import type { CaptureImage, OutboxJob } from '@/domain/records';
+import { getJobId, type Capture, type CaptureImage, type OutboxJob } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { getErrorCode, type FailureCode } from '../errors';
 import { uploadImage } from '../images';
-import { enqueueMediaDeletion } from './enqueue';
+import { enqueueStoredRecord } from '../spreadsheet/refill';
+import { enqueueMediaDeletion, enqueueMediaDeletions } from './enqueue';
 
 const FILE_REFUSALS: FailureCode[] = [
   'body_too_large',
@@ -54,7 +55,8 @@ function storeMediaKey(
 
 /**
  * Uploads the job's images that the server does not have, and resolves with all of their keys.
- * Resolves with undefined if the job leaves the ImageLink cell alone.
+ * Resolves with undefined if the job leaves the ImageLink cell alone. So does a record without
+ * images: in a shared spreadsheet, its row can link to the images of another account.
  */
 export async function uploadJobImages(
   account: AccountContext,
@@ -63,7 +65,7 @@ export async function uploadJobImages(
   if (!isImageLinkWritten(job)) return undefined;
   // A receipt's transaction has the receipt's id, so both rows link to the same images.
   const capture = account.database.get('captures', job.recordId);
-  if (!capture) return [];
+  if (!capture) return undefined;
 
   const mediaKeys: string[] = [];
   for (const image of capture.images) {
@@ -79,15 +81,26 @@ export async function uploadJobImages(
       mediaKeys.push(mediaKey);
     }
   }
-  return mediaKeys;
+  return mediaKeys.length > 0 ? mediaKeys : undefined;
+}
+
+/** A receipt and its transaction link to the same images, so new keys concern both rows. */
+function enqueueOtherLinkedRow(writer: RecordWriter, job: OutboxJob, capture: Capture): void {
+  if (capture.kind !== 'receipt' || capture.isRowMissing) return;
+  const otherTarget = job.target === 'Receipts' ? 'Transactions' : 'Receipts';
+  // Replacing a pending append would reset its attempts, and it writes the link anyway.
+  if (writer.get('jobs', getJobId(otherTarget, capture.id))?.op === 'append') return;
+  enqueueStoredRecord(writer, otherTarget, capture.id);
 }
 
 /** After `media_not_found`: the next attempt uploads the phone's copies again. */
-export function resetMediaKeys(writer: RecordWriter, job: OutboxJob): void {
+export function prepareImageReupload(writer: RecordWriter, job: OutboxJob): void {
   const capture = writer.get('captures', job.recordId);
   if (!capture) return;
-  const images = capture.images
-    .filter((image) => image.fileName !== null)
-    .map((image) => ({ ...image, mediaKey: null }));
+  const localImages = capture.images.filter((image) => image.fileName !== null);
+  // The refusal does not name the missing key, so the server may still hold the other pages.
+  enqueueMediaDeletions(writer, localImages);
+  const images = localImages.map((image) => ({ ...image, mediaKey: null }));
   writer.put('captures', { ...capture, images });
+  enqueueOtherLinkedRow(writer, job, capture);
 }

@@ -1,23 +1,32 @@
 import type { Schemas } from '@/api';
 import { getAccountState, updateAccountState, type RecordWriter } from '@/data/database';
-import { SHEET_TARGETS, type OutboxJob } from '@/domain/records';
+import { getJobId, SHEET_TARGETS, type OutboxJob } from '@/domain/records';
 
 import type { FailureCode } from '../errors';
 import { enqueueStoredRecord, offerRefill } from '../spreadsheet/refill';
-import { resetMediaKeys } from './job-images';
+import { getRequestOp } from './batch';
+import { prepareImageReupload } from './job-images';
 import { setRecordStatus } from './record-status';
 import { countFailedAttempt } from './retry-policy';
 
-/** False once an edit or a deletion has replaced the job, which then has to be sent again. */
-export function isJobCurrent(writer: RecordWriter, job: OutboxJob): boolean {
-  return writer.get('jobs', job.id)?.revision === job.revision;
+/** Undefined once an edit or a deletion has replaced `sentJob`, which is then sent again. */
+export function getCurrentJob(writer: RecordWriter, sentJob: OutboxJob): OutboxJob | undefined {
+  const job = writer.get('jobs', sentJob.id);
+  return job?.revision === sentJob.revision ? job : undefined;
 }
 
-export function recordFailure(writer: RecordWriter, job: OutboxJob, error: FailureCode): void {
-  if (!isJobCurrent(writer, job)) return;
+export function recordFailure(writer: RecordWriter, sentJob: OutboxJob, error: FailureCode): void {
+  const job = getCurrentJob(writer, sentJob);
+  if (!job) return;
+  if (error === 'row_not_found' && sentJob.changesSinceSent) {
+    // The earlier append did not land, so the whole row is sent next.
+    writer.put('jobs', { ...job, changesSinceSent: null });
+    setRecordStatus(writer, job, 'queued');
+    return;
+  }
   const failedJob = countFailedAttempt(job, error, Date.now());
   if (error === 'media_not_found') {
-    resetMediaKeys(writer, job);
+    prepareImageReupload(writer, job);
     if (job.attempts === 0) failedJob.nextAttemptAt = 0;
   }
   writer.put('jobs', failedJob);
@@ -25,17 +34,28 @@ export function recordFailure(writer: RecordWriter, job: OutboxJob, error: Failu
 }
 
 function recordSuccess(writer: RecordWriter, job: OutboxJob, row: number | null): void {
-  if (!isJobCurrent(writer, job)) return;
+  if (!getCurrentJob(writer, job)) return;
   writer.remove('jobs', job.id);
   setRecordStatus(writer, job, 'synced', row);
 }
 
 /** Queues the damaged rows that this phone holds, and counts the others for a notice. */
-function recoverDisplacedRows(writer: RecordWriter, recordIds: string[]): void {
+function recoverDisplacedRows(
+  writer: RecordWriter,
+  recordIds: string[],
+  sentJobs: OutboxJob[],
+): void {
+  // Appending these again would repeat the request, and the server would then repeat its report.
+  const appendedJobIds = new Set(
+    sentJobs.filter((job) => getRequestOp(job) === 'append').map((job) => job.id),
+  );
   let lostCount = 0;
   for (const id of recordIds) {
     // The response does not name the tab, and a receipt shares its id with its transaction.
-    const outcomes = SHEET_TARGETS.map((target) => enqueueStoredRecord(writer, target, id));
+    const outcomes = SHEET_TARGETS.map(
+      (target) =>
+        appendedJobIds.has(getJobId(target, id)) || enqueueStoredRecord(writer, target, id),
+    );
     if (!outcomes.includes(true)) lostCount += 1;
   }
   if (lostCount === 0) return;
@@ -58,5 +78,5 @@ export function recordResponse(
     else if (result.error) recordFailure(writer, job, result.error.code);
     else recordSuccess(writer, job, result.row);
   }
-  recoverDisplacedRows(writer, response.displacedIds);
+  recoverDisplacedRows(writer, response.displacedIds, jobs);
 }

@@ -7,8 +7,11 @@ import { setRecordStatus } from './record-status';
 
 /** Gives `job` a new set of attempts. If its row is gone, the whole record is added again. */
 export function restartJob(writer: RecordWriter, job: OutboxJob): void {
-  if (job.error === 'row_not_found' && enqueueStoredRecord(writer, job.target, job.recordId))
+  if (job.error === 'row_not_found') {
+    writer.remove('jobs', job.id);
+    enqueueStoredRecord(writer, job.target, job.recordId);
     return;
+  }
   const restartedJob = { ...job, attempts: 0, nextAttemptAt: 0, error: null };
   writer.put('jobs', restartedJob);
   setRecordStatus(writer, restartedJob, 'queued');

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api';
-import { getAccountState } from '@/data/database';
-import type { Capture, OutboxJob } from '@/domain/records';
+import { getAccountState, type RecordWriter } from '@/data/database';
+import type { OutboxJob } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { getErrorCode, reportUnexpectedError } from '../errors';
@@ -9,23 +9,28 @@ import type { Batch } from './batch';
 import { uploadJobImages } from './job-images';
 import { getPause } from './pause';
 import { setRecordStatus } from './record-status';
-import { isJobCurrent, recordFailure, recordResponse } from './results';
+import { getCurrentJob, recordFailure, recordResponse } from './results';
 
 interface PreparedJob {
   job: OutboxJob;
   mediaKeys: string[] | undefined;
 }
 
-function setStatuses(
-  account: AccountContext,
-  jobs: OutboxJob[],
-  status: Capture['status'],
-): Promise<void> {
-  return account.database.write((writer) => {
-    for (const job of jobs) {
-      if (isJobCurrent(writer, job)) setRecordStatus(writer, job, status);
-    }
-  });
+/** Stored before the request, because the process can be killed while it is in flight. */
+function markJobsSending(writer: RecordWriter, jobs: OutboxJob[]): void {
+  for (const job of jobs) {
+    if (!getCurrentJob(writer, job)) continue;
+    if (job.isNewRow && !job.changesSinceSent) writer.put('jobs', { ...job, changesSinceSent: {} });
+    setRecordStatus(writer, job, 'syncing');
+  }
+}
+
+function markJobsPaused(writer: RecordWriter, jobs: OutboxJob[]): void {
+  for (const job of jobs) {
+    // A job with one more attempt has failed in this batch, and already has its status.
+    const isUnsettled = getCurrentJob(writer, job)?.attempts === job.attempts;
+    if (isUnsettled) setRecordStatus(writer, job, 'queued');
+  }
 }
 
 /** Counts a failed attempt for `jobs`, or rethrows an `error` that pauses the whole outbox. */
@@ -60,7 +65,7 @@ function requestWrite(
   const { spreadsheetId } = spreadsheet;
   const records = preparedJobs.map(({ job, mediaKeys }) => ({
     id: job.recordId,
-    values: job.payload,
+    values: job.changesSinceSent ?? job.payload,
     mediaKeys,
   }));
   switch (op) {
@@ -112,13 +117,12 @@ async function writeRows(
 
 /** Settles every job of `batch`, or rejects with an error that pauses the outbox. */
 export async function sendBatch(account: AccountContext, batch: Batch): Promise<void> {
-  await setStatuses(account, batch.jobs, 'syncing');
+  await account.database.write((writer) => markJobsSending(writer, batch.jobs));
   try {
     const preparedJobs = await prepareJobs(account, batch.jobs);
     if (preparedJobs.length > 0) await writeRows(account, batch, preparedJobs);
   } catch (error) {
-    const unsettledJobs = batch.jobs.filter((job) => account.database.get('jobs', job.id) === job);
-    await setStatuses(account, unsettledJobs, 'queued');
+    await account.database.write((writer) => markJobsPaused(writer, batch.jobs));
     throw error;
   }
 }

@@ -51,3 +51,15 @@ test('a displaced row that the phone does not hold is counted for a notice', asy
 
   expect(getAccountState(account.database).displacedRowCount).toBe(1);
 });
+
+test('a displaced row that the same request wrote in full is not written again', async () => {
+  const { account, server } = await createTestApp();
+  // The server repeats its report for a repeated request, so another append would never end.
+  server.spreadsheet.displacedIds = ['c1'];
+
+  await saveCard(account, 'c1');
+  await flushOutbox(account);
+
+  expect(server.listRequests('POST /sheets/append')).toHaveLength(1);
+  expect(getAccountState(account.database).displacedRowCount).toBe(0);
+});
