@@ -22,3 +22,11 @@ export function endSession(http: AxiosInstance, token: string): Promise<void> {
   const headers = { Authorization: `Bearer ${token}` };
   return sendRequest(http, { method: 'POST', url: '/auth/sign-out', headers });
 }
+
+/** Needs no token, so it also works after a sign-out or once the session has expired. */
+export function getAccountStatus(
+  http: AxiosInstance,
+  accountId: string,
+): Promise<Schemas['AccountStatus']> {
+  return sendRequest(http, { method: 'GET', url: `/account/${accountId}/status` });
+}

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/device/device';
@@ -12,6 +13,8 @@ const SCHEMA_VERSION = 1;
 
 /** Marks a removed record, so that one multiSet (a transaction on Android) holds a whole write. */
 const TOMBSTONE = '';
+
+const ACCOUNT_ID_PATTERN = /^sliprow\/([^/]+)\//;
 
 const envelopeSchema = v.pipe(
   v.string(),
@@ -37,6 +40,12 @@ function getKeyPrefix(accountId: string): string {
 async function listKeys(storage: KeyValueStorage, accountId: string): Promise<string[]> {
   const prefix = getKeyPrefix(accountId);
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** The accounts that have records on this phone, signed in or not. */
+export async function listStoredAccountIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return uniq(keys.flatMap((key) => ACCOUNT_ID_PATTERN.exec(key)?.[1] ?? []));
 }
 
 function parseEntry(key: string, value: string): RecordChange | null {

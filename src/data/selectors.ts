@@ -69,6 +69,12 @@ export const selectOutboxSummary = createSelector(
   },
 );
 
+/** Includes deletions in their undo window, which have no job yet. */
+export const selectUnsyncedCount = createSelector(
+  [(state: RootState) => state.records.jobs, (state: RootState) => state.records.captures],
+  (jobs, captures): number => jobs.size + captures.count(({ deleteAt }) => deleteAt !== null),
+);
+
 export type SyncBlocker = PauseReason | 'offline';
 
 /** What keeps the outbox from sending. A pause that needs the user outranks being offline. */

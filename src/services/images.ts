@@ -1,15 +1,16 @@
+import type { Device } from '@/device/device';
 import type { CaptureImage } from '@/domain/records';
 
 import type { AccountContext } from './context';
-import { enqueueMediaDeletion } from './outbox/enqueue';
+import { enqueueMediaDeletions } from './outbox/enqueue';
 
-function getFileNamePrefix(account: AccountContext): string {
-  return `${account.accountId}_`;
+function getFileNamePrefix(accountId: string): string {
+  return `${accountId}_`;
 }
 
 /** The account id in the name lets account deletion find files that no record refers to. */
 export function createImageFileName(account: AccountContext, extension: string): string {
-  return `${getFileNamePrefix(account)}${account.device.crypto.createUuid()}.${extension}`;
+  return `${getFileNamePrefix(account.accountId)}${account.device.crypto.createUuid()}.${extension}`;
 }
 
 /** Resolves with the media key. */
@@ -33,17 +34,12 @@ export async function removeImageFiles(
 
 /** Removes the files now and the server's copies through the outbox. */
 export async function removeImages(account: AccountContext, images: CaptureImage[]): Promise<void> {
-  await account.database.write((writer) => {
-    for (const { mediaKey } of images) {
-      if (mediaKey !== null) enqueueMediaDeletion(writer, mediaKey);
-    }
-  });
+  await account.database.write((writer) => enqueueMediaDeletions(writer, images));
   await removeImageFiles(account, images);
 }
 
-export async function eraseImageFiles(account: AccountContext): Promise<void> {
-  const { files } = account.device;
+export async function eraseImageFiles({ files }: Device, accountId: string): Promise<void> {
   for (const fileName of await files.listFileNames()) {
-    if (fileName.startsWith(getFileNamePrefix(account))) await files.remove(fileName);
+    if (fileName.startsWith(getFileNamePrefix(accountId))) await files.remove(fileName);
   }
 }

@@ -21,8 +21,10 @@ export function onLiveUpdate(
     socket = new WebSocket(`${device.config.apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => socket.send(JSON.stringify({ token: api.getToken() }));
     socket.onmessage = (message) => {
-      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      listener(JSON.parse(message.data));
+      const update: LiveUpdate = JSON.parse(message.data);
+      // Not on any message: the server refuses a deleted account with one, then disconnects.
+      if (update.type === 'subscribed') reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+      listener(update);
     };
     socket.onclose = () => {
       // The jitter spreads the phones' reconnections after a server restart.
@@ -34,6 +36,8 @@ export function onLiveUpdate(
   connect();
   return () => {
     clearTimeout(reconnectTimer);
+    // On Android, a socket that is closed while it connects can still open.
+    socket.onopen = null;
     socket.onclose = null;
     socket.onmessage = null;
     socket.close();

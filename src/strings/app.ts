@@ -72,6 +72,11 @@ export const syncBannerStrings = {
       return `Check the date and the amounts in ${names.join(', ')}${rest}. Nothing was changed.`;
     },
   },
+  unreadableRecords: {
+    getTitle: (count: number) => `${formatCount(count, 'item')} on this phone could not be read`,
+    message:
+      'Whatever had synced is safe in your spreadsheet. Check History for recent captures that are missing.',
+  },
   openSpreadsheet: 'Open spreadsheet',
   dismiss: 'Dismiss',
 };

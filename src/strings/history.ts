@@ -49,11 +49,17 @@ export const detailStrings = {
   image: 'Image',
   imageFailed: 'Couldn’t load the image. Tap to try again.',
   pdf: 'PDF document. It can be shown once it has synced.',
+  unreadableFile: 'This file can’t be shown.',
   failed: { title: 'This didn’t reach your spreadsheet', action: 'Retry' },
   rowMissing: {
     title: 'This has no row in your spreadsheet',
     message: 'The row was deleted, or it is in a spreadsheet that you used before.',
     action: 'Add it again',
+  },
+  imageNotLinked: {
+    title: 'An image couldn’t be uploaded',
+    message:
+      'It is too large or can’t be opened. The details are in your spreadsheet, without a link to that image.',
   },
   retrying: { title: 'The last try didn’t work', message: 'Sliprow will try again by itself.' },
   missing: {

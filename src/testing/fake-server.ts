@@ -33,6 +33,7 @@ function toAxiosError(error: ApiError, config: InternalAxiosRequestConfig): Axio
 export class FakeServer {
   mediaKeys = new Set<string>();
   spreadsheet = new FakeSpreadsheet(this.mediaKeys);
+  deletedAccountIds = new Set<string>();
   requests: FakeRequest[] = [];
   interceptor: Interceptor | null = null;
   private uploadCount = 0;
@@ -75,6 +76,8 @@ export class FakeServer {
         this.mediaKeys.delete(route.replace('DELETE /media/', '')) || refuse('media_not_found')
       );
     }
+    const statusAccountId = /^GET \/account\/(.+)\/status$/.exec(route)?.[1];
+    if (statusAccountId) return { isDeleted: this.deletedAccountIds.has(statusAccountId) };
     switch (route) {
       case 'POST /auth/google/start':
         return { authorizationUrl: 'https://accounts.google.test/consent', state: 'state' };

@@ -14,6 +14,7 @@ from tests.support.users import delete_account
 PUBLIC_OPERATIONS = {
     ("POST", "/auth/google/start"),
     ("POST", "/auth/google"),
+    ("GET", "/account/{account_id}/status"),
     ("GET", "/health/live"),
     ("GET", "/health/ready"),
 }

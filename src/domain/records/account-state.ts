@@ -28,6 +28,10 @@ export const accountStateSchema = v.object({
   displacedRowCount: v.number(),
   /** Rows that the last read of the spreadsheet could not understand. */
   unreadableRows: v.array(v.object({ target: v.picklist(SHEET_TARGETS), row: v.number() })),
+  /** Records in the phone's storage that failed validation when the account was last opened. */
+  unreadableRecordCount: v.number(),
+  /** Set when that count grows, until the user dismisses the notice. */
+  hasUnreadableRecordNotice: v.boolean(),
   /** Epoch milliseconds of the last complete read of the spreadsheet. */
   lastRefreshAt: v.nullable(v.number()),
   /** Set from the user's confirmation of "Delete all my data" until the server has finished. */
@@ -45,6 +49,8 @@ export const DEFAULT_ACCOUNT_STATE: AccountState = {
   refillTargets: [],
   displacedRowCount: 0,
   unreadableRows: [],
+  unreadableRecordCount: 0,
+  hasUnreadableRecordNotice: false,
   lastRefreshAt: null,
   pendingDeletion: null,
 };

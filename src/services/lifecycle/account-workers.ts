@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit';
 
 import { selectAccountState } from '@/data/selectors';
+import type { AppStore, RootState } from '@/data/store';
 import { outboxResumed } from '@/data/sync-slice';
 import type { Unsubscribe } from '@/device/device';
 
@@ -9,6 +10,7 @@ import type { AccountContext, AppContext } from '../context';
 import { runUnattended } from '../errors';
 import { onLiveUpdate, type LiveUpdate } from '../live-updates';
 import { startOutboxScheduler } from '../outbox';
+import { getBlockedMs } from '../outbox/pause';
 import { refreshFromSpreadsheet, refreshIfDue } from '../refresh';
 import { checkSpreadsheet } from '../spreadsheet';
 import { runForegroundPass } from './sync-pass';
@@ -35,10 +37,36 @@ function followLiveUpdates(account: AccountContext): Unsubscribe {
   });
 }
 
+/** Calls `listener` each time that `select` returns another value than before. */
+function onStateChange<Value>(
+  store: AppStore,
+  select: (state: RootState) => Value,
+  listener: (value: Value) => void,
+): Unsubscribe {
+  let lastValue = select(store.getState());
+  return store.subscribe(() => {
+    const value = select(store.getState());
+    if (value === lastValue) return;
+    lastValue = value;
+    listener(value);
+  });
+}
+
+function selectSpreadsheetId(state: RootState): string | undefined {
+  return selectAccountState(state).spreadsheet?.spreadsheetId;
+}
+
+function selectIsOnline(state: RootState): boolean {
+  return state.sync.isOnline;
+}
+
+function selectIsSignInExpired(state: RootState): boolean {
+  return state.sync.pause?.reason === 'signInExpired';
+}
+
 /** Reads a newly linked spreadsheet, and tries again until that first read has succeeded. */
 function followSpreadsheetLink(account: AccountContext): Unsubscribe {
   const { device, store } = account;
-  let lastId = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
 
   function restoreRecords(): void {
     const state = store.getState();
@@ -47,27 +75,15 @@ function followSpreadsheetLink(account: AccountContext): Unsubscribe {
     void runUnattended(device, refreshIfDue(account));
   }
 
-  const retryTimer = setInterval(restoreRecords, RESTORE_RETRY_MS);
-  const unsubscribe = store.subscribe(() => {
-    const id = selectAccountState(store.getState()).spreadsheet?.spreadsheetId;
-    if (id === lastId) return;
-    lastId = id;
-    restoreRecords();
-  });
+  const retryTimer = setInterval(() => {
+    // Whatever pauses the outbox would fail the read too.
+    if (getBlockedMs(store.getState(), Date.now()) === 0) restoreRecords();
+  }, RESTORE_RETRY_MS);
+  const unsubscribe = onStateChange(store, selectSpreadsheetId, restoreRecords);
   return () => {
     clearInterval(retryTimer);
     unsubscribe();
   };
-}
-
-/** Calls `listener` when the user has signed in again after the sign-in expired. */
-function followSignInRenewal({ store }: AccountContext, listener: () => void): Unsubscribe {
-  let isExpired = false;
-  return store.subscribe(() => {
-    const wasExpired = isExpired;
-    isExpired = store.getState().sync.pause?.reason === 'signInExpired';
-    if (wasExpired && !isExpired) listener();
-  });
 }
 
 /** Runs an account's foreground work from sign-in to sign-out. */
@@ -81,10 +97,11 @@ export function startAccountWorkers(app: AppContext, account: AccountContext): v
 
   const subscriptions = [
     device.appState.subscribe((isForeground) => isForeground && runPass()),
-    device.connectivity.subscribe((isOnline) => isOnline && runPass()),
+    // Through the store, because NetInfo also reports changes such as the signal's strength.
+    onStateChange(store, selectIsOnline, (isOnline) => isOnline && runPass()),
+    onStateChange(store, selectIsSignInExpired, (isExpired) => !isExpired && runPass()),
     followLiveUpdates(account),
     followSpreadsheetLink(account),
-    followSignInRenewal(account, runPass),
   ];
   signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
 

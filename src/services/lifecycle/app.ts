@@ -5,7 +5,7 @@ import type { Device, Unsubscribe } from '@/device/device';
 import { createAppContext, getOpenAccount, type AccountContext, type AppContext } from '../context';
 import { runUnattended } from '../errors';
 import { refreshPermissions } from '../permissions';
-import { loadSession } from '../session';
+import { eraseDeletedAccounts, loadSession } from '../session';
 import { startAccountWorkers } from './account-workers';
 import { runBackgroundPass } from './sync-pass';
 
@@ -14,11 +14,19 @@ async function refreshDeviceState(app: AppContext): Promise<void> {
   await refreshPermissions(app);
 }
 
+/** Runs at start-up and on each return to the foreground. */
+async function resumeApp(app: AppContext): Promise<void> {
+  await runUnattended(app.device, refreshDeviceState(app));
+  await loadSession(app);
+  await runUnattended(app.device, eraseDeletedAccounts(app));
+}
+
 async function runBackgroundTask(app: AppContext): Promise<void> {
-  await refreshDeviceState(app);
+  await runUnattended(app.device, refreshDeviceState(app));
   await loadSession(app);
   const account = getOpenAccount(app);
   if (account) await runBackgroundPass(app, account);
+  await runUnattended(app.device, eraseDeletedAccounts(app));
 }
 
 /** Call while the bundle loads: it defines the background task, which runs without React. */
@@ -44,10 +52,10 @@ export function startForeground(app: AppContext): Unsubscribe {
   const subscriptions = [
     device.connectivity.subscribe((isOnline) => store.dispatch(connectivityChanged(isOnline))),
     device.appState.subscribe((isForeground) => {
-      if (isForeground) void runUnattended(device, refreshDeviceState(app));
+      if (isForeground) void resumeApp(app);
     }),
     store.subscribe(() => startWorkersOnce(app)),
   ];
-  void runUnattended(device, refreshDeviceState(app)).then(() => loadSession(app));
+  void resumeApp(app);
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,5 +1,6 @@
 import { getAccountState } from '@/data/database';
 
+import { purgeDeletedCaptures } from '../captures';
 import { syncContacts } from '../contacts';
 import type { AccountContext, AppContext } from '../context';
 import { resumeDrafts } from '../drafts';
@@ -7,7 +8,7 @@ import { runUnattended } from '../errors';
 import { syncMessages } from '../messages';
 import { flushOutbox } from '../outbox';
 import { refreshIfDue } from '../refresh';
-import { continueAccountDeletion, renewSession } from '../session';
+import { continueAccountDeletion, pollAccountDeletion, renewSession } from '../session';
 import { checkSpreadsheet } from '../spreadsheet';
 
 /** Follows the account's spreadsheet, and reads it back if that is due. */
@@ -34,7 +35,12 @@ export async function runForegroundPass(app: AppContext, account: AccountContext
 
 /** The system allows a background run little time, so what already waits is sent first. */
 export async function runBackgroundPass(app: AppContext, account: AccountContext): Promise<void> {
-  if (getAccountState(account.database).pendingDeletion) return;
+  if (getAccountState(account.database).pendingDeletion) {
+    await pollAccountDeletion(app, account);
+    return;
+  }
+  // The undo timer does not run in a suspended or a killed process.
+  await runUnattended(app.device, purgeDeletedCaptures(account, Date.now()));
   await runUnattended(app.device, renewSession(app, account));
   await flushOutbox(account);
   await runUnattended(app.device, syncMessages(account, { isBackground: true }));

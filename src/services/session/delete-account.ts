@@ -7,7 +7,7 @@ import { getOpenAccount, type AccountContext, type AppContext } from '../context
 import { runUnattended } from '../errors';
 import { holdOutbox } from '../outbox';
 import { getPause } from '../outbox/pause';
-import { eraseAccount } from './open-account';
+import { eraseAccount } from './erase-account';
 
 const POLL_INTERVAL_MS = 1000;
 const RETRY_INTERVAL_MS = 5000;
@@ -27,6 +27,14 @@ async function requestDeletion(
     if (pause && !account.signal.aborted) account.store.dispatch(outboxPaused(pause));
     return RETRY_INTERVAL_MS;
   }
+}
+
+/** Asks the server once, for a background run, which has no time to wait for the purge. */
+export async function pollAccountDeletion(app: AppContext, account: AccountContext): Promise<void> {
+  const { pendingDeletion } = getAccountState(account.database);
+  if (!pendingDeletion) return;
+  const waitMs = await requestDeletion(account, pendingDeletion.clearRows);
+  if (waitMs === null) await eraseAccount(app, account);
 }
 
 /** Asks the server until it has deleted the account, then erases the phone's copy. */

@@ -1,3 +1,4 @@
 export * from './delete-account';
+export { eraseDeletedAccounts } from './erase-account';
 export * from './session';
 export * from './sign-in';

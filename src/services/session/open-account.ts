@@ -1,17 +1,16 @@
 import type { ApiError } from '@/api';
-import { getAccountState } from '@/data/database';
-import { eraseRecords, loadRecords } from '@/data/record-storage';
+import { getAccountState, updateAccountState, type RecordWriter } from '@/data/database';
+import { loadRecords } from '@/data/record-storage';
 import { recordsChanged } from '@/data/records-reducer';
 import { signedIn, signedOut, type SignOutReason } from '@/data/session-slice';
-import { removeSession } from '@/data/session-storage';
 import { outboxPaused } from '@/data/sync-slice';
 import type { UserProfile } from '@/domain/records';
 
 import { recoverCaptures } from '../captures';
 import { createAccountContext, type AccountContext, type AppContext } from '../context';
 import { runUnattended } from '../errors';
-import { eraseImageFiles } from '../images';
 import { getPause } from '../outbox/pause';
+import { eraseAccount, eraseAccountIfDeleted } from './erase-account';
 
 /** Stops the account's work and empties the store. Its stored records stay. */
 export async function closeAccount(
@@ -23,22 +22,6 @@ export async function closeAccount(
   await account.database.waitForWrites();
 }
 
-/** The session goes last, so an interrupted erasure meets `account_deleted` again and resumes. */
-export function eraseAccount(app: AppContext, account: AccountContext): Promise<void> {
-  return app.sessionMutex.runExclusive(async () => {
-    if (account.signal.aborted) return;
-    account.close();
-    await account.database.waitForWrites();
-    try {
-      await eraseImageFiles(account);
-      await eraseRecords(app.device.storage, account.accountId);
-      await removeSession(app.device);
-    } finally {
-      app.store.dispatch(signedOut('accountDeleted'));
-    }
-  });
-}
-
 /** Reacts to failures that concern the whole account, whichever call met them. */
 function handleApiError(app: AppContext, account: AccountContext, error: ApiError): void {
   if (error.code === 'account_deleted') {
@@ -47,8 +30,22 @@ function handleApiError(app: AppContext, account: AccountContext, error: ApiErro
     void runUnattended(app.device, eraseAccount(app, account));
     return;
   }
+  if (error.code === 'unauthenticated') {
+    void runUnattended(app.device, eraseAccountIfDeleted(app, account.accountId));
+  }
   const pause = getPause(error, Date.now());
   if (pause?.reason === 'signInExpired') app.store.dispatch(outboxPaused(pause));
+}
+
+/** Unreadable records stay in storage, so the user is told only when there are more than before. */
+function recordUnreadableCount(writer: RecordWriter, unreadableRecordCount: number): void {
+  const previousCount = getAccountState(writer).unreadableRecordCount;
+  if (unreadableRecordCount > previousCount) {
+    // The next read of the spreadsheet restores those that had been synced.
+    updateAccountState(writer, { hasUnreadableRecordNotice: true, lastRefreshAt: null });
+  }
+  if (unreadableRecordCount !== previousCount)
+    updateAccountState(writer, { unreadableRecordCount });
 }
 
 /** Loads the account's records into the store. The caller holds `sessionMutex`. */
@@ -66,7 +63,11 @@ export async function openAccount(
     onError: (error) => handleApiError(app, account, error),
   });
   app.store.dispatch(recordsChanged(changes));
-  await runUnattended(app.device, account.database.write(recoverCaptures));
+  const recovery = account.database.write((writer) => {
+    recoverCaptures(writer);
+    recordUnreadableCount(writer, unreadableCount);
+  });
+  await runUnattended(app.device, recovery);
   app.account = account;
   app.store.dispatch(signedIn(profile));
   return account;

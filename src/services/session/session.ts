@@ -3,6 +3,7 @@ import { updateAccountState } from '@/data/database';
 import { sessionLoadFailed, signedOut } from '@/data/session-slice';
 import { readSession, removeSession, storeToken } from '@/data/session-storage';
 
+import { purgeDeletedCaptures } from '../captures';
 import { getOpenAccount, type AccountContext, type AppContext } from '../context';
 import { runUnattended } from '../errors';
 import { closeAccount, openAccount } from './open-account';
@@ -42,6 +43,8 @@ export function signOut(app: AppContext): Promise<void> {
   return app.sessionMutex.runExclusive(async () => {
     const account = getOpenAccount(app);
     if (!account) return;
+    // Their undo timers end with the account.
+    await runUnattended(app.device, purgeDeletedCaptures(account, Infinity));
     await removeSession(app.device);
     void runUnattended(app.device, endSession(app.http, account.api.getToken()));
     await closeAccount(account, 'requested');
@@ -50,4 +53,10 @@ export function signOut(app: AppContext): Promise<void> {
 
 export function completeSetup(account: AccountContext): Promise<void> {
   return account.database.write((writer) => updateAccountState(writer, { isSetupComplete: true }));
+}
+
+export function dismissUnreadableRecordNotice(account: AccountContext): Promise<void> {
+  return account.database.write((writer) =>
+    updateAccountState(writer, { hasUnreadableRecordNotice: false }),
+  );
 }

@@ -1,8 +1,9 @@
-import { ApiError, finishSignIn, startSignIn, type Schemas } from '@/api';
+import { ApiError, endSession, finishSignIn, startSignIn, type Schemas } from '@/api';
 import { storeProfile, storeToken } from '@/data/session-storage';
 import { outboxResumed } from '@/data/sync-slice';
 
 import { getOpenAccount, type AppContext } from '../context';
+import { runUnattended } from '../errors';
 import { closeAccount, openAccount } from './open-account';
 
 /** Runs the consent page with PKCE. Resolves with null if the user leaves or declines it. */
@@ -39,7 +40,10 @@ export async function signIn(app: AppContext): Promise<'signedIn' | 'cancelled'>
       app.store.dispatch(outboxResumed(['signInExpired']));
       return;
     }
-    if (account) await closeAccount(account, null);
+    if (account) {
+      void runUnattended(app.device, endSession(app.http, account.api.getToken()));
+      await closeAccount(account, null);
+    }
     await openAccount(app, profile, token);
   });
   return 'signedIn';

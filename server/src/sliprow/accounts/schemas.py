@@ -18,3 +18,7 @@ class UserProfile(ApiModel):
 
 class AccountDeletion(ApiModel):
     status: Literal["deleting", "deleted"]
+
+
+class AccountStatus(ApiModel):
+    is_deleted: bool

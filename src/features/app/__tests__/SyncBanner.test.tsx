@@ -42,3 +42,12 @@ test('an unreadable row is reported by its number', async () => {
   await renderBanner(app);
   expect(screen.getByText(/Receipts row 7/)).toBeOnTheScreen();
 });
+
+test('stored records that could not be read are reported', async () => {
+  const { app, account } = await createTestApp();
+  await account.database.write((writer) =>
+    updateAccountState(writer, { unreadableRecordCount: 2, hasUnreadableRecordNotice: true }),
+  );
+  await renderBanner(app);
+  expect(screen.getByText('2 items on this phone could not be read')).toBeOnTheScreen();
+});

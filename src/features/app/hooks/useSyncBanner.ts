@@ -9,7 +9,7 @@ import {
 } from '@/data/selectors';
 import { useAccount, useApp, useAppSelector } from '@/hooks';
 import { flushOutbox } from '@/services/outbox';
-import { signIn } from '@/services/session';
+import { dismissUnreadableRecordNotice, signIn } from '@/services/session';
 import { copyRecordsToSpreadsheet, dismissSpreadsheetNotices } from '@/services/spreadsheet';
 import { syncBannerStrings as strings } from '@/strings/app';
 import { commonStrings } from '@/strings/common';
@@ -110,4 +110,18 @@ export function useSpreadsheetNoticeBanner(): BannerProps | null {
     return { ...notice, title, message: strings.unreadable.getMessage(unreadableRows) };
   }
   return null;
+}
+
+/** Reports stored records that failed validation at start-up, until the user dismisses it. */
+export function useUnreadableRecordBanner(): BannerProps | null {
+  const account = useAccount();
+  const { unreadableRecordCount, hasUnreadableRecordNotice } = useAppSelector(selectAccountState);
+  const dismiss = useAsyncAction(() => dismissUnreadableRecordNotice(account));
+  if (!hasUnreadableRecordNotice || unreadableRecordCount === 0) return null;
+  return {
+    tone: 'warning',
+    title: strings.unreadableRecords.getTitle(unreadableRecordCount),
+    message: strings.unreadableRecords.message,
+    action: { label: strings.dismiss, onPress: dismiss.run },
+  };
 }

@@ -37,6 +37,12 @@ test('an edit whose row is gone offers to add it again', async () => {
   expect(screen.getByRole('button', { name: 'Add it again' })).toBeOnTheScreen();
 });
 
+test('a synced capture says that an image was left out of its row', async () => {
+  const image = { fileName: 'scan.pdf', mediaKey: null, mimeType: 'application/pdf', hash: null };
+  await renderDetail({ status: 'synced', images: [image] });
+  expect(screen.getByText('An image couldn’t be uploaded')).toBeOnTheScreen();
+});
+
 test('an unknown id shows a way back', async () => {
   await renderDetail({}, 'unknown');
   expect(screen.getByRole('button', { name: 'Go to History' })).toBeOnTheScreen();

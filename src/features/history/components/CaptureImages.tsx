@@ -46,9 +46,10 @@ function CaptureImage({ capture, index }: { capture: Capture; index: number }): 
     );
   }
   if (!uri) {
+    const message = capture.status === 'synced' ? strings.unreadableFile : strings.pdf;
     return (
       <View style={styles.frame}>
-        <ImageNotice icon="file-text" message={strings.pdf} />
+        <ImageNotice icon="file-text" message={message} />
       </View>
     );
   }

@@ -39,6 +39,9 @@ function getBanner(capture: Capture, retry: () => void): BannerProps | null {
     const message = getFailureMessage(capture.error);
     return { tone: 'error', title: strings.failed.title, message, action };
   }
+  if (capture.status === 'synced' && capture.images.some(({ mediaKey }) => mediaKey === null)) {
+    return { ...strings.imageNotLinked, tone: 'warning' };
+  }
   const isAwaitingRetry = capture.status === 'queued' && capture.error !== null;
   return isAwaitingRetry ? { ...strings.retrying, tone: 'neutral', icon: 'clock', action } : null;
 }

@@ -1,8 +1,8 @@
 import {
   selectAccountState,
   selectCaptures,
-  selectOutboxSummary,
   selectSyncBlocker,
+  selectUnsyncedCount,
 } from '@/data/selectors';
 import { useOpenPrivacyPolicy, useOpenUrl } from '@/features/app';
 import { useAppSelector, useDevice } from '@/hooks';
@@ -27,7 +27,6 @@ export function useSettings(): Settings {
   const { spreadsheet } = useAppSelector(selectAccountState);
   const permissions = useAppSelector((state) => state.permissions);
   const captures = useAppSelector(selectCaptures);
-  const { waiting, failed } = useAppSelector(selectOutboxSummary);
 
   return {
     email: useAppSelector((state) => state.session.profile?.email ?? ''),
@@ -37,7 +36,7 @@ export function useSettings(): Settings {
     grantedPermissionTitles: PERMISSION_NAMES.filter(
       (name) => permissions[name] === 'granted' || permissions[name] === 'limited',
     ).map((name) => permissionStrings[name].title),
-    unsyncedCount: waiting.total + failed.total,
+    unsyncedCount: useAppSelector(selectUnsyncedCount),
     missingRowCount: captures.filter((capture) => capture.isRowMissing).length,
     openSpreadsheet: () => spreadsheet && openUrl(spreadsheet.url),
     openPrivacyPolicy: useOpenPrivacyPolicy(),

@@ -1,4 +1,4 @@
-import { selectCaptures } from '@/data/selectors';
+import { selectCaptures, selectUnsyncedCount } from '@/data/selectors';
 import { flushOutbox } from '@/services/outbox';
 import { createLocalImage, saveCard } from '@/testing/capture-fixtures';
 import { createTestApp } from '@/testing/test-app';
@@ -29,6 +29,14 @@ test('a deleted capture leaves the list at once', async () => {
   await deleteCapture(account, 'c1');
 
   expect(selectCaptures(account.store.getState())).toEqual([]);
+});
+
+test('a deletion counts as unsynced during its undo window', async () => {
+  const { account } = await createAppWithSyncedCard();
+
+  await deleteCapture(account, 'c1');
+
+  expect(selectUnsyncedCount(account.store.getState())).toBe(1);
 });
 
 test('after the undo window the row, the file and the uploaded image are gone', async () => {

@@ -4,7 +4,7 @@ import { createLocalImage, saveCard } from '@/testing/capture-fixtures';
 import { refuse } from '@/testing/fake-server';
 import { createTestApp, restartTestApp, signInAs } from '@/testing/test-app';
 
-import { continueAccountDeletion, deleteAccount } from '..';
+import { continueAccountDeletion, deleteAccount, eraseDeletedAccounts } from '..';
 
 async function createAppWithCard() {
   const testApp = await createTestApp();
@@ -82,4 +82,43 @@ test('another phone of a deleted account erases its copy', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(countStoredEntries(phone)).toBe(0);
+});
+
+describe('a phone whose session has expired', () => {
+  async function flushWithExpiredSession({ account, server }) {
+    server.interceptOnce('POST /media', () => refuse('unauthenticated'));
+    await flushOutbox(account);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  test('erases its copy of a deleted account', async () => {
+    const testApp = await createAppWithCard();
+    testApp.server.deletedAccountIds.add('ana');
+
+    await flushWithExpiredSession(testApp);
+
+    expect(countStoredEntries(testApp.phone)).toBe(0);
+  });
+
+  test('keeps its copy of an account that exists', async () => {
+    const testApp = await createAppWithCard();
+
+    await flushWithExpiredSession(testApp);
+
+    expect(testApp.account.database.list('captures')).toHaveLength(1);
+  });
+});
+
+test('of the signed-out accounts on a phone, only the deleted one is erased', async () => {
+  const { app, phone, server } = await createAppWithCard();
+  await saveCard(await signInAs(app, 'ben'), 'c2');
+  await signInAs(app, 'cho');
+  server.deletedAccountIds.add('ana');
+
+  await eraseDeletedAccounts(app);
+
+  expect([...phone.storage.keys()].filter((key) => key.includes('/captures/'))).toEqual([
+    'sliprow/ben/captures/c2',
+  ]);
+  expect(selectAppStage(app.store.getState())).toBe('home');
 });

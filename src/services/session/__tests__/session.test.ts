@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { selectAppStage } from '@/data/selectors';
+import { deleteCapture } from '@/services/captures';
 import { flushOutbox } from '@/services/outbox';
-import { saveCard } from '@/testing/capture-fixtures';
+import { createLocalImage, saveCard } from '@/testing/capture-fixtures';
 import { FakeServer, refuse } from '@/testing/fake-server';
 import { createSignedOutApp, createTestApp, restartTestApp, signInAs } from '@/testing/test-app';
 import { createTestDevice } from '@/testing/test-device';
@@ -39,6 +40,14 @@ describe('sign-in', () => {
     const { app } = createAppWithRedirect({ code: 'ana', state: 'other' });
 
     await expect(signIn(app)).rejects.toMatchObject({ code: 'sign_in_failed' });
+  });
+
+  test("as another account ends the previous account's session", async () => {
+    const { app, server } = await createTestApp();
+
+    await signInAs(app, 'ben');
+
+    expect(server.listRequests('POST /auth/sign-out')).toMatchObject([{ token: 'token-ana' }]);
   });
 
   test('keeps the token out of AsyncStorage', async () => {
@@ -96,6 +105,17 @@ describe('sign-out', () => {
     await flushOutbox(await signInAs(app, 'ana'));
 
     expect(server.spreadsheet.tabs.BusinessCards).toMatchObject([{ id: 'c1' }]);
+  });
+
+  test('removes a capture whose undo window is open from the phone', async () => {
+    const { app, account, phone } = await createTestApp();
+    await saveCard(account, 'c1', {}, [await createLocalImage(account)]);
+    await deleteCapture(account, 'c1');
+
+    await signOut(app);
+
+    expect(phone.storage.has('sliprow/ana/captures/c1')).toBe(false);
+    expect(phone.files.size).toBe(0);
   });
 
   test('never shows or sends queued records as another account', async () => {
