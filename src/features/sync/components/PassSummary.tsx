@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, ProgressBar } from '@/components';
 import type { PassState } from '@/data/sync-passes-slice';
-import { createStyles, Inline, radii, spacing, Stack, Text, useTheme } from '@/design-system';
+import { createStyles, Inline, radii, spacing, Stack, Text } from '@/design-system';
 import { useLocaleTag } from '@/hooks';
 import { commonStrings } from '@/strings/common';
 import { getFailureMessage } from '@/strings/errors';
@@ -43,14 +43,13 @@ export function PassSummary({
   const styles = useStyles();
   const locale = useLocaleTag();
   const formatSyncTime = useFormatSyncTime();
-  const Figures = useTheme().isLargeText ? Stack : Inline;
   return (
     <>
       <Stack gap="sm" style={styles.panel}>
-        <Figures gap="sm">
+        <Inline wrap gap="sm">
           <Figure label={labels.count} value={count.toLocaleString(locale)} />
           <Figure label={syncStrings.lastSync} value={formatSyncTime(lastSyncAt)} />
-        </Figures>
+        </Inline>
         {pass.status === 'running' && (
           <ProgressBar label={labels.running} progress={pass.progress} />
         )}
@@ -67,7 +66,7 @@ export function PassSummary({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors }) => ({
   panel: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.page },
-  figure: isLargeText ? {} : { flex: 1 },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 }));
