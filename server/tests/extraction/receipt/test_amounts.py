@@ -34,7 +34,15 @@ def test_reads_the_notations_of_many_countries(printed, expected):
 
 @pytest.mark.parametrize(
     ("printed", "expected"),
-    [("24. 75", "24.75"), ("16 85", "16.85"), ("1,4D", "1.40"), ("B.80", "8.80"), ("38,", "38")],
+    [
+        ("24. 75", "24.75"),
+        ("16 85", "16.85"),
+        ("1,4D", "1.40"),
+        ("B.80", "8.80"),
+        ("38,", "38"),
+        ("3.480", "3.48"),
+        ("5.99 G", "5.99"),
+    ],
 )
 def test_repairs_ocr_slips(printed, expected):
     assert read_prices(f"Item|{printed}") == [Decimal(expected)]

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from sliprow.extraction.layout import Cell, Line
-from sliprow.extraction.receipt.number_format import NumberFormat, repair_cell_text
+from sliprow.extraction.receipt.number_format import NumberFormat, repair_cells
 from sliprow.extraction.receipt.text import CJK_RANGE
 
 MAX_INTEGER_DIGITS = 9
@@ -20,14 +20,17 @@ _NOT_MONEY_AFTER = re.compile(
     r"""
     [/:-]\d                                 # the rest of a date, a time or a range
     | % | [ ]%(?![ ]?\d+(?:[.,]\d)?$)       # a percentage, unless the sign starts one: "4,75 %13"
-    | (?i:[ ]?(?:kg|gm?|ml|cl|lt?r|cm|mm|oz|lbs?|pcs?|[ap]m|uhr)\b)
+    | (?i:[ ]?(?:kg|gm|ml|cl|lt?r|cm|mm|oz|lbs?|pcs?|[ap]m|uhr)\b)
+    | [ ]?g\b                               # grams, unlike the tax code "G"
     | [a-z]{4}
     | [年月日点個个件]
     """,
     re.VERBOSE,
 )
-# "-1.00", "-$1.00", "-RM 1.00", "▲100"
-_MINUS_BEFORE = re.compile(r"(?:^|[^\w-]|(?<=[A-Z]{2}))(?:[-~](?:[^\w ]|[A-Z]{1,3} ?)?|^- |[▲△])$")
+# "-1.00", "-$1.00", "▲100"
+_MINUS_BEFORE = re.compile(r"(?:(?:^|[^\w-])[-~][^\w ]?|^- |[▲△])$")
+# "-RM 1.00" and "RM-1.00", but only as a column of its own: "COLA-LG 2.50" is not negative.
+_NEGATIVE_CELL = re.compile(r"(?:-[A-Za-z]{1,3}\.? ?|[A-Za-z]{1,3}-|- )[\d.,]+")
 _MINUS_AFTER = re.compile(r"-(?![\w-]{2})")
 _PARENTHESIS_BEFORE = re.compile(r"\([^\w ]?$")
 _SIGN_BEFORE = re.compile(r"(?:[$€£¥₡-₿฿]|\b(?:Rs|Rp|RM|RP|RS)\.?) ?$")
@@ -53,10 +56,7 @@ class Amount:
 
 def read_amounts(line: Line, number_format: NumberFormat) -> tuple[str, list[Amount]]:
     """Return the repaired text of `line` and the numbers in it that can be money."""
-    cell_texts = [
-        repair_cell_text(cell.text, number_format, is_first_cell=index == 0)
-        for index, cell in enumerate(line.cells)
-    ]
+    cell_texts = repair_cells(line, number_format)
     text = " ".join(cell_texts)
     cells_by_offset = [
         cell for cell, part in zip(line.cells, cell_texts, strict=True) for _ in f"{part} "
@@ -117,7 +117,7 @@ def _read_amount(match: re.Match[str], cell: Cell, decimal_count: int) -> Amount
         or (decimal_count == 0 and is_line_end)
         or (has_sign and not (decimal_count == 2 and _FUEL_PRICE.fullmatch(text)))
     )
-    return Amount(value, _is_negative(before, after), is_well_formed, *match.span(), cell)
+    return Amount(value, _is_negative(before, after, cell), is_well_formed, *match.span(), cell)
 
 
 def _is_code(text: str, before: str) -> bool:
@@ -128,6 +128,11 @@ def _is_code(text: str, before: str) -> bool:
     )
 
 
-def _is_negative(before: str, after: str) -> bool:
+def _is_negative(before: str, after: str, cell: Cell) -> bool:
     is_in_parentheses = after.startswith(")") and _PARENTHESIS_BEFORE.search(before)
-    return bool(_MINUS_BEFORE.search(before) or _MINUS_AFTER.match(after) or is_in_parentheses)
+    return bool(
+        _MINUS_BEFORE.search(before)
+        or _MINUS_AFTER.match(after)
+        or is_in_parentheses
+        or _NEGATIVE_CELL.fullmatch(cell.text)
+    )

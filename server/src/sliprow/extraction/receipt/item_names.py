@@ -19,11 +19,11 @@ MIN_NAME_LETTERS = 2
 
 _LEADING_CODE = re.compile(r"^(?:[A-Z] |\d{1,3} (?=\d{5}))?\d{4,}(?:-\d{3,})*[ -]*")
 _TRAILING_NOISE = re.compile(
-    rf" ?\d{{8,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$| %\d*$| \d\d?%$"
+    rf"(?: [\dOoSIlB]{{2,}}|\d\d)\d{{5,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$| %\d*$| \d\d?%$"
 )
 _TRAILING_SIGN = re.compile(r"(?: (?:R|Rp|RM|Rs|kr)\.?)?[ *$€£¥₹]*$")
 _UNITS = re.compile(rf"(?<![A-Za-z])(?:{UNIT}|(?i:at|for|price))(?![A-Za-z])")
-_PADDING = " -*:.#@=($€£¥"
+_PADDING = " -*:.#@=$€£¥"
 _OPEN_ENDINGS = (",", "&", "+", "/", "-", " with", " and")
 
 
@@ -32,7 +32,7 @@ def read_name(row: Row) -> str:
     text = _TRAILING_SIGN.sub("", row.text[: _find_numeric_columns(row)])
     text = TRAILING_QUANTITY.sub("", _remove_flags(text, row))
     text = LEADING_QUANTITY.sub("", _LEADING_CODE.sub("", text))
-    name = _TRAILING_NOISE.sub("", _LEADING_CODE.sub("", text)).strip(_PADDING)
+    name = _TRAILING_NOISE.sub("", _LEADING_CODE.sub("", text)).strip(_PADDING).rstrip("( ")
     letter_count = count_letters(_UNITS.sub("", remove_currency_signs(name)))
     is_name = letter_count >= MIN_NAME_LETTERS and sum(map(str.isdigit, name)) <= 2 * letter_count
     is_reference = row.label.has(Concept.COLUMN) and row.label.coverage > MIN_CLEAR_COVERAGE

@@ -28,6 +28,8 @@ _SPACED_DECIMALS = re.compile(r"(?<![\d.,])(\d[\d.,]*?) ?([.,]) ?(\d{2,3})(?=\D{
 _LOST_SEPARATOR = re.compile(r"^(\D{0,3}\d{1,4})[ -](\d\d)$")
 # "38,"
 _LOST_DECIMALS = re.compile(r"(?<![\d.,])(\d{1,4}[.,])$")
+# "3,0" in the last column
+_LOST_LAST_DIGIT = re.compile(r"^(\d{1,4}[.,]\d)(?=(?: [A-Z]| ?€)?$)")
 # "1 249,47"
 _SPACED_GROUPS = re.compile(
     r"(?<![\d.,])(?<![^\W\d]{2})\d{1,3}(?: \d{3})+(?=(?:[.,]\d{2,3})?\D{0,6}$)"
@@ -36,6 +38,9 @@ _SPACED_GROUPS = re.compile(
 _SPACED_INTEGER = re.compile(r"(?:\D{1,3} ?)?\d{1,3} \d\d0")
 # "890 C00"
 _NUMBERED_TAX_CODE = re.compile(r" [A-E]00$")
+# "3.480" for "3.48 O", in the last column
+_JOINED_TAX_CODE = re.compile(r"(\d{1,3}([.,])\d\d)\d\d?")
+_DECIMAL_SEPARATOR = re.compile(r"\d([.,])\d\d(?![\d.,])")
 # A number may be followed by a currency or a tax code, which some tills print as a digit.
 _LINE_END_NUMBER = re.compile(
     r"(?<![\d/:.,-])\d[\d.,']*?(?:[.,](\d{1,3})(?: \d\d?)?)?(?: ?[^\d%]{1,4})?$"
@@ -46,6 +51,7 @@ _LINE_END_NUMBER = re.compile(
 class NumberFormat:
     decimal_count: int
     groups_with_spaces: bool
+    decimal_separator: str = "."
 
 
 def detect_number_format(
@@ -64,16 +70,29 @@ def detect_number_format(
         decimal_count = 2
     else:
         decimal_count = 0
-    return NumberFormat(decimal_count, groups_digits_with_spaces(country))
+    separators = Counter(_DECIMAL_SEPARATOR.findall(" ".join(line.text for line in lines)))
+    separator = "," if separators[","] > separators["."] else "."
+    return NumberFormat(decimal_count, groups_digits_with_spaces(country), separator)
 
 
-def repair_cell_text(text: str, number_format: NumberFormat, *, is_first_cell: bool) -> str:
-    """Return `text` with each amount as one run of digits and separators."""
-    text = _NUMBERED_TAX_CODE.sub("", _repair_digits(text))
-    if number_format.decimal_count == 2 and not is_first_cell:
-        text = _LOST_DECIMALS.sub(r"\g<1>00", _LOST_SEPARATOR.sub(r"\1.\2", text))
+def repair_cells(line: Line, number_format: NumberFormat) -> list[str]:
+    """Return the text of each cell, with each amount as one run of digits and separators."""
+    texts = [_NUMBERED_TAX_CODE.sub("", _repair_digits(cell.text)) for cell in line.cells]
+    if number_format.decimal_count == 2 and len(texts) > 1:
+        texts[1:] = [
+            _LOST_DECIMALS.sub(r"\g<1>00", _LOST_SEPARATOR.sub(r"\1.\2", text))
+            for text in texts[1:]
+        ]
+        texts[-1] = _LOST_LAST_DIGIT.sub(r"\g<1>0", texts[-1])
+        joined = _JOINED_TAX_CODE.fullmatch(texts[-1])
+        if joined and joined[2] == number_format.decimal_separator:
+            texts[-1] = joined[1]
+    return [_join_digit_groups(text, number_format) for text in texts]
+
+
+def _join_digit_groups(text: str, number_format: NumberFormat) -> str:
     if number_format.groups_with_spaces or _SPACED_INTEGER.fullmatch(text):
-        text = _SPACED_GROUPS.sub(lambda match: match[0].replace(" ", "'"), text)
+        return _SPACED_GROUPS.sub(lambda match: match[0].replace(" ", "'"), text)
     return text
 
 

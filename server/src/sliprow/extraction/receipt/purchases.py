@@ -20,6 +20,7 @@ from sliprow.extraction.receipt.vocabulary import Concept
 # How far a line total may end before the price column, as a share of the table's width.
 MAX_COLUMN_OFFSET = 0.25
 NAME_SEARCH_ROW_COUNT = 2
+MAX_CODE_LETTERS = 3
 SUM_ROLES = (Role.TAX, Role.SUBTOTAL)
 
 _MULTIPLICATION = re.compile(rf"(?<![\w.,]){QUANTITY} ?(?:{UNIT}\.? ?)?[xX*@à] ?\D{{0,4}}(?=\d)")
@@ -49,7 +50,7 @@ def read_purchases(sections: Sections) -> list[Purchase]:
         names_above, names_below = _select_named(above), _select_named(below)
         if row is priced_rows[0]:
             are_names_above = bool(names_above)
-        if read_name(row):
+        if read_name(row) and not (_is_name_a_code(row) and (names_above or names_below)):
             name = read_wrapped_name(row, _select_named(above[:1]), _select_named(below[:1]))
         else:
             preferred = names_above if are_names_above else names_below
@@ -85,7 +86,7 @@ def _has_line_total(row: Row) -> bool:
         (multiplication is not None and multiplication.end() == price.start and not read_name(row))
         or row.text[: price.start].rstrip(" $€£").endswith("@")
         or re.match(r"(?i)[ $€£]*(?:[A-Z]{3})?/", row.text[price.end :])
-        or re.match(r"(?i) ?(?:l|ltr|gal|kg|lbs?)$", row.text[price.end :])
+        or re.match(r" ?(?:l|(?i:gal))$", row.text[price.end :])
     )
     return price.value > 0 and not is_unit_price and count_letters(row.text[price.end :]) <= 6
 
@@ -122,6 +123,12 @@ def _select_named(rows: Sequence[Row]) -> list[Row]:
         and not row.label.has(Concept.NOTE)
         and all(p.value for p in row.prices[-1:])
     ]
+
+
+def _is_name_a_code(row: Row) -> bool:
+    """Return whether `row` is like "SR 2 6.10 12.20": a tax code or unit among number columns."""
+    name = read_name(row)
+    return name.isupper() and count_letters(name) <= MAX_CODE_LETTERS and len(row.prices) > 1
 
 
 def _choose_name(names: Sequence[str]) -> str:

@@ -10,7 +10,7 @@ from sliprow.extraction.receipt.rows import Row
 PRODUCT_TOLERANCE = Decimal("0.015")
 
 QUANTITY = r"(\d{1,3}(?:[.,]\d{1,3})?)"
-UNIT = r"(?i:kg|g|lbs?|l|pcs?|pk|pkt|ea|each|stk?|un|und|unit|qty|x|[个個点份件瓶杯コ])"
+UNIT = r"(?i:kg|g|[l1i]bs?|l|pcs?|pk|pkt|ea|each|stk?|un|und|unit|qty|x|[个個点份件瓶杯コ])"
 LEADING_QUANTITY = re.compile(
     r"^(\d{1,2}(?:[.,]\d{1,3})?)(?: ?(?:[xX*]|QTY) |[xX*](?=[A-Z])| (?=\S))"
 )

@@ -41,9 +41,8 @@ def is_table_heading(row: Row) -> bool:
 def is_boilerplate(row: Row) -> bool:
     """Return whether `row` is a labelled reference, such as "Table 12" or "Tel. 01.45.67"."""
     concepts = (Concept.HEADING, Concept.DATE, Concept.ADDRESS)
-    return row.label.has(*concepts) and (
-        row.label.coverage >= MIN_CLEAR_COVERAGE or not _has_price_column(row)
-    )
+    is_short_reference = row.label.coverage >= MIN_CLEAR_COVERAGE and not _has_formatted_price(row)
+    return row.label.has(*concepts) and (is_short_reference or not _has_price_column(row))
 
 
 def _find_table_start(rows: Sequence[Row]) -> int:
@@ -55,10 +54,7 @@ def _find_table_start(rows: Sequence[Row]) -> int:
         is_labelled = any(entry.is_clear and entry.role not in TABLE_ROLES for entry in row.entries)
         if _is_item_like(row) or (is_labelled and row.prices[-1].value > 0):
             charge_indexes.append(row.index)
-            price = row.prices[-1]
-            # Headers have stray numbers, but none with a separator in a column of its own.
-            is_price = _has_price_column(row) and not row.text[price.start : price.end].isdigit()
-            if is_price or _is_closing(row):
+            if _has_formatted_price(row) or _is_closing(row):
                 break
     return charge_indexes[0] if charge_indexes else len(rows)
 
@@ -114,6 +110,13 @@ def _repeats_item_sum(row: Row, item_values: Sequence[Decimal]) -> bool:
 
 def _has_price_column(row: Row) -> bool:
     return bool(row.entries) and row.prices[-1].cell is not row.line.cells[0]
+
+
+def _has_formatted_price(row: Row) -> bool:
+    """Headers have stray numbers, but none with a separator in a column of its own."""
+    if not _has_price_column(row):
+        return False
+    return not row.text[row.prices[-1].start : row.prices[-1].end].isdigit()
 
 
 def _has_words(row: Row) -> bool:
