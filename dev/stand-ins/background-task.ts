@@ -17,5 +17,4 @@ export const backgroundTask: BackgroundTask = {
     definedTask = run;
   },
   register: async () => updatePhoneState({ isBackgroundTaskRegistered: true }),
-  unregister: async () => updatePhoneState({ isBackgroundTaskRegistered: false }),
 };

@@ -188,7 +188,6 @@ export interface BackgroundTask {
   define(run: () => Promise<void>): void;
   /** Schedules the task about every 15 minutes. */
   register(): Promise<void>;
-  unregister(): Promise<void>;
 }
 
 export interface CameraHandle {

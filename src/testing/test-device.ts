@@ -106,7 +106,7 @@ export function createTestDevice(
     },
     inbox: createMemoryInbox(() => []),
     contacts: { listContacts: async () => [] },
-    backgroundTask: { define: () => {}, register: async () => {}, unregister: async () => {} },
+    backgroundTask: { define: () => {}, register: async () => {} },
     Camera: () => null,
     DatePicker: () => null,
     getLocale: () => ({ languageTag: 'en-US', region: 'US', currency: 'USD', timeZone: 'UTC' }),

@@ -1,4 +1,4 @@
-import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import type { BackgroundTask } from '../device';
@@ -20,5 +20,4 @@ export const backgroundTask: BackgroundTask = {
     });
   },
   register: () => registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES }),
-  unregister: () => unregisterTaskAsync(TASK_NAME),
 };
