@@ -2,6 +2,7 @@ import { createStore, del, entries, get, set } from 'idb-keyval';
 
 import type { Files } from '@/device/device';
 
+import { getPhoneState } from '../phone-state';
 import { fetchBlob } from './blobs';
 import { hashBytes } from './crypto';
 import { assertDiskSpace } from './storage';
@@ -36,6 +37,7 @@ export async function createFiles(): Promise<Files> {
     },
     exists: async (fileName) => uris.has(fileName),
     listFileNames: async () => [...uris.keys()],
+    getFreeByteCount: () => (getPhoneState().isDiskFull ? 0 : Infinity),
     getUri: (fileName) => uris.get(fileName) ?? `blob:${location.origin}/${fileName}`,
     hash: async (fileName) => hashBytes(await (await readFile(fileName)).arrayBuffer(), 'hex'),
     createUploadPart: async (fileName, mimeType) =>

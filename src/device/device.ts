@@ -108,6 +108,7 @@ export interface Files {
   remove(fileName: string): Promise<void>;
   exists(fileName: string): Promise<boolean>;
   listFileNames(): Promise<string[]>;
+  getFreeByteCount(): number;
   /** A URI that an image view or `Images` can open. */
   getUri(fileName: string): string;
   /** A digest of the file's content. */

@@ -3,10 +3,25 @@ import { AccountClosedError } from '@/data/database';
 import { StorageError } from '@/data/record-storage';
 import type { Device } from '@/device/device';
 
-export type FailureCode = ApiErrorCode | 'storage_full' | 'unknown';
+type FileErrorCode = 'file_unreadable' | 'crop_failed';
+
+export type FailureCode = ApiErrorCode | FileErrorCode | 'storage_full' | 'unknown';
+
+/** The phone could not read or process a file that the user chose. */
+export class FileError extends Error {
+  override name = 'FileError';
+
+  constructor(
+    readonly code: FileErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
 
 export function getErrorCode(error: unknown): FailureCode {
-  if (error instanceof ApiError) return error.code;
+  if (error instanceof ApiError || error instanceof FileError) return error.code;
   return error instanceof StorageError ? 'storage_full' : 'unknown';
 }
 

@@ -36,8 +36,9 @@ export const captureStrings = {
     togetherCaption: 'Read together, saved as one row',
   },
 
-  skippedFiles: (count: number, limit: number) =>
-    `${count === 1 ? '1 file was' : `${count} files were`} not added. Add up to ${limit} at once, and check that your phone has free space.`,
+  skippedFiles: (count: number, reason: string) =>
+    `${count === 1 ? '1 file was' : `${count} files were`} not added. ${reason}`,
+  batchLimit: (limit: number) => `Add up to ${limit} at once.`,
   tooManyImages: (limit: number) => `One capture holds up to ${countPhotos(limit)}.`,
 
   drafts: {

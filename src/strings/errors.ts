@@ -27,6 +27,9 @@ const messagesByCode: Record<string, string | undefined> = {
   account_deletion_pending: 'This account is still being deleted. Try again in a few minutes.',
   account_deleted: 'This account has been deleted.',
 
+  file_unreadable:
+    'That file couldn’t be opened. If it is in the cloud, download it and try again.',
+  crop_failed: 'Not saved, because the photo couldn’t be cropped. Try again, or remove the photo.',
   file_empty: 'That file is empty.',
   file_too_large: 'That file is too large. The limit is 25 MB, and 5 pages for a PDF.',
   not_an_image: 'That file is not a photo or a PDF, or it is damaged.',

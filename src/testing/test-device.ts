@@ -53,6 +53,7 @@ function createMemoryFiles(phone: TestPhone): Device['files'] {
     remove: async (fileName) => void phone.files.delete(fileName),
     exists: async (fileName) => phone.files.has(fileName),
     listFileNames: async () => [...phone.files.keys()],
+    getFreeByteCount: () => (phone.isDiskFull ? 0 : Infinity),
     getUri: (fileName) => `file:///documents/${fileName}`,
     hash: async (fileName) => `hash of ${phone.files.get(fileName)}`,
     createUploadPart: async (fileName) => new Blob([phone.files.get(fileName) ?? '']),

@@ -31,6 +31,7 @@ export const files: Files = {
     getDirectory()
       .list()
       .map((entry) => entry.name),
+  getFreeByteCount: () => Paths.availableDiskSpace,
   getUri: (fileName) => getFile(fileName).uri,
   hash: async (fileName) => getFile(fileName).digest('SHA-256'),
   // React Native's XMLHttpRequest streams a `{uri}` part from disk; the DOM types know only Blob.

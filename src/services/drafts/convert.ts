@@ -11,6 +11,10 @@ export function needsConversion(draft: Draft): boolean {
   return draft.images.some((image) => image.stage === 'unconverted');
 }
 
+export function isCropPending({ stage, crop }: DraftImage): boolean {
+  return stage === 'unconverted' && !isFullCrop(crop);
+}
+
 /** Stores the cropped, downscaled JPEG of `image` and resolves with its file name. */
 async function storeJpeg(account: AccountContext, image: DraftImage): Promise<string> {
   const { device } = account;
@@ -36,7 +40,7 @@ async function convertImage(
   }
   // The server decodes more formats than the phone, so a retry that fails too leaves it to the
   // server. Not for a cropped image: the server would read the part that the user left out.
-  const canServerConvert = image.hasConversionFailed && isFullCrop(image.crop);
+  const canServerConvert = image.hasConversionFailed && !isCropPending(image);
   await updateImage(account, draftId, image.fileName, {
     hasConversionFailed: true,
     stage: canServerConvert ? 'serverConverted' : 'unconverted',

@@ -4,6 +4,7 @@ import { FULL_CROP } from '@/domain/crop';
 import type { CaptureKind, Draft, DraftImage } from '@/domain/records';
 
 import type { AccountContext } from '../context';
+import { FileError, getErrorCode, type FailureCode } from '../errors';
 import { createImageFileName } from '../images';
 import { lockImages, restartReading } from './draft-records';
 import { startReading } from './queue';
@@ -14,6 +15,9 @@ export const MAX_BATCH_SIZE = 50;
 export const MAX_IMAGE_COUNT = 10;
 
 const PDF_MIME_TYPE = 'application/pdf';
+
+/** A copy that fails with less free space than this is attributed to a full disk. */
+const MIN_FREE_BYTE_COUNT = 50_000_000;
 
 export interface DraftTarget {
   kind: CaptureKind;
@@ -27,6 +31,8 @@ export interface BatchResult {
   draftIds: string[];
   /** Files past MAX_BATCH_SIZE, and files that could not be copied. */
   skippedCount: number;
+  /** Why the last failed copy failed. Null if every copy succeeded. */
+  failureCode: FailureCode | null;
 }
 
 export function isPdf({ mimeType }: { mimeType: string }): boolean {
@@ -77,6 +83,22 @@ function createFileName(account: AccountContext, { mimeType }: SourceFile): stri
   return createImageFileName(account, extension);
 }
 
+async function copyFile(
+  { device }: AccountContext,
+  sourceUri: string,
+  fileName: string,
+): Promise<void> {
+  try {
+    await device.files.save(sourceUri, fileName);
+  } catch (cause) {
+    // The platforms' errors have no code that tells a full disk from an unreadable source.
+    const message = `Could not copy a file to ${fileName}`;
+    throw device.files.getFreeByteCount() < MIN_FREE_BYTE_COUNT
+      ? new StorageError(message, { cause })
+      : new FileError('file_unreadable', message, { cause });
+  }
+}
+
 /**
  * Copies `files` into the documents directory before anything else, since the system can purge
  * them, and adds them to the target's draft. Either all are added or none is.
@@ -92,9 +114,7 @@ export async function addFiles(
   try {
     const images: DraftImage[] = [];
     for (const { file, fileName } of copies) {
-      await device.files.save(file.uri, fileName).catch((cause) => {
-        throw new StorageError(`Could not copy a file to ${fileName}`, { cause });
-      });
+      await copyFile(account, file.uri, fileName);
       images.push({
         fileName,
         mimeType: file.mimeType,
@@ -131,16 +151,17 @@ export async function importBatch(
 ): Promise<BatchResult> {
   const batchId = account.device.crypto.createUuid();
   const draftIds: string[] = [];
+  let failureCode: FailureCode | null = null;
   for (const file of files.slice(0, MAX_BATCH_SIZE)) {
     const draftId = account.device.crypto.createUuid();
     try {
       await addFiles(account, { kind, batchId, draftId }, [file]);
       draftIds.push(draftId);
-    } catch {
-      // Counted in skippedCount, which the screen reports.
+    } catch (error) {
+      failureCode = getErrorCode(error);
     }
   }
-  return { batchId, draftIds, skippedCount: files.length - draftIds.length };
+  return { batchId, draftIds, skippedCount: files.length - draftIds.length, failureCode };
 }
 
 /**

@@ -6,8 +6,9 @@ import type { Bookkeeping, CaptureContent } from '@/domain/records';
 
 import { saveCapture } from '../captures';
 import type { AccountContext } from '../context';
+import { FileError } from '../errors';
 import { removeImages } from '../images';
-import { convertImages } from './convert';
+import { convertImages, isCropPending } from './convert';
 import { lockImages, toCaptureImage } from './draft-records';
 import { getFormContext } from './form-context';
 
@@ -23,6 +24,10 @@ export function saveDraft(
     await convertImages(account, draftId);
     const draft = account.database.get('drafts', draftId);
     if (!draft) return;
+    // Uploading the original would publish the part that the user cropped away.
+    if (draft.images.some(isCropPending)) {
+      throw new FileError('crop_failed', `Draft ${draftId} has an image whose crop failed`);
+    }
     const [rejectedImages, images] = partition(draft.images, ({ stage }) => stage === 'rejected');
     await saveCapture(account, {
       ...content,

@@ -60,6 +60,13 @@ describe('importing', () => {
     expect(getDraft()).toBeUndefined();
   });
 
+  it('reports an unreadable source file when the disk has space', async () => {
+    const { account, addDraft } = await createDraftApp();
+    account.device.files.save = () => Promise.reject(new Error('Permission denied'));
+
+    await expect(addDraft()).rejects.toMatchObject({ code: 'file_unreadable' });
+  });
+
   it('imports a shared file once, even when asked twice at the same time', async () => {
     const { account } = await createDraftApp();
     let incomingFiles = [createPhoto()];

@@ -3,7 +3,7 @@ import { RECEIPT_DATA } from '@/testing/capture-fixtures';
 import { createField, createReceiptExtraction } from '@/testing/draft-fixtures';
 import { refuse } from '@/testing/fake-server';
 
-import { discardDraft, removeDraftImages, saveDraft, saveReadyDrafts } from '..';
+import { confirmCrop, discardDraft, removeDraftImages, saveDraft, saveReadyDrafts } from '..';
 import { createDraftApp, createPhoto } from './harness';
 
 const CONTENT = { kind: 'receipt', data: RECEIPT_DATA };
@@ -48,6 +48,20 @@ describe('saveDraft', () => {
     await saveDraft(account, 'draft', CONTENT);
 
     expect(account.database.get('captures', 'draft').images).toEqual([]);
+  });
+
+  it('rejects instead of saving the original of an image whose crop failed', async () => {
+    const { account, addDraft, getDraft, waitForQueue } = await createDraftApp();
+    account.device.images.transform = () => Promise.reject(new Error('Out of memory'));
+    await addDraft([createPhoto()], 'draft', 'awaitingCrop');
+    const region = { left: 0, top: 0, right: 1, bottom: 0.5 };
+    await confirmCrop(account, 'draft', { rotation: 0, region });
+    await waitForQueue();
+
+    await expect(saveDraft(account, 'draft', CONTENT)).rejects.toMatchObject({
+      code: 'crop_failed',
+    });
+    expect(getDraft()).toBeDefined();
   });
 
   it('keeps the draft when the disk is full', async () => {
