@@ -8,7 +8,7 @@ import type {
   FormEdits,
   ReceiptFields,
 } from '@/domain/records';
-import { checkItemSum, type FormContext } from '@/domain/validation';
+import type { FormContext } from '@/domain/validation';
 
 import {
   getCardValues,
@@ -40,7 +40,10 @@ export type DraftAssessment =
   | { state: 'ready'; content: CaptureContent }
   | { state: 'extracting' | 'failed' | 'incomplete' | 'flagged' | 'duplicate' };
 
-/** `ready` means that Review would show no warning, so "Save all" can take the draft unseen. */
+/**
+ * `ready` means that "Save all" can take the draft unseen. The item sum is not considered: a tip,
+ * a fee or a missed line makes it differ on many receipts whose fields are all correct.
+ */
 export function assessDraft(
   draft: Draft,
   captures: Iterable<Capture>,
@@ -56,9 +59,6 @@ export function assessDraft(
       : parseCardValues(getCardValues(draft), context);
   if (findDuplicate({ images: draft.images, content }, captures)) return { state: 'duplicate' };
 
-  const isFlagged =
-    content === null ||
-    listFlaggedFields(draft.extraction, draft.edits).length > 0 ||
-    (content.kind === 'receipt' && checkItemSum(content.data)?.result === 'differs');
+  const isFlagged = content === null || listFlaggedFields(draft.extraction, draft.edits).length > 0;
   return isFlagged ? { state: 'flagged' } : { state: 'ready', content };
 }

@@ -68,11 +68,17 @@ describe('assessDraft', () => {
   it.each([
     ['an unsure field', { merchant: createField('Junip', 0.3) }],
     ['a future date', { date: createField('2031-01-01') }],
-    ['items that do not add up', { items: createField([{ name: 'Tea', qty: 1, amount: '2.00' }]) }],
   ])('flags a draft with %s', (_name, fields) => {
     const draft = createDraft({ extraction: createReceiptExtraction(fields) });
 
     expect(assessDraft(draft, [], FORM_CONTEXT).state).toBe('flagged');
+  });
+
+  it('does not hold back a draft whose items do not add up', () => {
+    const items = createField([{ name: 'Tea', qty: 1, amount: '2.00' }]);
+    const draft = createDraft({ extraction: createReceiptExtraction({ items }) });
+
+    expect(assessDraft(draft, [], FORM_CONTEXT).state).toBe('ready');
   });
 
   it('holds back a draft whose image is already saved', () => {
