@@ -84,6 +84,6 @@ def test_a_page_that_is_not_a_receipt_gives_no_confident_field():
 
 
 def test_a_postal_code_on_a_business_card_is_not_a_total():
-    fields = parse_text("Maya Okafor / Northlight Ltd / 12 Pier Road / San Francisco, CA 94107")
+    fields = parse_text("Maya Okafor / Northlight Ltd / 12 Pier Road / Fax|San Francisco, CA 94107")
 
     assert (fields.total.value, fields.items.value) == (None, [])

@@ -19,7 +19,14 @@ MIN_NAME_LETTERS = 2
 
 _LEADING_CODE = re.compile(r"^(?:[A-Z] |\d{1,3} (?=\d{5}))?\d{4,}(?:-\d{3,})*[ -]*")
 _TRAILING_NOISE = re.compile(
-    rf"(?: [\dOoSIlB]{{2,}}|\d\d)\d{{5,}}.*|\( ?\d* ?@.*| {QUANTITY} ?{UNIT}? ?[xX*@àá](?: .*)?$| [àá]$| %\d*$| \d\d?%$"
+    rf"""
+    (?:[ ][\dOoSIlB]{{2,}}|\d\d)\d{{5,}}.*                  # a barcode, perhaps misread
+    | \([ ]?\d*[ ]?@.*                                      # "(2 @4.50"
+    | [ ]{QUANTITY}[ ]?{UNIT}?[ ]?[xX*@àá](?:[ ].*)?$       # "2 x"
+    | [ ][àá]$
+    | [ ]%\d*$ | [ ]\d\d?%$                                 # a tax rate
+    """,
+    re.VERBOSE,
 )
 _TRAILING_SIGN = re.compile(r"(?: (?:R|Rp|RM|Rs|kr)\.?)?[ *$€£¥₹]*$")
 _UNITS = re.compile(rf"(?<![A-Za-z])(?:{UNIT}|(?i:at|for|price))(?![A-Za-z])")

@@ -49,4 +49,5 @@ def groups_digits_with_spaces(country: str) -> bool:
 def list_currencies(country: str, day: date) -> list[str]:
     """Return the legal tenders of `country` on `day`, its own and newest first."""
     codes: list[str] = get_territory_currencies(country, day)
-    return sorted(codes[::-1], key=lambda code: not code.startswith(country))
+    newest_first = codes[::-1]
+    return sorted(newest_first, key=lambda code: not code.startswith(country))

@@ -6,10 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from statistics import median_high
 
-from sliprow.extraction.receipt.item_names import (
-    read_name,
-    read_wrapped_name,
-)
+from sliprow.extraction.receipt.item_names import read_name, read_wrapped_name
 from sliprow.extraction.receipt.quantities import QUANTITY, UNIT, read_quantity
 from sliprow.extraction.receipt.roles import Role
 from sliprow.extraction.receipt.rows import Row

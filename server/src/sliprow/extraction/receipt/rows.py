@@ -15,6 +15,7 @@ from sliprow.extraction.receipt.vocabulary import Concept, Label, Vocabulary
 
 # A label with less coverage may be an item's name: "Birthday card", "Total care mouthwash".
 MIN_CLEAR_COVERAGE = 0.6
+MAX_SIGN_LETTERS = 3
 
 
 @dataclass(frozen=True, slots=True)
@@ -57,8 +58,11 @@ class Row:
     @property
     def is_priced(self) -> bool:
         """A whole number right after words is more often a branch or a postal code than a price."""
-        has_columns = len(self.line.cells) > 1
-        return any(has_columns or not self.text[p.start : p.end].isdigit() for p in self.prices)
+        return any(
+            not self.text[price.start : price.end].isdigit()
+            or (len(self.line.cells) > 1 and count_letters(price.cell.text) <= MAX_SIGN_LETTERS)
+            for price in self.prices
+        )
 
 
 def read_rows(
