@@ -136,6 +136,30 @@ test('a pasted one-time code is refused with a reason', async ({ phone }) => {
   await expect(phone.getText(/^No finished payment found/)).toBeVisible();
 });
 
+test('closing the paste screen asks before discarding the text', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.openTab('Sync');
+  await phone.press(/^Paste a bank message/);
+  await page.getByRole('textbox', { name: 'Message' }).fill(CAFE_ALERT);
+
+  await phone.press('Close');
+  await phone.press('Discard');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden();
+});
+
+test('pasting the same message twice counts it once', async ({ phone, page }) => {
+  await phone.setUp();
+  await pasteAlert(phone, CAFE_ALERT);
+
+  await phone.press('Paste a bank message');
+  await page.getByRole('textbox', { name: 'Message' }).fill(CAFE_ALERT);
+  await phone.press('Add transaction');
+
+  await expect(phone.getText('That transaction is already here')).toBeVisible();
+  await expect(phone.getButton(/^JUNIPER LANE CAFE/)).toHaveCount(1);
+});
+
 test('a receipt on one phone matches its alert on another', async ({
   phone,
   secondPhone,

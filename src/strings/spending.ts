@@ -129,7 +129,7 @@ export const spendingStrings = {
     title: 'Paste a bank message',
     label: 'Message',
     placeholder: 'A text or notification from your bank',
-    hint: 'Codes and card numbers are hidden before it is saved.',
+    hint: 'Goes to your spreadsheet, with any codes hidden.',
     fromClipboard: 'Paste from clipboard',
     emptyClipboard: 'Copy a message from your bank first.',
     date: 'Received on',

@@ -28,7 +28,8 @@ export async function receiveAlert(
 }
 
 export function listTransactions({ store }: AccountContext): Transaction[] {
-  return Object.values(selectTransactionsByMonth(store.getState())).flatMap((month) => month ?? []);
+  const book = selectTransactionsByMonth(store.getState());
+  return book.months.flatMap((month) => book.getMonth(month));
 }
 
 export function getSpending(account: AccountContext, currency = 'USD'): number {

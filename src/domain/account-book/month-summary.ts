@@ -12,7 +12,12 @@ import {
 } from './totals';
 import type { Transaction } from './transaction';
 
-export type TransactionsByMonth = Readonly<Record<MonthKey, Transaction[] | undefined>>;
+export interface TransactionsByMonth {
+  /** The months that have transactions, newest first. */
+  months: readonly MonthKey[];
+  /** In no particular order. */
+  getMonth(month: MonthKey): readonly Transaction[];
+}
 
 export interface MonthComparison {
   previousMonth: MonthKey;
@@ -43,13 +48,13 @@ function compareWithPreviousMonth(
   today: IsoDate,
 ): MonthComparison | null {
   const previousMonth = addMonths(month, -1);
-  const previous = book[previousMonth]?.filter((item) => item.currency === currency) ?? [];
+  const previous = book.getMonth(previousMonth).filter((item) => item.currency === currency);
   if (previous.length === 0) return null;
   const isPartial = month === getMonthKey(today);
   const lastDate = isPartial ? today.replace(month, previousMonth) : month;
   const comparable = previous.filter(({ date }) => date <= lastDate);
   const difference = subtractAmounts(
-    sumSpending(book[month] ?? [], currency),
+    sumSpending(book.getMonth(month), currency),
     sumSpending(comparable, currency),
   );
   return { previousMonth, difference, isPartial };
@@ -62,7 +67,7 @@ export function summarizeMonth(
   preferredCurrency: string,
   today: IsoDate,
 ): MonthSummary {
-  const transactions = book[month] ?? [];
+  const transactions = book.getMonth(month);
   const currencies = listCurrencies(transactions);
   const currency = currencies.includes(preferredCurrency)
     ? preferredCurrency
@@ -94,5 +99,5 @@ export function getMonthlyTotals(
   }
   return range(1 - TREND_MONTH_COUNT, 1)
     .map((offset) => addMonths(lastMonth, offset))
-    .map((key) => ({ month: key, total: sumSpending(book[key] ?? [], currency) }));
+    .map((key) => ({ month: key, total: sumSpending(book.getMonth(key), currency) }));
 }

@@ -103,8 +103,10 @@ function readFigure(
   const hasMark = foundIndex >= 0 && isPlausibleMark(message, foundIndex, digits, homeCurrency);
   if (!hasMark && !isFormatted(digits) && hasIdentifierLabel(message, index)) return null;
   const markIndex = hasMark ? foundIndex : index;
-  // "USD .28" omits the zero.
-  if (markIndex === index - 2 && text[number.start - 1] === '.' && !isFormatted(digits)) {
+  // "USD .28" and ".28 USD" omit the zero.
+  const followsPoint = getTokenText(message, index - 1) === '.' && text[number.start - 1] === '.';
+  const isFraction = followsPoint && (markIndex === index - 2 || text[number.start - 2] === ' ');
+  if (isFraction && /^\d\d?$/.test(digits)) {
     digits = `0.${digits}`;
   }
   const firstIndex = Math.min(index, markIndex);

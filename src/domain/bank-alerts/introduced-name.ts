@@ -63,7 +63,8 @@ function rankName(search: NameSearch, leadIndex: number, leadRank: number): Rank
   if (!match) return null;
 
   const isExplicit = leadRank >= MIN_EXPLICIT_RANK;
-  if (!isExplicit && namesUserOrIssuer(message, match)) return null;
+  if (!isExplicit && !isLabelled && !match.isAddress && namesUserOrIssuer(message, match))
+    return null;
   if (!isExplicit && !match.hasUnknownWord) {
     return leadType === 'for' ? { match, rank: DESCRIPTION_RANK } : null;
   }

@@ -2,10 +2,11 @@ const MAX_NAME_LENGTH = 80;
 const CASH_MACHINE_NAME = 'ATM withdrawal';
 
 /** Payment networks and codes that banks put around the name in "UPI/DR/123456/NAME/HDFC". */
-const NETWORK_CODES = 'upi|imps|neft|rtgs|ach|nach|pos|ecom|mmt|p2[amp]|[cd]r|inb|mob|bil|vps|vin';
+const NETWORK_CODES =
+  'upi|imps|neft|rtgs|ach|nach|pos|ecom|mmt|p2[amp]|[cd]r|credit|debit|inb|mob|bil|vps|vin';
 const ROUTING_SEGMENT_PATTERN = new RegExp(`^(?:${NETWORK_CODES}|\\W*)$|\\d{5}`, 'i');
 const ROUTING_PREFIX_PATTERN = new RegExp(
-  `^(?:(?:${NETWORK_CODES})[_*-] ?|(?:vpa|pos|upi|neft|imps|purchase) |(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ -] ?)+`,
+  `^(?:(?:${NETWORK_CODES})[_*-] ?|n?ach [cd]r?- ?|(?:vpa|pos|upi|neft|imps|purchase) (?!transaction|txn|transfer|payment)|(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ -] ?)+`,
   'i',
 );
 /** A payment handle's provider, a remark in brackets, or a phone number. */
@@ -37,6 +38,6 @@ export function cleanMerchantName(rawName: string): string | null {
 
 /** The other party of a withdrawal is the machine. A place alone would read like a shop. */
 export function nameCashMachine(place: string | null): string {
-  if (place === null) return CASH_MACHINE_NAME;
+  if (place === null || place.toUpperCase() === 'ATM') return CASH_MACHINE_NAME;
   return /\bATM\b/i.test(place) ? place : `${CASH_MACHINE_NAME}, ${place}`;
 }

@@ -80,6 +80,9 @@ function readMarkedDirection(message: Message, amount: Figure): Direction | null
 function readVerbDirection(types: TypeIndex): Direction | null {
   const isToUser = types.precedes('toUser', 'fromUser');
   if (types.precedes('debited', 'credited')) return 'debit';
+  // "Rs 900 from your account is credited to JANE".
+  if (types.has('credited') && types.precedes('fromUser', 'credited') && !types.has('toUser'))
+    return 'debit';
   return types.precedes('credited', 'sent') || (types.has('credited') && isToUser)
     ? 'credit'
     : null;
@@ -91,7 +94,7 @@ function readNounDirection(types: TypeIndex): Direction | null {
   if (types.precedes('incoming', 'outgoing')) return 'credit';
   if (types.has('outgoing')) return 'debit';
   if (types.has('movement')) return isToUser ? 'credit' : 'debit';
-  if (types.has('cardBill')) return types.has('at') || types.has('fromUser') ? 'debit' : 'credit';
+  if (types.has('cardBill')) return 'debit';
   const namesAccount = types.has('card') || types.has('account');
   const namesPlace = types.has('at') || types.has('merchantLabel');
   return types.has('cash') || types.has('ownTransfer') || (namesAccount && namesPlace)

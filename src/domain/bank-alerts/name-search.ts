@@ -13,8 +13,11 @@ export interface NameSearch {
   moneyIndexes: ReadonlySet<number>;
 }
 
+const ACCOUNT_NUMBER_PATTERN = /[x*]{2}\d{3}|\bbank\b/i;
+
 /** "Lotus Bank Card" and "신한카드" name the user's own bank, and "홍길동님" the user. */
-export function namesUserOrIssuer(message: Message, { endIndex }: NameMatch): boolean {
+export function namesUserOrIssuer(message: Message, { name, endIndex }: NameMatch): boolean {
+  if (ACCOUNT_NUMBER_PATTERN.test(name)) return true;
   const followingType = getTokenType(message, endIndex);
   if (followingType === 'card' || followingType === 'account') {
     return getTokenText(message, endIndex + 1) !== ':';

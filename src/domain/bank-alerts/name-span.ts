@@ -58,7 +58,7 @@ function isCapitalized(message: Message, index: number): boolean {
   return code >= 0x41 && code <= 0x5a;
 }
 
-function continuesName(message: Message, index: number): boolean {
+function continuesName(message: Message, index: number, isField: boolean): boolean {
   const token = message.tokens[index];
   if (!token || HARD_BOUNDARY_TYPES.has(token.type)) return false;
   const { text } = message;
@@ -78,7 +78,9 @@ function continuesName(message: Message, index: number): boolean {
       text[start - 1] === '.' && (type === 'filler' || BOUNDARY_TYPES.has(type));
     if (isJoined) return type !== 'contact' && !startsSentence;
   }
-  if (BOUNDARY_TYPES.has(type)) return false;
+  // A labelled field holds nothing but the name: "Desc: Kite Savings Account".
+  const endsField = isField && (end === text.length || text[end] === '\n');
+  if (BOUNDARY_TYPES.has(type) && !(endsField && type === 'account')) return false;
   // "Café de Flore" and "Marks and Spencer" go on after the small word.
   return isCapitalized(message, type === 'of' ? index + 1 : index);
 }
@@ -89,11 +91,12 @@ export function readName(
   startIndex: number,
   moneyIndexes: ReadonlySet<number>,
 ): NameMatch | null {
+  const isField = getTokenText(message, startIndex - 1) === ':';
   let endIndex = startIndex;
   let hasUnknownWord = false;
   let hasTerms = false;
   for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    if (moneyIndexes.has(index) || !continuesName(message, index)) break;
+    if (moneyIndexes.has(index) || !continuesName(message, index, isField)) break;
     const type = getTokenType(message, index);
     // After a comma, a label or a lower-case word starts the next clause.
     const isAfterComma = index > startIndex && getTokenText(message, index - 1) === ',';

@@ -5,17 +5,20 @@ import { findPreviousIndex, getTokenText, getTokenType, type Message } from './t
 
 /** A bank's name, a masked card holder or card number, a lone reference, or Persian prose. */
 const NOISE_PATTERN =
-  /\bban(?:k|co|que)$|^ban(?:k|co|que)\b|банк$|^بنك|[پچژگکی]|은행|뱅크|^.\*.?$|[가-힣]\d+\*|^\S*\d{4}\S*$/i;
+  /^ban(?:co|que)\b|банк$|^بنك|[پچژگکی]|은행|뱅크|^.\*.?$|[가-힣]\d+\*|^\S*\d{4}\S*$/i;
 const HANGUL_PATTERN = /[가-힣]/;
 /** Line-by-line and Arabic alerts may put the name before the amount; English prose does not. */
 const FREE_ORDER_PATTERN = /[\n\u0600-\u06ff]/;
 
-function canStartName({ text, tokens }: Message, index: number): boolean {
+function canStartName(message: Message, index: number): boolean {
+  const { text, tokens } = message;
   const token = tokens[index];
   if (!token) return false;
   const { type, start, end } = token;
   if (type === 'address' || isUnspacedLetter(text.charCodeAt(start))) return true;
   if (type === 'word' || type === 'identifier') return !startsWithLowerCase(text, start);
+  if (type === 'number')
+    return HANGUL_PATTERN.test(text.charAt(end)) && getTokenType(message, index + 1) === 'word';
   // "UPI/DR/…/NAME", or the Korean mark of a company.
   return (type === 'movement' && text[end] === '/') || text.startsWith('(주)', start);
 }

@@ -14,6 +14,9 @@ export interface Evidence {
   sender: string;
 }
 
+const NOUN_TYPES = ['outgoing', 'incoming', 'refund', 'movement', 'cash', 'cardBill'] as const;
+/** In tokens. */
+const MAX_NOUN_DISTANCE = 6;
 const PERSONAL_NUMBER_PATTERN = /^\+?(?:[ ()-]{0,2}\d){10,15}$/;
 
 function findVerbIndex(types: TypeIndex): number {
@@ -66,11 +69,27 @@ function isPromotion(
   return !(isAppended && merchant?.isIntroduced && types.precedes('debited', 'promotion'));
 }
 
+/** "Withdrawal 500 THB", unlike a notice that mentions withdrawals somewhere. */
+function isTelegraphic({ amount, types }: Evidence): boolean {
+  const isNear = NOUN_TYPES.some(
+    (type) => Math.abs(types.findFirst(type) - amount.index) <= MAX_NOUN_DISTANCE,
+  );
+  return (
+    isNear ||
+    amount.sign !== null ||
+    amount.label === 'amount' ||
+    types.has('balance') ||
+    types.has('success')
+  );
+}
+
 function lacksEvidence(message: Message, evidence: Evidence): boolean {
   const { amount, types, hasBankDetail, hasTime, merchant, sender } = evidence;
   const hasVerb = findVerbIndex(types) < Infinity;
   if (amount.label === 'fee' && !hasVerb) return true;
-  if (hasBankDetail) return false;
+  if (hasBankDetail) return !hasVerb && !hasTime && !merchant && !isTelegraphic(evidence);
+  // Shops confirm orders with a link; a bank that adds one also names the account or the payee.
+  if (!merchant?.isIntroduced && message.tokens.some(({ type }) => type === 'url')) return true;
   const namesAccount = types.has('account') || types.has('card');
   if (!namesAccount && PERSONAL_NUMBER_PATTERN.test(sender)) return true;
   const isField = amount.label === 'amount' && getTokenText(message, amount.firstIndex - 1) === ':';

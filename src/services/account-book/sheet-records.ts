@@ -4,6 +4,7 @@ import { getSyncSettings, type RecordReader, type RecordWriter } from '@/data/da
 import {
   createEntry,
   createReceiptEntry,
+  DEFAULT_CATEGORY,
   findMergedPartner,
   getTransaction,
 } from '@/domain/account-book';
@@ -113,6 +114,10 @@ function adoptRow(editor: BookEditor, row: SheetRow): void {
   });
 }
 
+function fillCategory({ id, values }: SheetRow): SheetRow {
+  return { id, values: { ...values, category: values.category || DEFAULT_CATEGORY } };
+}
+
 /** Rows that this phone has changed since, or has not been sending, are out of date. */
 function isRowCurrent(reader: RecordReader, { id, values }: SheetRow): boolean {
   const isKnown = reader.get('bookEntries', id) !== undefined;
@@ -138,7 +143,7 @@ export function applySheetRecords(
   );
   const importer = createBookEditor(writer);
   for (const row of transactionRows.filter((candidate) => isRowCurrent(writer, candidate))) {
-    if (!absorbedIds.has(row.id)) adoptRow(importer, row);
+    if (!absorbedIds.has(row.id)) adoptRow(importer, fillCategory(row));
     // Two phones wrote at once: this phone's alert also has a place in its receipt's row.
     else if (knownEntries.get(row.id)?.isImported === false)
       enqueueClear(writer, 'Transactions', row.id);

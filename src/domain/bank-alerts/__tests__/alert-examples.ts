@@ -45,6 +45,11 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     'You paid $8.50 to Fern Coffee. Earn 5% back when you shop online!',
     '8.50 USD debit Fern Coffee',
   ],
+  [
+    'US',
+    'Harbor Credit Union: Transaction of $12.00 at ELM GROCER on card 4410',
+    '12.00 USD debit ELM GROCER',
+  ],
   ['CA', 'Purchase of $15.75 made with card ****4410 at MAPLE DELI.', '15.75 CAD debit MAPLE DELI'],
   [
     'GB',
@@ -158,6 +163,12 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     'PKR 1,500.00 received from ALI RAZA A/C *1234 in A/C *7001',
     '1500.00 PKR credit ALI RAZA',
   ],
+  [
+    'IN',
+    'Rs 900 from your a/c XX7001 is credited to RAVI KUMAR. Ref 500112233445',
+    '900 INR debit RAVI KUMAR',
+  ],
+  ['IN', 'USD .28 spent on card XX4410 at KITE. Avl Limit: INR 3,85,000.50', '0.28 USD debit KITE'],
   // Africa
   [
     'KE',

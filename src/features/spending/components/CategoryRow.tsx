@@ -19,7 +19,7 @@ export function CategoryRow({ value, onChange }: CategoryRowProps): ReactElement
   const { isLargeText } = useTheme();
   const sheet = useOverlay();
   // A category typed into the spreadsheet stays on offer.
-  const categories = [...new Set([...CATEGORIES, value])].filter(Boolean);
+  const categories = [...new Set([...CATEGORIES, value])];
 
   return (
     <>

@@ -14,8 +14,8 @@ export function useMonthSummary(month: MonthKey, chosenCurrency: string | null):
   const localCurrency = useDevice().getLocale().currency ?? FALLBACK_CURRENCY;
 
   return useMemo(() => {
-    const latestMonth = Object.keys(book).sort().pop() ?? month;
-    const [usualCurrency = localCurrency] = listCurrencies(book[month] ?? book[latestMonth] ?? []);
+    const sampleMonth = book.months.includes(month) ? month : (book.months[0] ?? month);
+    const [usualCurrency = localCurrency] = listCurrencies(book.getMonth(sampleMonth));
     return summarizeMonth(book, month, chosenCurrency ?? usualCurrency, today);
   }, [book, month, chosenCurrency, localCurrency, today]);
 }

@@ -71,7 +71,8 @@ export function usePasteMessage(): PasteMessageModel {
 
   usePreventRemove(text.trim() !== '' && outcome === null, discardDialog.open);
   const leave = useEffectEvent(() => {
-    if (outcome === 'saved') router.dismissTo({ pathname: '/spending', params: { date } });
+    if (outcome === 'saved')
+      router.dismissTo({ pathname: '/spending', params: { date, currency: preview?.currency } });
     else goBack();
   });
   // Leaving waits for the render that lifts the guard.

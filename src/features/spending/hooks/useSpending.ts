@@ -9,7 +9,7 @@ import {
   type Transaction,
 } from '@/domain/account-book';
 import { getMonthKey, getMonthRange, isIsoDate, type MonthKey } from '@/domain/dates';
-import type { Amount } from '@/domain/money';
+import { type Amount, isCurrencyCode } from '@/domain/money';
 import { useAppSelector, useToday } from '@/hooks';
 import { selectSuggestions, selectTransactionsByMonth } from '@/services/account-book';
 
@@ -41,18 +41,20 @@ export interface SpendingModel {
 
 export function useSpending(): SpendingModel {
   const today = useToday();
-  const { date = today } = useLocalSearchParams<{ date?: string }>();
+  const { date = today, currency: chosenCurrency = '' } = useLocalSearchParams<{
+    date?: string;
+    currency?: string;
+  }>();
   const month = getMonthKey(isIsoDate(date) ? date : today);
-  const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const book = useAppSelector(selectTransactionsByMonth);
   const suggestions = useAppSelector((state) => selectSuggestions(state, month));
   const isRestoring = useAppSelector(selectIsRestoring);
-  const summary = useMonthSummary(month, chosenCurrency);
+  const summary = useMonthSummary(month, isCurrencyCode(chosenCurrency) ? chosenCurrency : null);
   const { currency } = summary;
 
   const transactions = useMemo(
-    () => book[month]?.filter((transaction) => transaction.currency === currency) ?? [],
+    () => book.getMonth(month).filter((transaction) => transaction.currency === currency),
     [book, month, currency],
   );
   const items = useMemo(
@@ -69,10 +71,10 @@ export function useSpending(): SpendingModel {
   }
 
   return {
-    isBookEmpty: Object.keys(book).length === 0,
+    isBookEmpty: book.months.length === 0,
     isRestoring,
     summary,
-    months: [...new Set([getMonthKey(today), month, ...Object.keys(book)])].sort().reverse(),
+    months: [...new Set([getMonthKey(today), month, ...book.months])].sort().reverse(),
     monthlyTotals: getMonthlyTotals(book, month, currency, today),
     suggestions,
     transactions,
@@ -84,7 +86,7 @@ export function useSpending(): SpendingModel {
       changeFilter({ category: null });
     },
     selectCurrency(nextCurrency) {
-      setChosenCurrency(nextCurrency);
+      router.setParams({ currency: nextCurrency });
       changeFilter({ category: null });
     },
   };

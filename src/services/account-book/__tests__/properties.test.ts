@@ -1,4 +1,4 @@
-import { mapValues, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { getSourceIds, sumSpending } from '@/domain/account-book';
@@ -84,12 +84,8 @@ async function bookSources(sources: Source[]): Promise<TestApp> {
 }
 
 function getMonthTotals({ account }: TestApp) {
-  const book = {
-    '2027-01': [],
-    '2027-02': [],
-    ...selectTransactionsByMonth(account.store.getState()),
-  };
-  return mapValues(book, (transactions) => sumSpending(transactions, 'USD'));
+  const book = selectTransactionsByMonth(account.store.getState());
+  return ['2027-01', '2027-02'].map((month) => sumSpending(book.getMonth(month), 'USD'));
 }
 
 async function sumExpenseRows(testApp: TestApp) {
