@@ -91,7 +91,8 @@ export default function createConfig(): ExpoConfig {
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-background-task',
-      'expo-localization',
+      // The app's text is English, and a mirrored layout would misplace the crop handles.
+      ['expo-localization', { supportsRTL: false }],
       'expo-web-browser',
       'react-native-quick-crypto',
       '@react-native-community/datetimepicker',

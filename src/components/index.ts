@@ -6,7 +6,7 @@ export { DayHeader, FeedCard } from './core/FeedCard';
 export { HeroAmount } from './core/HeroAmount';
 export { IconButton } from './core/IconButton';
 export { IconTile } from './core/IconTile';
-export { Row, RowGroup } from './core/Row';
+export { Row, RowContent, RowGroup } from './core/Row';
 export { SectionLabel } from './core/SectionLabel';
 export { Banner, type BannerProps } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';

@@ -8,9 +8,12 @@ function renderUi(element) {
   return render(element, { wrapper: UiProviders });
 }
 
+function getModal() {
+  return screen.container.queryAll((node) => Boolean(node.props.onRequestClose))[0];
+}
+
 function pressAndroidBack() {
-  const [modal] = screen.container.queryAll((node) => Boolean(node.props.onRequestClose));
-  return fireEvent(modal, 'requestClose');
+  return fireEvent(getModal(), 'requestClose');
 }
 
 function renderDialog(props) {
@@ -55,6 +58,16 @@ test('a dialog cannot be closed while its action runs', async () => {
   });
   await pressAndroidBack();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a toast moves into an open sheet, whose modal would cover it', async () => {
+  await renderUi(
+    <BottomSheet isVisible title="Options" onClose={jest.fn()}>
+      <ToastButton toast={{ message: 'Saved' }} />
+    </BottomSheet>,
+  );
+  await fireEvent.press(screen.getByRole('button', { name: 'Show' }));
+  expect(getModal()).toContainElement(screen.getByText('Saved'));
 });
 
 test('the back button closes a sheet', async () => {

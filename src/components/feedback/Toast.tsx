@@ -1,4 +1,13 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,11 +40,13 @@ export interface ToastOptions {
   durationMs?: number;
 }
 
-const ShowToastContext = createContext<((toast: ToastOptions) => void) | null>(null);
+const CurrentToastContext = createContext<ToastOptions | null>(null);
+const SetToastContext = createContext<Dispatch<ToastOptions | null> | null>(null);
+const SetModalCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Returns a function that shows a toast, replacing the current one. */
 export function useToast(): (toast: ToastOptions) => void {
-  const showToast = use(ShowToastContext);
+  const showToast = use(SetToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor.');
   return showToast;
 }
@@ -44,11 +55,11 @@ function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => void }): 
   const { colors } = useTheme();
   const { message, tone = 'success', action } = toast;
   const { ink, tint } = tones[tone];
-  useAnnouncement(message);
 
   return (
     <Animated.View
       role="status"
+      testID="toast"
       entering={FadeInUp.duration(motion.fade.duration)}
       style={[
         styles.toast,
@@ -78,9 +89,36 @@ function Toast({ toast, onHide }: { toast: ToastOptions; onHide: () => void }): 
   );
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const toast = use(CurrentToastContext);
+  const setToast = use(SetToastContext);
+  return (
+    toast && (
+      <View
+        pointerEvents={toast.action ? 'box-none' : 'none'}
+        style={[styles.host, { top: insets.top + spacing.sm }]}
+      >
+        <Toast key={toast.message} toast={toast} onHide={() => setToast?.(null)} />
+      </View>
+    )
+  );
+}
+
+/** Takes over the toast while it is mounted, because a native modal covers the app's own views. */
+export function ModalToastHost(): ReactElement {
+  const setModalCount = use(SetModalCountContext);
+  useEffect(() => {
+    setModalCount?.((count) => count + 1);
+    return () => setModalCount?.((count) => count - 1);
+  }, [setModalCount]);
+  return <ToastHost />;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [modalCount, setModalCount] = useState(0);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
@@ -91,17 +129,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View
-          pointerEvents={toast.action ? 'box-none' : 'none'}
-          style={[styles.host, { top: insets.top + spacing.sm }]}
-        >
-          <Toast key={toast.message} toast={toast} onHide={() => setToast(null)} />
-        </View>
-      )}
-    </ShowToastContext>
+    <SetToastContext value={setToast}>
+      <SetModalCountContext value={setModalCount}>
+        <CurrentToastContext value={toast}>
+          {children}
+          {modalCount === 0 && <ToastHost />}
+        </CurrentToastContext>
+      </SetModalCountContext>
+    </SetToastContext>
   );
 }
 

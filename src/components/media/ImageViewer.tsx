@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -12,10 +13,12 @@ import { ZoomableImage } from './ZoomableImage';
 
 interface ImageViewerProps extends OverlayProps {
   uri: string;
+  isOriginal?: boolean;
 }
 
 function ViewerPanel({
   uri,
+  isOriginal,
   title,
   onClose,
   progress,
@@ -25,7 +28,8 @@ function ViewerPanel({
   const appearance = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.media }, appearance]}>
-      <ZoomableImage uri={uri} label={title} />
+      <StatusBar style="light" />
+      <ZoomableImage uri={uri} label={title} isOriginal={isOriginal} />
       <View style={{ position: 'absolute', top: insets.top + spacing.sm, left: spacing.lg }}>
         <IconButton icon="x" variant="media" label={commonStrings.close} onPress={onClose} />
       </View>

@@ -20,6 +20,8 @@ const MIN_HIGHLIGHT_SCALE = 1.3;
 interface ZoomableImageProps {
   uri: string;
   label: string;
+  /** Decodes the file at the view's size. Android crashes on drawing a whole 50-megapixel photo. */
+  isOriginal?: boolean;
   /** An area to outline and bring into view, in fractions of the image. */
   highlight?: Rectangle | null;
   onError?: () => void;
@@ -53,6 +55,7 @@ function Outline({ area, content, viewport, zoom }: OutlineProps): ReactElement 
 export function ZoomableImage({
   uri,
   label,
+  isOriginal = false,
   highlight,
   onError,
 }: ZoomableImageProps): ReactElement {
@@ -99,7 +102,7 @@ export function ZoomableImage({
             accessibilityLabel={label}
             accessible
             contentFit="contain"
-            allowDownscaling={false}
+            allowDownscaling={isOriginal}
             onLoad={({ source }) => setImageSize(source)}
             onError={onError}
             style={styles.fill}

@@ -12,9 +12,16 @@ import Animated, {
 
 import { motion, useTheme } from '@/design-system';
 
+import { ModalToastHost } from '../feedback/Toast';
+
 export interface OverlayProps {
   isVisible: boolean;
   title: string;
+  /**
+   * Called once the overlay has appeared. Focus an input from here: Android opens no keyboard
+   * until the modal's window has the focus.
+   */
+  onShown?: () => void;
   /** Called for the close button, the scrim and Android's back button. */
   onClose: () => void;
   /**
@@ -28,6 +35,7 @@ export interface OverlayProps {
 export function Overlay({
   isVisible,
   title,
+  onShown,
   onClose,
   onHidden,
   children,
@@ -58,6 +66,10 @@ export function Overlay({
     if (isVisible) onClose();
   }
 
+  function scheduleOnShown(): void {
+    if (onShown) setTimeout(onShown, motion.fade.duration);
+  }
+
   const scrimOpacity = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -67,6 +79,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={scheduleOnShown}
       onRequestClose={requestClose}
       onDismiss={onHidden}
     >
@@ -83,6 +96,7 @@ export function Overlay({
         >
           {children(progress)}
         </KeyboardAvoidingView>
+        {isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

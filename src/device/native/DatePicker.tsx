@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { BottomSheet, Button } from '@/components';
@@ -9,21 +9,23 @@ import { commonStrings } from '@/strings/common';
 
 import type { DatePickerProps } from '../device';
 
-function AndroidDatePicker({
-  value,
-  maximumDate,
-  onChange,
-  onDismiss,
-}: DatePickerProps): ReactElement {
-  return (
-    <DateTimePicker
-      mode="date"
-      value={toLocalDate(value)}
-      maximumDate={maximumDate ? toLocalDate(maximumDate) : undefined}
-      onValueChange={(_event, date) => onChange(toIsoDate(date.getTime()))}
-      onDismiss={onDismiss}
-    />
-  );
+/** The library's component would reset the open dialog to `value` whenever a handler changes. */
+function AndroidDatePicker({ value, maximumDate, onChange, onDismiss }: DatePickerProps): null {
+  const reportDate = useEffectEvent((date: Date) => onChange(toIsoDate(date.getTime())));
+  const reportDismissal = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: toLocalDate(value),
+      maximumDate: maximumDate ? toLocalDate(maximumDate) : undefined,
+      onValueChange: (_event, date) => reportDate(date),
+      onDismiss: () => reportDismissal(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value, maximumDate]);
+
+  return null;
 }
 
 /** The iOS calendar has no dialog of its own, and reports every turn of its month wheel. */

@@ -17,6 +17,7 @@ type ExpoResponse = PermissionResponse & { accessPrivileges?: 'all' | 'limited' 
 
 /** Android tells a blocked permission from a denied one only in the answer to a request. */
 const SMS_REFUSAL_KEY = 'device/smsRefusal';
+const CAMERA_ANSWER_KEY = 'device/cameraAnswer';
 
 function toStatus({ status, canAskAgain, accessPrivileges }: ExpoResponse): PermissionStatus {
   if (status === 'granted') return accessPrivileges === 'limited' ? 'limited' : 'granted';
@@ -53,10 +54,30 @@ const androidSmsAdapter: PermissionAdapter = {
   },
 };
 
+const expoCameraAdapter = createExpoAdapter(
+  Camera.getCameraPermissionsAsync,
+  Camera.requestCameraPermissionsAsync,
+);
+
+/** Expo reports an expired "Only this time" grant as denied, although the user never refused. */
+const androidCameraAdapter: PermissionAdapter = {
+  async getStatus() {
+    const status = await expoCameraAdapter.getStatus();
+    if (status !== 'denied') return status;
+    const lastAnswer = await AsyncStorage.getItem(CAMERA_ANSWER_KEY);
+    return lastAnswer === 'granted' ? 'undetermined' : 'denied';
+  },
+  async request() {
+    const status = await expoCameraAdapter.request();
+    await AsyncStorage.setItem(CAMERA_ANSWER_KEY, status);
+    return status;
+  },
+};
+
 const isAndroid = Platform.OS === 'android';
 
 const ADAPTERS: Record<PermissionName, PermissionAdapter> = {
-  camera: createExpoAdapter(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  camera: isAndroid ? androidCameraAdapter : expoCameraAdapter,
   contacts: createExpoAdapter(Contacts.getPermissionsAsync, Contacts.requestPermissionsAsync),
   // Android's photo picker gives access to the chosen photos without a permission.
   photos: isAndroid

@@ -1,7 +1,11 @@
+import { delay } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { Picker, SourceFile } from '../device';
+
+const IOS_DISMISS_ANIMATION_MS = 600;
 
 function toSourceFiles(
   assets: { uri: string; mimeType?: string }[] | null,
@@ -21,6 +25,9 @@ export const picker: Picker = {
       selectionLimit: limit,
       orderedSelection: true,
     });
+    // The result arrives while the picker is still closing, when iOS cannot present the sheet that
+    // asks how to group several photos. The library has no event for the end of that animation.
+    if (Platform.OS === 'ios' && assets && assets.length > 1) await delay(IOS_DISMISS_ANIMATION_MS);
     // Android's fallback picker ignores `selectionLimit`.
     return toSourceFiles(assets, 'image/jpeg').slice(0, limit);
   },

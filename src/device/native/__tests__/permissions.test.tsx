@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Camera } from 'expo-camera';
 import * as Contacts from 'expo-contacts';
 import * as ImagePicker from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -8,7 +9,9 @@ import { permissions } from '../permissions';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo-camera', () => ({ Camera: {} }));
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
 jest.mock('expo-contacts', () => ({ getPermissionsAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getMediaLibraryPermissionsAsync: jest.fn() }));
 
@@ -29,6 +32,19 @@ it.each([
   Contacts.getPermissionsAsync.mockResolvedValue({ ...response, expires: 'never' });
   expect(await permissions.getStatus('contacts')).toBe(expectedStatus);
 });
+
+it.each([
+  ['granted', 'undetermined'],
+  ['denied', 'denied'],
+])(
+  'reports a missing camera permission on Android, last answered %s, as %s',
+  async (answer, expectedStatus) => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: answer, canAskAgain: true });
+    await permissions.request('camera');
+    Camera.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    expect(await permissions.getStatus('camera')).toBe(isAndroid ? expectedStatus : 'denied');
+  },
+);
 
 it('needs a photos permission on iOS only', async () => {
   ImagePicker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'undetermined' });

@@ -26,7 +26,13 @@ export function RootLayout(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const redirectTo = FIRST_ROUTE_BY_STAGE[stage];
   const stageOptions = { animation: 'fade' } as const;
-  const formOptions = { animation: isMotionReduced ? 'fade' : 'slide_from_bottom' } as const;
+  const formOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    // From iOS 26 a swipe anywhere goes back, which would compete with panning a zoomed image.
+    fullScreenGestureEnabled: false,
+  } as const;
+  // The left crop handles lie in the area of the iOS back swipe, and leaving deletes the photo.
+  const cropOptions = { ...formOptions, gestureEnabled: false };
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -47,7 +53,7 @@ export function RootLayout(): ReactElement {
             <Stack.Protected guard={stage === 'home'} redirectTo={redirectTo}>
               <Stack.Screen name="(tabs)" options={stageOptions} />
               <Stack.Screen name="camera" options={formOptions} />
-              <Stack.Screen name="crop" options={formOptions} />
+              <Stack.Screen name="crop" options={cropOptions} />
               <Stack.Screen name="review/[id]" options={formOptions} />
               <Stack.Screen name="captures/[id]" />
               <Stack.Screen name="spending" />

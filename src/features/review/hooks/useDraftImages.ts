@@ -38,6 +38,7 @@ export function useDraftImages(
     panel: image
       ? {
           uri: isPdf(image) ? null : account.device.files.getUri(image.fileName),
+          isOriginal: image.stage !== 'converted',
           pages,
           highlight,
           isScanning,

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInputInstance } from 'react-native';
 
 import { BottomSheet, Button, Input, Row, useOverlay } from '@/components';
 import type { IconName } from '@/design-system';
@@ -26,6 +27,7 @@ export function TextRow({
   ...inputProps
 }: TextRowProps): ReactElement {
   const sheet = useOverlay();
+  const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState(value);
 
   function openSheet(): void {
@@ -46,12 +48,17 @@ export function TextRow({
         value={value || spendingStrings.fields.add}
         onPress={openSheet}
       />
-      <BottomSheet {...sheet.props} title={title} onClose={commitText}>
+      <BottomSheet
+        {...sheet.props}
+        title={title}
+        onShown={() => inputRef.current?.focus()}
+        onClose={commitText}
+      >
         <Input
           {...inputProps}
+          ref={inputRef}
           label={prompt}
           value={text}
-          autoFocus
           returnKeyType="done"
           onChangeText={setText}
           onSubmitEditing={commitText}

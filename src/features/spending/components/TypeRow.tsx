@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BottomSheet, Row, RowGroup, useOverlay } from '@/components';
+import { BottomSheet, Row, RowContent, RowGroup, useOverlay } from '@/components';
 import { Icon, Touchable } from '@/design-system';
 import { TRANSACTION_TYPES, type TransactionType } from '@/domain/records';
 import { spendingStrings as strings } from '@/strings/spending';
@@ -35,7 +35,7 @@ export function TypeRow({ value, onChange }: TypeRowProps): ReactElement {
                 sheet.props.onClose();
               }}
             >
-              <Row
+              <RowContent
                 icon={TYPE_ICONS[type]}
                 title={strings.types[type]}
                 subtitle={strings.typeEffects[type]}
