@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 
 import { draftsSlice } from './drafts-slice';
+import { exportSlice } from './export-slice';
 import { permissionsSlice } from './permissions-slice';
 import { recordsReducer } from './records-reducer';
 import { sessionSlice } from './session-slice';
@@ -9,6 +10,7 @@ import { syncSlice } from './sync-slice';
 
 const rootReducer = combineReducers({
   drafts: draftsSlice.reducer,
+  exportJob: exportSlice.reducer,
   permissions: permissionsSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,

@@ -1,22 +1,20 @@
-import { ApiError, type Schemas } from '@/api';
+import { AccountClosedError } from '@/data/database';
+import {
+  exportChanged,
+  type ExportInfo,
+  type ExportJob,
+  type ExportRequest,
+} from '@/data/export-slice';
 
 import type { AccountContext } from './context';
-import { getErrorCode } from './errors';
+import { getErrorCode, reportUnexpectedError } from './errors';
 import { onLiveUpdate } from './live-updates';
 
+/** The server deletes the file after this. */
+const EXPORT_LIFETIME_MS = 24 * 60 * 60_000;
 const POLL_INTERVAL_MS = 2000;
 /** The server keeps building through a dropped connection, so a few failed polls are tolerated. */
 const MAX_CONSECUTIVE_POLL_FAILURES = 5;
-
-export type ExportRequest = Schemas['CreateExportRequest'];
-export type ExportInfo = Schemas['ExportInfo'];
-
-interface ExportOptions {
-  /** Receives a fraction from 0 to 1 that never decreases. */
-  onProgress: (progress: number) => void;
-  /** Stops waiting. The server's export expires by itself. */
-  signal: AbortSignal;
-}
 
 function isFinished(status: string): boolean {
   return status === 'ready' || status === 'failed';
@@ -30,8 +28,8 @@ function isConnectionFailure(error: unknown): boolean {
 async function waitForExport(
   account: AccountContext,
   createdExport: ExportInfo,
-  { onProgress, signal }: ExportOptions,
-): Promise<ExportInfo | null> {
+  onProgress: (progress: number) => void,
+): Promise<ExportInfo> {
   let info = createdExport;
   let highestProgress = 0;
   let failureCount = 0;
@@ -54,7 +52,7 @@ async function waitForExport(
         endDelay = resolve;
         setTimeout(resolve, POLL_INTERVAL_MS);
       });
-      if (signal.aborted) return null;
+      if (account.signal.aborted) throw new AccountClosedError();
       try {
         info = await account.api.getExport(info.id);
         failureCount = 0;
@@ -71,15 +69,33 @@ async function waitForExport(
   }
 }
 
-/** Resolves with the finished export, or null if `signal` aborted. Rejects with an ApiError. */
-export async function buildExport(
-  account: AccountContext,
-  request: ExportRequest,
-  options: ExportOptions,
-): Promise<ExportInfo | null> {
-  const info = await waitForExport(account, await account.api.createExport(request), options);
-  if (info?.status === 'failed') {
-    throw new ApiError(info.errorCode ?? 'internal_error', `Export ${info.id} failed`);
+/**
+ * Builds an export and publishes its progress and its outcome in the store, so that it goes on
+ * without a screen. Does nothing while another one runs.
+ */
+export async function runExport(account: AccountContext, request: ExportRequest): Promise<void> {
+  const { api, device, signal, store } = account;
+  if (store.getState().exportJob?.status === 'running') return;
+
+  function publishJob(job: ExportJob): void {
+    if (!signal.aborted) store.dispatch(exportChanged(job));
   }
-  return info;
+
+  function publishProgress(progress: number): void {
+    publishJob({ request, status: 'running', progress });
+  }
+
+  const expiresAt = Date.now() + EXPORT_LIFETIME_MS;
+  publishProgress(0);
+  try {
+    const info = await waitForExport(account, await api.createExport(request), publishProgress);
+    publishJob(
+      info.status === 'failed'
+        ? { request, status: 'failed', code: info.errorCode ?? 'internal_error' }
+        : { request, status: 'ready', info, expiresAt },
+    );
+  } catch (error) {
+    reportUnexpectedError(device, error);
+    publishJob({ request, status: 'failed', code: getErrorCode(error) });
+  }
 }

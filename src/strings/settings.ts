@@ -12,6 +12,11 @@ export const settingsStrings = {
   getCopyRecordsCaption: (count: number) =>
     `${formatCount(count, 'capture')} on this phone ${count === 1 ? 'has' : 'have'} no row there`,
   export: 'Export for the accountant',
+  exportStatuses: {
+    running: 'Packing your receipts…',
+    ready: 'Your export is ready',
+    failed: 'Couldn’t create the export',
+  },
   exportCaption: 'A ZIP of your receipts and their images',
   privacyGroup: 'Privacy',
   permissions: 'Permissions',
@@ -113,7 +118,7 @@ export const exportStrings = {
   failed: 'Couldn’t create the export',
   running: {
     title: 'Packing your receipts',
-    message: 'Keep this screen open until the file is ready.',
+    message: 'You can leave this screen and come back for the file.',
   },
   progress: 'Export progress',
   ready: {

@@ -1,14 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { BannerProps } from '@/components';
+import { exportDismissed, type ExportInfo, type ExportRequest } from '@/data/export-slice';
 import { selectCaptures } from '@/data/selectors';
 import { playHaptic } from '@/design-system';
 import { getNamedPeriod } from '@/domain/export-periods';
 import type { Capture } from '@/domain/records';
 import { useAsyncAction, type AsyncAction } from '@/features/app';
 import { useAccount, useAppSelector, useToday } from '@/hooks';
-import type { FailureCode } from '@/services/errors';
-import { buildExport, type ExportInfo, type ExportRequest } from '@/services/exports';
+import { runExport } from '@/services/exports';
 import { getFailureMessage } from '@/strings/errors';
 import { exportStrings as strings } from '@/strings/settings';
 
@@ -17,10 +17,11 @@ export interface ExportState {
   periodError: string | undefined;
   banner: BannerProps | null;
   canCreate: boolean;
-  progress: number;
+  /** From 0 to 1. Null unless an export is running. */
+  progress: number | null;
   result: ExportInfo | null;
   changeRequest: (change: Partial<ExportRequest>) => void;
-  create: AsyncAction;
+  create: () => void;
   share: AsyncAction;
   startOver: () => void;
 }
@@ -37,7 +38,7 @@ function countUnsyncedReceipts(captures: Capture[], { from, to }: ExportRequest)
 
 function getBanner(
   isOnline: boolean,
-  failure: FailureCode | null,
+  failure: string | null,
   unsyncedCount: number,
 ): BannerProps | null {
   if (!isOnline) return { tone: 'neutral', icon: 'cloud-off', ...strings.offline };
@@ -52,25 +53,21 @@ export function useExport(): ExportState {
   const today = useToday();
   const captures = useAppSelector(selectCaptures);
   const isOnline = useAppSelector((state) => state.sync.isOnline);
-  const [request, setRequest] = useState({
-    ...getNamedPeriod('thisMonth', today),
-    businessOnly: false,
-  });
-  const [progress, setProgress] = useState(0);
-  const [result, setResult] = useState<ExportInfo | null>(null);
-  const [failure, setFailure] = useState<FailureCode | null>(null);
-  const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const job = useAppSelector((state) => state.exportJob);
+  const [request, setRequest] = useState(
+    job?.request ?? { ...getNamedPeriod('thisMonth', today), businessOnly: false },
+  );
+  const [openedAt] = useState(() => Date.now());
+  const result = job?.status === 'ready' && job.expiresAt > openedAt ? job.info : null;
+  const failure = job?.status === 'failed' ? job.code : null;
 
-  const create = useAsyncAction(async () => {
-    setFailure(null);
-    setProgress(0);
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    const info = await buildExport(account, request, { onProgress: setProgress, signal });
-    if (info) playHaptic('success');
-    setResult(info);
-  }, setFailure);
+  // The user has seen the outcome, so the next visit starts with the form.
+  useEffect(() => () => void account.store.dispatch(exportDismissed()), [account]);
+
+  useEffect(() => {
+    if (result) playHaptic('success');
+    if (failure) playHaptic('error');
+  }, [result, failure]);
 
   const share = useAsyncAction(async () => {
     if (!result?.downloadUrl) return;
@@ -84,11 +81,11 @@ export function useExport(): ExportState {
     periodError: isPeriodValid ? undefined : strings.periodReversed,
     banner: getBanner(isOnline, failure, countUnsyncedReceipts(captures, request)),
     canCreate: isOnline && isPeriodValid,
-    progress,
+    progress: job?.status === 'running' ? job.progress : null,
     result,
     changeRequest: (change) => setRequest({ ...request, ...change }),
-    create,
+    create: () => void runExport(account, request),
     share,
-    startOver: () => setResult(null),
+    startOver: () => account.store.dispatch(exportDismissed()),
   };
 }

@@ -1,3 +1,4 @@
+import type { ExportJob } from '@/data/export-slice';
 import {
   selectAccountState,
   selectCaptures,
@@ -18,6 +19,7 @@ interface Settings {
   grantedPermissionTitles: string[];
   unsyncedCount: number;
   missingRowCount: number;
+  exportStatus: ExportJob['status'] | undefined;
   openSpreadsheet: () => void;
   openPrivacyPolicy: () => void;
 }
@@ -38,6 +40,7 @@ export function useSettings(): Settings {
     ).map((name) => permissionStrings[name].title),
     unsyncedCount: useAppSelector(selectUnsyncedCount),
     missingRowCount: captures.filter((capture) => capture.isRowMissing).length,
+    exportStatus: useAppSelector((state) => state.exportJob?.status),
     openSpreadsheet: () => spreadsheet && openUrl(spreadsheet.url),
     openPrivacyPolicy: useOpenPrivacyPolicy(),
   };

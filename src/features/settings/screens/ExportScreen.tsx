@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge, Banner, Button, EmptyState, Header, ProgressBar, Screen } from '@/components';
 import { formatDate } from '@/domain/dates';
 import { useGoBack, useLocaleTag } from '@/hooks';
-import type { ExportInfo } from '@/services/exports';
+import type { ExportInfo } from '@/data/export-slice';
 import { exportStrings as strings } from '@/strings/settings';
 
 import { ExportForm } from '../components/ExportForm';
@@ -34,7 +34,7 @@ export function ExportScreen(): ReactElement {
   const { request, canCreate, progress, result, create, share, startOver } = state;
   const header = <Header isForm title={strings.title} onBack={goBack} />;
 
-  if (create.isRunning) {
+  if (progress !== null) {
     return (
       <Screen header={header}>
         <EmptyState illustration="download" {...strings.running}>
@@ -86,7 +86,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen
       header={header}
-      footer={<Button label={strings.create} isDisabled={!canCreate} onPress={create.run} />}
+      footer={<Button label={strings.create} isDisabled={!canCreate} onPress={create} />}
     >
       <ExportForm state={state} />
     </Screen>

@@ -14,7 +14,7 @@ import { useSettings } from '../hooks/useSettings';
 export function SettingsScreen(): ReactElement {
   const router = useRouter();
   const settings = useSettings();
-  const { needsRelink, missingRowCount } = settings;
+  const { needsRelink, missingRowCount, exportStatus } = settings;
   const externalLinkIcon = <Icon name="arrow-up-right" size={18} color="textSecondary" />;
 
   return (
@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement {
         <Row
           icon="download"
           title={strings.export}
-          subtitle={strings.exportCaption}
+          subtitle={exportStatus ? strings.exportStatuses[exportStatus] : strings.exportCaption}
           onPress={() => router.navigate('/settings/export')}
         />
       </RowGroup>
