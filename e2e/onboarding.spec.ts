@@ -95,7 +95,7 @@ test.describe('Spreadsheet Setup', () => {
       tabs: [{ kind: 'add_tab', tab: 'Receipts', rows: [['Shop', 'Price']] }],
     });
     await submitSpreadsheetLink(phone, id);
-    await expect(phone.getText(/Rename that tab/)).toBeVisible();
+    await expect(phone.getText(/^The “Receipts” tab doesn’t have the columns/)).toBeVisible();
     expect((await google.getSpreadsheet()).tabs).toEqual(tabs);
   });
 

@@ -14,6 +14,8 @@ export class ApiError extends Error {
     readonly code: ApiErrorCode,
     message: string,
     readonly retryAfterMs: number | null = null,
+    /** Set for `tab_conflict`. */
+    readonly tabName: string | null = null,
   ) {
     super(message);
   }
@@ -34,5 +36,5 @@ export function toApiError(error: unknown, elapsedMs: number): unknown {
   // A proxy in front of the server answers without the API's error shape.
   if (!data?.code) return new ApiError('unexpected_response', `HTTP status ${status}`);
   const retryAfterMs = Number(headers['retry-after']) * 1000 || null;
-  return new ApiError(data.code, data.message ?? data.code, retryAfterMs);
+  return new ApiError(data.code, data.message ?? data.code, retryAfterMs, data.tabName);
 }

@@ -25,6 +25,10 @@ export function getErrorCode(error: unknown): FailureCode {
   return error instanceof StorageError ? 'storage_full' : 'unknown';
 }
 
+export function getConflictingTabName(error: unknown): string | null {
+  return error instanceof ApiError ? error.tabName : null;
+}
+
 /** Reports programming errors. Refusals, network failures and a sign-out are part of normal use. */
 export function reportUnexpectedError(device: Device, error: unknown): void {
   if (getErrorCode(error) === 'unknown' && !(error instanceof AccountClosedError)) {

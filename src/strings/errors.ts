@@ -48,8 +48,6 @@ const messagesByCode: Record<string, string | undefined> = {
     'That is a “Publish to web” link, which can’t be edited. Use Share, then Copy link.',
   spreadsheet_unsupported:
     'That is an Excel file. Open it, choose File, then Save as Google Sheets, and link the copy.',
-  tab_conflict:
-    'A tab named Receipts, BusinessCards, Messages, Contacts or Transactions has other columns than Sliprow needs. Rename that tab and try again. Nothing was changed.',
   spreadsheet_busy: 'Your spreadsheet is busy. Try again in a moment.',
   spreadsheet_changed: 'Another phone has changed your spreadsheet. Try again.',
   spreadsheet_full: 'Your spreadsheet has reached Google’s size limit. Link a new one in Settings.',
@@ -60,7 +58,13 @@ const messagesByCode: Record<string, string | undefined> = {
   google_api_disabled: SERVER_TROUBLE,
 } satisfies Partial<Record<FailureCode, string>>;
 
+function getTabConflictMessage(tabName: string | null): string {
+  const subject = tabName ? `The “${tabName}” tab` : 'A tab in your spreadsheet';
+  return `${subject} doesn’t have the columns Sliprow needs. Rename the tab if it is your own, or restore its header row, and try again.`;
+}
+
 /** Says what happened and what to do. `code` is a FailureCode, possibly from a stored record. */
-export function getFailureMessage(code: string | null): string {
+export function getFailureMessage(code: string | null, tabName: string | null = null): string {
+  if (code === 'tab_conflict') return getTabConflictMessage(tabName);
   return messagesByCode[code ?? ''] ?? errorStrings.fallback;
 }

@@ -11,7 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from sliprow.errors import ApiError, ErrorCode, ErrorResponse
+from sliprow.errors import ApiError, ErrorCode, ErrorResponse, TabConflictError
 
 DATABASE_RETRY_AFTER_SECONDS = 5
 MAX_REPORTED_PROBLEMS = 5
@@ -24,7 +24,8 @@ logger = structlog.get_logger()
 
 
 def create_error_response(error: ApiError) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=error.message)
+    tab_name = error.tab_name if isinstance(error, TabConflictError) else None
+    body = ErrorResponse(code=error.code, message=error.message, tab_name=tab_name)
     response = JSONResponse(body.model_dump(), error.code.status)
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)

@@ -4,6 +4,8 @@ from enum import StrEnum
 from http import HTTPStatus
 from typing import Self
 
+from pydantic import Field
+
 from sliprow.schemas import ApiModel
 
 
@@ -71,6 +73,9 @@ class ErrorCode(StrEnum):
 class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
+    tab_name: str | None = Field(
+        default=None, exclude_if=lambda name: name is None, description="Set for `tab_conflict`."
+    )
 
 
 class ApiError(Exception):
@@ -86,3 +91,11 @@ class ApiError(Exception):
 
     def __str__(self) -> str:
         return self.message
+
+
+class TabConflictError(ApiError):
+    """The tab `tab_name` lacks the columns that its target needs."""
+
+    def __init__(self, tab_name: str, message: str) -> None:
+        super().__init__(ErrorCode.TAB_CONFLICT, message)
+        self.tab_name = tab_name

@@ -74,6 +74,12 @@ def test_a_tab_of_the_same_name_with_other_content_is_a_conflict(google, check, 
     assert google.count_calls("write") == 0
 
 
+def test_a_conflict_names_its_tab(google, check):
+    spreadsheet_id = google.add_spreadsheet({"Receipts": [], "Contacts": [["Name", "Birthday"]]})
+
+    assert check(link=spreadsheet_id)["tabName"] == "Contacts"
+
+
 def test_a_failed_link_keeps_the_previous_spreadsheet(sheet, check, client, user):
     assert check(link="1" + "x" * 43)["code"] == "spreadsheet_not_found"
     assert get_linked_id(client, user) == sheet.id

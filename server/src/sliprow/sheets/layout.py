@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from itertools import zip_longest
 
-from sliprow.errors import ApiError, ErrorCode
+from sliprow.errors import TabConflictError
 from sliprow.sheets.cells import CellValue, Json, convert_to_text
 from sliprow.sheets.client import ColumnValues
 from sliprow.sheets.columns import COLUMNS, ID_FIELD
@@ -117,7 +117,7 @@ def read_layout(
         return None
     if ID_FIELD not in header.column_indexes:
         message = f"The {target} tab has no {COLUMNS[target][0].header} column."
-        raise ApiError(ErrorCode.TAB_CONFLICT, message)
+        raise TabConflictError(target, message)
     id_index = header.column_indexes[ID_FIELD]
     if id_index != expected_id_index:
         header, ids = read_header_and_ids(read_ranges, target, sheet_id, id_index)

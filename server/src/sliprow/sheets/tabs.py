@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass, field
 
-from sliprow.errors import ApiError, ErrorCode
+from sliprow.errors import TabConflictError
 from sliprow.sheets.cells import Json
 from sliprow.sheets.columns import COLUMNS, REQUIRED_TARGETS, get_default_column_indexes
 from sliprow.sheets.headers import build_header_row_requests
@@ -90,7 +90,7 @@ def plan_adoptions(
             plan.requests.append(build_tag_request(sheet.id, target))
         elif target not in spreadsheet.state.tabs:
             message = f'The spreadsheet has a tab named "{sheet.title}" with other headers.'
-            raise ApiError(ErrorCode.TAB_CONFLICT, message)
+            raise TabConflictError(sheet.title, message)
 
 
 def plan_creation(sheets: list[Sheet], target: Target, plan: TabPlan) -> None:

@@ -3,7 +3,12 @@ import { useRef, useState } from 'react';
 import { useToast } from '@/components';
 import { playHaptic } from '@/design-system';
 import { useDevice } from '@/hooks';
-import { getErrorCode, reportUnexpectedError, type FailureCode } from '@/services/errors';
+import {
+  getConflictingTabName,
+  getErrorCode,
+  reportUnexpectedError,
+  type FailureCode,
+} from '@/services/errors';
 import { getFailureMessage } from '@/strings/errors';
 
 export interface AsyncAction<Args extends unknown[] = []> {
@@ -17,7 +22,7 @@ export interface AsyncAction<Args extends unknown[] = []> {
  */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-  onFailure?: (code: FailureCode) => void,
+  onFailure?: (code: FailureCode, tabName: string | null) => void,
 ): AsyncAction<Args> {
   const device = useDevice();
   const showToast = useToast();
@@ -27,10 +32,11 @@ export function useAsyncAction<Args extends unknown[]>(
 
   function handleError(error: unknown): void {
     const code = getErrorCode(error);
+    const tabName = getConflictingTabName(error);
     reportUnexpectedError(device, error);
     playHaptic('error');
-    if (onFailure) onFailure(code);
-    else showToast({ tone: 'error', message: getFailureMessage(code) });
+    if (onFailure) onFailure(code, tabName);
+    else showToast({ tone: 'error', message: getFailureMessage(code, tabName) });
   }
 
   function run(...args: Args): void {

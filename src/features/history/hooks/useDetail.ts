@@ -36,7 +36,7 @@ function getBanner(capture: Capture, retry: () => void): BannerProps | null {
   }
   const action = { label: strings.failed.action, onPress: retry };
   if (capture.status === 'failed') {
-    const message = getFailureMessage(capture.error);
+    const message = getFailureMessage(capture.error, getCaptureTarget(capture));
     return { tone: 'error', title: strings.failed.title, message, action };
   }
   if (capture.status === 'synced' && capture.images.some(({ mediaKey }) => mediaKey === null)) {

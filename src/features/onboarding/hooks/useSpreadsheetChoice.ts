@@ -48,6 +48,12 @@ export function useSpreadsheetChoice(onLinked?: () => void): SpreadsheetChoiceSt
   const [source, setSource] = useState<Source>('create');
   const [link, setLink] = useState('');
   const [failure, setFailure] = useState<FailureCode | 'link_required' | null>(null);
+  const [conflictingTabName, setConflictingTabName] = useState<string | null>(null);
+
+  function showFailure(code: FailureCode, tabName: string | null): void {
+    setFailure(code);
+    setConflictingTabName(tabName);
+  }
 
   function changeLink(newLink: string): void {
     setLink(newLink);
@@ -67,7 +73,7 @@ export function useSpreadsheetChoice(onLinked?: () => void): SpreadsheetChoiceSt
       : linkSpreadsheet(account, link.trim()));
     playHaptic('success');
     onLinked?.();
-  }, setFailure);
+  }, showFailure);
 
   function getLinkError(): string | undefined {
     if (failure === 'link_required') return strings.linkRequired;
@@ -80,7 +86,7 @@ export function useSpreadsheetChoice(onLinked?: () => void): SpreadsheetChoiceSt
     return {
       tone: 'error',
       title: source === 'create' ? strings.createFailed : strings.linkFailed,
-      message: getFailureMessage(failure),
+      message: getFailureMessage(failure, conflictingTabName),
       action: SIGN_IN_FAILURES.includes(failure)
         ? { label: strings.signInAgain, onPress: signInAgain.run, isLoading: signInAgain.isRunning }
         : undefined,

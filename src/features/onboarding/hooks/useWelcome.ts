@@ -30,7 +30,10 @@ export function useWelcome(): Welcome {
   const app = useApp();
   const signOutReason = useAppSelector((state) => state.session.signOutReason);
   const [outcome, setOutcome] = useState<SignInOutcome | null>(null);
-  const signInAction = useAsyncAction(async () => setOutcome(await signIn(app)), setOutcome);
+  const signInAction = useAsyncAction(
+    async () => setOutcome(await signIn(app)),
+    (code) => setOutcome(code),
+  );
 
   const signOutBanner: BannerProps | null =
     signOutReason === 'accountDeleted'

@@ -47,7 +47,7 @@ export function ContactsCard(): ReactElement {
         <Banner
           tone="error"
           title={strings.formatFailed(card.failedCount)}
-          message={getFailureMessage(card.failureCode)}
+          message={getFailureMessage(card.failureCode, 'Contacts')}
           action={{ label: syncStrings.retry, onPress: card.retryFailed }}
         />
       )}

@@ -57,7 +57,7 @@ export function MessagesCard(): ReactElement {
         <Banner
           tone="error"
           title={strings.formatFailed(card.failedCount)}
-          message={`${strings.formatFailedSenders(card.failedSenders)} ${getFailureMessage(card.failureCode)}`}
+          message={`${strings.formatFailedSenders(card.failedSenders)} ${getFailureMessage(card.failureCode, 'Messages')}`}
           action={{ label: syncStrings.retry, onPress: card.retryFailed }}
         />
       )}
