@@ -22,7 +22,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from the pattern.
-  google: ({}, provide) => provide(new GoogleLogin(`${randomUUID()}@example.com`)),
+  google: ({}, provide) => provide(new GoogleLogin(`sam.${randomUUID().slice(0, 8)}@example.com`)),
   phone: ({ page, google }, provide) => provide(new Phone(page, google.email)),
   secondPhone: async ({ browser, google }, provide) => {
     const context = await browser.newContext(PHONE_CONTEXT_OPTIONS);
