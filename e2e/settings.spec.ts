@@ -27,6 +27,20 @@ async function setUpWithReceipt(phone) {
   await expect(phone.getButton(/^Corner Shop.*Synced$/)).toBeVisible();
 }
 
+/** Counts the entries of the storage stand-in. */
+function countStoredRecords(phone) {
+  return phone.page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('sliprow-records');
+        opening.onsuccess = () => {
+          const counting = opening.result.transaction('entries').objectStore('entries').count();
+          counting.onsuccess = () => resolve(counting.result);
+        };
+      }),
+  );
+}
+
 test('Acceptance check 11: Delete all', async ({ phone, google }) => {
   await setUpWithReceipt(phone);
   expect(await google.getRecords('Receipts')).toHaveLength(1);
@@ -66,6 +80,20 @@ test.describe('Delete all my data', () => {
     await secondPhone.setUp();
     await confirmDeleteAll(phone, { clearRows: true });
     await expect(secondPhone.getText('Your data has been deleted')).toBeVisible();
+  });
+
+  test('a signed-out phone erases its copy when it next opens', async ({ phone, secondPhone }) => {
+    await secondPhone.setUp();
+    await secondPhone.openTab('Settings');
+    await secondPhone.press(/^Sign out/);
+    await secondPhone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await confirmDeleteAll(phone, { clearRows: true });
+    await expect(phone.getText('Your data has been deleted')).toBeVisible();
+    expect(await countStoredRecords(secondPhone)).toBeGreaterThan(0);
+
+    await secondPhone.restart();
+
+    await expect.poll(() => countStoredRecords(secondPhone)).toBe(0);
   });
 });
 

@@ -39,6 +39,31 @@ test('a write whose response Google loses gives one row', async ({ phone, google
   expect(await google.getRecords('Receipts')).toHaveLength(1);
 });
 
+test('a retry keeps a total retyped after the lost response', async ({ phone, google, page }) => {
+  await phone.setUp();
+  await page.route('**/sheets/append', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await saveReceipt(phone, 'Corner Cafe', '18.40');
+  await expect(phone.getText('Can’t reach Sliprow right now').last()).toBeVisible();
+  await setTotalCell(google, 1, 21.9);
+
+  await reopenLater(phone);
+
+  await expect(getCaptureCard(phone, /Corner Cafe.*Synced/)).toBeVisible();
+  expect(await google.getRecords('Receipts')).toMatchObject([{ Total: 21.9 }]);
+});
+
+test('a write that never reached the server is sent again', async ({ phone, google, page }) => {
+  await phone.setUp();
+  await page.route('**/sheets/append', (route) => route.abort(), { times: 1 });
+  await saveReceipt(phone, 'Corner Cafe', '18.40');
+
+  await phone.press('Try again');
+
+  await expect.poll(() => google.getRecords('Receipts')).toMatchObject([{ Total: 18.4 }]);
+});
+
 test('a quota wait is explained', async ({ phone, google }) => {
   await phone.setUp();
   await google.addFault({ kind: 'quota', operation: 'write', count: 10 });

@@ -2,14 +2,13 @@ import { debounce } from 'es-toolkit';
 
 import { selectAccountState } from '@/data/selectors';
 import type { AppStore, RootState } from '@/data/store';
-import { outboxResumed } from '@/data/sync-slice';
 import type { Unsubscribe } from '@/device/device';
 
 import { purgeDeletedCaptures } from '../captures';
 import type { AccountContext, AppContext } from '../context';
 import { runUnattended } from '../errors';
 import { onLiveUpdate, type LiveUpdate } from '../live-updates';
-import { startOutboxScheduler } from '../outbox';
+import { skipPause, startOutboxScheduler } from '../outbox';
 import { getBlockedMs } from '../outbox/pause';
 import { refreshFromSpreadsheet, refreshIfDue } from '../refresh';
 import { checkSpreadsheet } from '../spreadsheet';
@@ -91,7 +90,7 @@ export function startAccountWorkers(app: AppContext, account: AccountContext): v
   const { device, store, signal } = account;
 
   function runPass(): void {
-    store.dispatch(outboxResumed(['unreachable', 'storageFull']));
+    skipPause(account);
     void runUnattended(device, runForegroundPass(app, account));
   }
 

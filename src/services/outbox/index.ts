@@ -1,4 +1,4 @@
 export * from './enqueue';
 export { flushOutbox, holdOutbox } from './flush';
-export { retryFailedJobs, skipBackoff } from './retry';
+export { retryFailedJobs, skipBackoff, skipPause } from './retry';
 export { startOutboxScheduler } from './scheduler';

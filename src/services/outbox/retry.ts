@@ -1,4 +1,5 @@
 import type { RecordWriter } from '@/data/database';
+import { outboxResumed } from '@/data/sync-slice';
 import type { OutboxJob, SheetTarget } from '@/domain/records';
 
 import type { AccountContext } from '../context';
@@ -32,4 +33,9 @@ export function skipBackoff(account: AccountContext): Promise<void> {
       if (job.nextAttemptAt) writer.put('jobs', { ...job, nextAttemptAt: 0 });
     }
   });
+}
+
+/** Ends a pause whose cause the user may have removed. A quota wait has to run out. */
+export function skipPause({ store }: AccountContext): void {
+  store.dispatch(outboxResumed(['unreachable', 'storageFull']));
 }
