@@ -60,6 +60,8 @@ export function followsAmountLead(message: Message, figure: Figure): boolean {
 function rankFigure(message: Message, figure: Figure): number {
   const { label, digits, currencies } = figure;
   if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
+  // In "120,000원 중 100,000원" the first figure is the bill and the second what was paid of it.
+  if (getTokenText(message, figure.lastIndex + 1) === '중') return 0;
   // A fee is the amount only when the message reports nothing else.
   if (label === 'fee') return currencies.length > 0 ? 1 : 0;
   if (currencies.length > 0) return TOP_RANK;

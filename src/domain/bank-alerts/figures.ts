@@ -145,7 +145,8 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
       if (!isTerm && label === null) return;
       // A label reaches into the next line only when it ends its own.
       const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
-      label = isStale ? null : advanceLabel(label, type);
+      const startsField = type === 'amount' && getTokenType(message, index - 1) === 'newline';
+      label = isStale ? null : advanceLabel(startsField ? null : label, type);
       return;
     }
     // What follows a rate, as in "levy 1% 81.97", is a fee.

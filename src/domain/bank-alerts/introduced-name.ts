@@ -1,6 +1,6 @@
 import { startsWithLowerCase } from './characters';
 import { type NameSearch, namesUserOrIssuer } from './name-search';
-import { type NameMatch, readName } from './name-span';
+import { type NameMatch, readFieldName, readName } from './name-span';
 import { getTokenText, getTokenType, type Message, type TokenType } from './tokenize';
 
 export interface RankedName {
@@ -59,10 +59,14 @@ function rankName(search: NameSearch, leadIndex: number, leadRank: number): Rank
   const leadType = getTokenType(message, leadIndex);
   const isLabelled = leadType === 'merchantLabel' || getTokenText(message, leadIndex + 1) === ':';
   if (leadIndex > summaryIndex && !isLabelled && leadType !== 'at') return null;
-  const match = readName(message, findNameStart(message, leadIndex), moneyIndexes);
+  const isExplicit = leadRank >= MIN_EXPLICIT_RANK;
+  const startIndex = findNameStart(message, leadIndex);
+  const isField = isLabelled && getTokenType(message, leadIndex - 1) === 'newline';
+  const match =
+    (isField ? readFieldName(message, startIndex, moneyIndexes) : null) ??
+    readName(message, startIndex, moneyIndexes, isExplicit);
   if (!match) return null;
 
-  const isExplicit = leadRank >= MIN_EXPLICIT_RANK;
   if (!isExplicit && !isLabelled && !match.isAddress && namesUserOrIssuer(message, match))
     return null;
   if (!isExplicit && !match.hasUnknownWord) {

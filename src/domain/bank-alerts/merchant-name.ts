@@ -12,6 +12,7 @@ const ROUTING_PREFIX_PATTERN = new RegExp(
 /** A payment handle's provider, a remark in brackets, or a phone number. */
 const SUFFIX_PATTERN = /@.*| \(.*| \+?\d{9}.*/;
 const PLAIN_NAME_PATTERN = /^[A-Za-z]{2,20}(?: [A-Za-z]{1,14}){0,4}$/;
+const PURPOSE_PATTERN = /\b(?:salary|payroll|dividend|cashback|cash (?:deposit|withdrawal))\b/i;
 const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]/;
 
 /** The name follows the reference if anything does, else it is the first free segment. */
@@ -40,4 +41,9 @@ export function cleanMerchantName(rawName: string): string | null {
 export function nameCashMachine(place: string | null): string {
   if (place === null || place.toUpperCase() === 'ATM') return CASH_MACHINE_NAME;
   return /\bATM\b/i.test(place) ? place : `${CASH_MACHINE_NAME}, ${place}`;
+}
+
+/** "Salary" or "Cash deposit", for an alert that names no other party. */
+export function findPurpose(text: string): string | null {
+  return PURPOSE_PATTERN.exec(text)?.[0] ?? null;
 }

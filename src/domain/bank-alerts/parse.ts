@@ -8,7 +8,7 @@ import { isCodeMessage } from './codes';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
 import { findMerchant } from './merchant';
-import { nameCashMachine } from './merchant-name';
+import { findPurpose, nameCashMachine } from './merchant-name';
 import {
   type AlertKind,
   type Direction,
@@ -115,7 +115,10 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
     currency,
     direction,
     kind,
-    merchant: kind === 'withdrawal' && /\bATM\b/i.test(body) ? nameCashMachine(name) : name,
+    merchant:
+      kind === 'withdrawal' && /\bATM\b/i.test(body)
+        ? nameCashMachine(name)
+        : (name ?? findPurpose(message.text)),
     accountLast4,
     balance: readBalance(balance, currency),
     reference,

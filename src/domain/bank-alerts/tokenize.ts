@@ -65,7 +65,7 @@ const ADDRESS_PATTERN =
 const ADDRESS_CODES = Array.from('.@:-', (character) => character.charCodeAt(0));
 
 /** A full stop after an initial or a title, as in "M. K. Stores", with four characters before it. */
-const INITIALS_PATTERN = /^(?:.. [A-Z]|. M[RrSs]| M[Rr][Ss])\. [A-Z]/;
+const INITIALS_PATTERN = /^(?:.. [A-Z]|. (?:M[RrSs]|Dr|St)| M[Rr/][Ss])\. [A-Z]/;
 
 /** Labels that banks abbreviate, after which a full stop does not end the sentence. */
 const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
@@ -136,13 +136,17 @@ function readTerm(text: string, start: number): Token | null {
   const isShortPrefix =
     isDigit(nextCode) && match.end - start < 3 && /[a-z]/i.test(text.charAt(start));
   if (isShortPrefix && role !== 'currency') return null;
+  // The "원" of "병원" is no currency.
+  if (role === 'currency' && start > 0 && isUnspacedLetter(text.charCodeAt(start))) {
+    if (!/\d ?$/.test(text.slice(Math.max(0, start - 2), start))) return null;
+  }
   const hasFullStop = nextCode === FULL_STOP && ABBREVIATED_TYPES.has(role);
   return { type: role, start, end: match.end + Number(hasFullStop), isTerm: true, currencies };
 }
 
 function readUnspacedWord(text: string, start: number): Token {
   let end = start + 1;
-  while (isUnspacedLetter(text.charCodeAt(end)) && !matchTerm(text, end)) end += 1;
+  while (isUnspacedLetter(text.charCodeAt(end)) && !readTerm(text, end)) end += 1;
   return createToken('word', start, end);
 }
 

@@ -169,7 +169,14 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     '900 INR debit RAVI KUMAR',
   ],
   ['IN', 'USD .28 spent on card XX4410 at KITE. Avl Limit: INR 3,85,000.50', '0.28 USD debit KITE'],
+  ['IN', 'Rs 500 spent on card XX4410 at VALUE MART Avl Bal Rs 900', '500 INR debit VALUE MART'],
+  ['IN', 'Salary of Rs 50,000 credited to A/c XX7001', '50000 INR credit Salary'],
   // Africa
+  [
+    'NG',
+    'Acct:7001\nDesc:VAT on transfer fee\nAmt:N5.00 DR\nBal:N20.00',
+    '5.00 NGN debit VAT on transfer fee',
+  ],
   [
     'KE',
     'QA12BC34DE Confirmed.You have received Ksh1,500.00 from AMINA ALI 0700000000 on 5/1/27 at 9:10 AM New balance is Ksh2,000.00.',
@@ -267,6 +274,11 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     '50000 KRW credit 김하늘',
   ],
   ['KR', '별빛카드 해외승인 김*아님 USD 12.99 01/05 10:15 KITE.COM', '12.99 USD debit KITE.COM'],
+  [
+    'KR',
+    '별빛카드(4410)승인 5,000원 01/05 10:15 수원 바다병원 누적9,000원',
+    '5000 KRW debit 수원 바다병원',
+  ],
   // Spanish, Portuguese, French, German and Russian
   ['US', 'Compra 1.204,60 EUR en OPTICA SOL', '1204.60 EUR debit OPTICA SOL'],
   [

@@ -1,0 +1,95 @@
+import { isUnspacedLetter } from './characters';
+import { getTokenText, getTokenType, type Message, type TokenType } from './tokenize';
+
+export const UNKNOWN_WORD_TYPES = new Set<TokenType | null>(['word', 'identifier', 'address']);
+
+const LAYOUT_TYPES = new Set<TokenType>(['newline', 'sentenceEnd', 'url', 'warning']);
+/** Labels, which shops also use as words: "VALUE MART", "NEW BALANCE". */
+const LABEL_TYPES = new Set<TokenType | null>([
+  'balance',
+  'limit',
+  'amount',
+  'account',
+  'card',
+  'reference',
+]);
+/** Tokens that end a name however they are capitalized. */
+const CLAUSE_TYPES = new Set<TokenType>([
+  'date',
+  'masked',
+  'debited',
+  'credited',
+  'refunded',
+  'success',
+  'failure',
+  'toUser',
+  'fromUser',
+  'oneTimeCode',
+]);
+const LINK_TYPES = new Set<TokenType | null>(['punctuation', 'filler', 'copula', 'of']);
+const VALUE_TYPES = new Set<TokenType | null>([
+  'number',
+  'masked',
+  'currency',
+  'identifier',
+  'toUser',
+  'fromUser',
+]);
+const JOINING_CHARACTERS = '.*/-_#&';
+const MAX_LABEL_TOKEN_COUNT = 5;
+
+/** True when no space separates the tokens at `index - 1` and `index`. */
+function isAttached({ tokens }: Message, index: number): boolean {
+  return index > 0 && index < tokens.length && tokens[index - 1]?.end === tokens[index]?.start;
+}
+
+export function isCapitalized({ text, tokens }: Message, index: number): boolean {
+  const code = text.charCodeAt(tokens[index]?.start ?? -1);
+  return code >= 0x41 && code <= 0x5a;
+}
+
+/** Whether the label at `index` leads to a value, as in "Avl Bal is Rs 20" or "Ref AB12". */
+function leadsToValue(message: Message, index: number): boolean {
+  for (let next = index + 1; next <= index + MAX_LABEL_TOKEN_COUNT; next += 1) {
+    const type = getTokenType(message, next);
+    if (LABEL_TYPES.has(type) || LINK_TYPES.has(type)) continue;
+    return VALUE_TYPES.has(type) || (type === 'word' && /\d/.test(getTokenText(message, next)));
+  }
+  return true;
+}
+
+/** A term that runs into a word is part of it, as in "승인테크상점" or "대한택배". */
+function isInsideUnspacedWord(message: Message, index: number): boolean {
+  if (isAttached(message, index + 1) && getTokenType(message, index + 1) === 'word') return true;
+  const isSuffix = isAttached(message, index) && getTokenType(message, index - 1) === 'word';
+  return isSuffix && getTokenType(message, index) === 'promotion';
+}
+
+/** `isExplicit` says that a lead such as "at" promises a name, so labels may be part of it. */
+export function continuesName(message: Message, index: number, isExplicit: boolean): boolean {
+  const token = message.tokens[index];
+  if (!token || LAYOUT_TYPES.has(token.type)) return false;
+  const { text } = message;
+  const { type, start, end } = token;
+  if (type === 'punctuation') return !';|[]"'.includes(text.charAt(start));
+  // The label of the next field.
+  if (text[end] === ':') return false;
+  if (UNKNOWN_WORD_TYPES.has(type) || type === 'number') return true;
+  if (isUnspacedLetter(text.charCodeAt(start))) return isInsideUnspacedWord(message, index);
+
+  const joiner = isAttached(message, index) ? text.charAt(start - 1) : ' ';
+  const isJoined = JOINING_CHARACTERS.includes(joiner);
+  if (LABEL_TYPES.has(type)) {
+    return (
+      (isJoined || (isExplicit && isCapitalized(message, index))) && !leadsToValue(message, index)
+    );
+  }
+  if (type === 'masked') return joiner !== ' ';
+  if (isJoined && type !== 'date') {
+    // A full stop without a space may still end the sentence: "KITE.Thank you".
+    return type !== 'contact' && !(joiner === '.' && (type === 'filler' || CLAUSE_TYPES.has(type)));
+  }
+  if (CLAUSE_TYPES.has(type) || (type === 'copula' && end - start > 1)) return false;
+  // "Café de Flore" and "Marks and Spencer" go on after the small word.
+  return isCapitalized(message, type === 'of' ? index + 1 : index);
+}
