@@ -30,7 +30,7 @@ test.describe('many at once', () => {
   test('a double tap on Save and next does not save the next one unseen', async ({ phone }) => {
     await phone.setUp();
     await pickTwoReceipts(phone);
-    await expect(phone.getText('2 have nothing to check')).toBeVisible();
+    await expect(phone.getText('2 ready to save')).toBeVisible();
 
     await phone.getButton('Save and next').dblclick({ delay: 80 });
 
@@ -46,7 +46,7 @@ test.describe('many at once', () => {
       'receipt-bakery.jpg',
     ]);
     await phone.press(/^Separate receipts/);
-    await expect(phone.getText('2 have nothing to check')).toBeVisible();
+    await expect(phone.getText('2 ready to save')).toBeVisible();
     expect(await google.getRecords('Receipts')).toEqual([]);
 
     await phone.press(/^Save all/);
@@ -54,7 +54,7 @@ test.describe('many at once', () => {
     await expect
       .poll(() => google.getRecords('Receipts'))
       .toMatchObject([{ Total: 18.4 }, { Total: 7.8 }]);
-    await expect(phone.getText('2 of 3')).toBeVisible();
+    await expect(phone.getText('3 of 3')).toBeVisible();
   });
 
   test('a batch picked offline is read after a restart and a reconnect', async ({ phone }) => {
@@ -67,7 +67,7 @@ test.describe('many at once', () => {
     await expect(phone.getText('2 waiting to be read')).toBeVisible();
     await phone.control('updateState', { isAirplaneMode: false });
 
-    await expect(phone.getText('2 have nothing to check')).toBeVisible();
+    await expect(phone.getText('2 ready to save')).toBeVisible();
   });
 
   test('a batch whose extraction failed is retried at once', async ({ phone, google }) => {
@@ -79,7 +79,7 @@ test.describe('many at once', () => {
 
     await phone.press('Retry all');
 
-    await expect(phone.getText('2 have nothing to check')).toBeVisible();
+    await expect(phone.getText('2 ready to save')).toBeVisible();
   });
 
   test('the camera stays open for several shots', async ({ phone, google }) => {

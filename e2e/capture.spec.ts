@@ -76,7 +76,7 @@ test('Acceptance check 8: Offline capture', async ({ phone, google }) => {
   await takePhoto(phone);
   await getInput(phone, 'Total').fill('12,50');
   await getInput(phone, 'Merchant').fill('Night Market');
-  await phone.press('Use Today');
+  await phone.press('Use today');
   await phone.press('Save');
   await expect(phone.getButton(/Night Market.*Queued/)).toBeVisible();
 

@@ -58,13 +58,12 @@ export const captureStrings = {
     progressLabel: 'Reading progress',
     progress: (readCount: number, count: number) => `Read ${readCount} of ${count}`,
     paused: (count: number) => `${count} waiting to be read`,
-    readyCount: (count: number) =>
-      count === 1 ? '1 has nothing to check' : `${count} have nothing to check`,
+    readyCount: (count: number) => `${count} ready to save`,
     failedCount: (count: number) => `${count} couldn’t be read`,
     retryAll: 'Retry all',
     saveReady: (count: number) => `Save ${count} ready`,
     saveAll: 'Save all',
-    saveAllLabel: (count: number) => `Save all ${count} with nothing to check`,
+    saveAllLabel: (count: number) => `Save all: ${count} ready`,
     savedCount: (count: number) => `${count} saved`,
   },
 

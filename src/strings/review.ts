@@ -63,6 +63,7 @@ export const reviewStrings = {
   switchKind: { receipt: 'Read as a business card instead', card: 'Read as a receipt instead' },
 
   extracting: 'Extracting…',
+  extracted: 'Details filled in',
   fillInByHand: 'Fill in by hand',
   stillExtracting: {
     title: 'Still extracting',
@@ -94,6 +95,7 @@ export const reviewStrings = {
   },
 
   checkThis: 'Check this',
+  notFound: 'Not found in the photo',
   useAlternative: (text: string) => `Use ${text}`,
   problems,
 
@@ -101,6 +103,7 @@ export const reviewStrings = {
     total: 'Total',
     merchant: 'Merchant',
     date: 'Date',
+    today: 'today',
     currency: 'Currency',
     tax: 'Tax',
     paymentMethod: 'Paid with',
@@ -123,6 +126,7 @@ export const reviewStrings = {
     sum: (sum: string) => `Items add up to ${sum}.`,
     differs: (sum: string, expectedSum: string, hasTax: boolean) =>
       `Items add up to ${sum}, not ${expectedSum}${hasTax ? ' before tax' : ''}`,
+    addOmitted: (name: string, amount: string) => `Add ${name} ${amount}`,
     sumTooLow: 'A tip, fee or missed line can explain it. You can still save.',
     sumTooHigh: 'Check the total, or look for a discount. You can still save.',
     taxIncluded: 'Tax looks included.',
@@ -163,7 +167,7 @@ export const reviewStrings = {
     confirm: 'Remove photo',
   },
   leaveDraftDialog: {
-    title: 'Leave without saving?',
+    title: 'Finish this later?',
     message:
       'It stays in your drafts with what you typed. It goes to your spreadsheet once you save it.',
     confirm: 'Keep as draft',

@@ -9,11 +9,11 @@ export const FORM_CONTEXT: FormContext = {
   today: '2026-09-10',
 };
 
-export function createField<Value>(
+export function createField<Value, Alternative = never>(
   value: Value,
   confidence = 0.95,
-  alternatives: string[] = [],
-): { value: Value; confidence: number; alternatives: string[]; boundingBox: null } {
+  alternatives: Alternative[] = [],
+): { value: Value; confidence: number; alternatives: Alternative[]; boundingBox: null } {
   return { value, confidence, alternatives, boundingBox: null };
 }
 

@@ -25,7 +25,7 @@ export interface Zoom {
   offsetX: SharedValue<number>;
   offsetY: SharedValue<number>;
   gesture: ReturnType<typeof useSimultaneousGestures>;
-  /** Unlike a gesture, this can move the content's edge into the viewport. */
+  /** Limits the offsets, so that the content's edge does not move into the viewport. */
   animateTo(scale: number, offsetX: number, offsetY: number): void;
 }
 
@@ -37,23 +37,15 @@ export function useZoom(content: Size, viewport: Size): Zoom {
   const isZoomed = useDerivedValue(() => scale.get() > 1);
   const fullWidthScale = viewport.width / content.width;
 
-  function animateTo(nextScale: number, x: number, y: number): void {
-    'worklet';
-    scale.set(withTiming(nextScale, motion.fade));
-    offsetX.set(withTiming(x, motion.fade));
-    offsetY.set(withTiming(y, motion.fade));
-  }
-
   function setTransform(nextScale: number, x: number, y: number, isAnimated: boolean): void {
     'worklet';
     const limitX = Math.max(0, (content.width * nextScale - viewport.width) / 2);
     const limitY = Math.max(0, (content.height * nextScale - viewport.height) / 2);
     const nextX = clamp(x, -limitX, limitX);
     const nextY = clamp(y, -limitY, limitY);
-    if (isAnimated) return animateTo(nextScale, nextX, nextY);
-    scale.set(nextScale);
-    offsetX.set(nextX);
-    offsetY.set(nextY);
+    scale.set(isAnimated ? withTiming(nextScale, motion.fade) : nextScale);
+    offsetX.set(isAnimated ? withTiming(nextX, motion.fade) : nextX);
+    offsetY.set(isAnimated ? withTiming(nextY, motion.fade) : nextY);
   }
 
   /** Keeps the content under the viewport point (`x`, `y`) where it is. */
@@ -95,6 +87,6 @@ export function useZoom(content: Size, viewport: Size): Zoom {
     offsetX,
     offsetY,
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    animateTo,
+    animateTo: (nextScale, x, y) => setTransform(nextScale, x, y, true),
   };
 }

@@ -1,5 +1,6 @@
 import { upperFirst } from 'es-toolkit';
 
+import { formatPhone } from '@/domain/phones';
 import type {
   CaptureContent,
   CardData,
@@ -51,7 +52,7 @@ export function getExtractedCardValues(draft: Draft): CardData {
     fullName: fields?.fullName.value ?? '',
     company: fields?.company.value ?? '',
     title: fields?.title.value ?? '',
-    phones: fields?.phones.value ?? [],
+    phones: fields?.phones.value.map(formatPhone) ?? [],
     emails: fields?.emails.value ?? [],
     address: fields?.address.value ?? '',
     website: fields?.website.value ?? '',

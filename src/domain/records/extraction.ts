@@ -23,6 +23,8 @@ const textListFieldSchema = v.object({
   alternatives: v.array(v.string()),
 });
 
+const itemListSchema = v.array(v.object({ name: v.string(), qty: v.number(), amount: v.string() }));
+
 const receiptFieldsSchema = v.object({
   merchant: textFieldSchema,
   date: textFieldSchema,
@@ -32,7 +34,9 @@ const receiptFieldsSchema = v.object({
   paymentMethod: textFieldSchema,
   items: v.object({
     ...readingEntries,
-    value: v.array(v.object({ name: v.string(), qty: v.number(), amount: v.string() })),
+    value: itemListSchema,
+    /** Printed lines that were not taken as items, such as a tip or a service charge. */
+    alternatives: v.optional(itemListSchema, []),
   }),
 });
 

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { countDaysBetween, isIsoDate } from '@/domain/dates';
+import { toAsciiDigits } from '@/domain/digits';
 import {
   type Amount,
   compareAmounts,
@@ -17,9 +18,12 @@ import { createTextSchema, type FormContext, type FormProblem } from './text-rul
 /** A receipt from a time zone ahead of the phone's can carry tomorrow's date. */
 export const MAX_DAYS_IN_FUTURE = 1;
 
-/** An empty quantity means one. Returns null if `text` is not a positive number. */
-function parseQuantity(text: string): number | null {
-  const decimalText = text.trim().replace(',', '.') || '1';
+/** An empty quantity means one. Returns null if `text` is not an unambiguous positive number. */
+function parseQuantity(text: string, locale: string): number | null {
+  const digits = toAsciiDigits(text.trim());
+  const groupSeparator = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(digits)?.[1];
+  if (groupSeparator && groupSeparator !== getDecimalSeparator(locale)) return null;
+  const decimalText = digits.replace(',', '.') || '1';
   const isPositive = /^\d{0,6}\.?\d{1,4}$/.test(decimalText) && Number(decimalText) > 0;
   return isPositive ? Number(decimalText) : null;
 }
@@ -44,7 +48,9 @@ export function createReceiptFormSchema({ locale, today }: FormContext): yup.Laz
   return yup.lazy(({ currency = '' }: Partial<ReceiptFormValues>) => {
     const itemSchema = yup.object({
       name: createTextSchema(),
-      qty: createTextSchema((text) => (parseQuantity(text) === null ? 'quantityInvalid' : null)),
+      qty: createTextSchema((text) =>
+        parseQuantity(text, locale) === null ? 'quantityInvalid' : null,
+      ),
       // An item's amount can be negative: a discount or a returned deposit.
       amount: createTextSchema((text) => parseAmount(text, currency, locale).problem),
     });
@@ -83,30 +89,37 @@ export function toReceiptData(values: ReceiptFormValues, { locale }: FormContext
       .filter((item) => !isBlankItem(item))
       .map(({ name, qty, amount }) => ({
         name: name.trim(),
-        qty: parseQuantity(qty) ?? 1,
+        qty: parseQuantity(qty, locale) ?? 1,
         amount: readAmount(amount),
       })),
   };
 }
 
-export function toReceiptFormValues(data: ReceiptData, { locale }: FormContext): ReceiptFormValues {
-  function formatAmount(amount: string | null): string {
-    return amount !== null && isAmount(amount)
-      ? formatAmountInput(amount, data.currency, locale)
-      : '';
-  }
+function formatOptionalAmount(amount: string | null, currency: string, locale: string): string {
+  return amount !== null && isAmount(amount) ? formatAmountInput(amount, currency, locale) : '';
+}
 
+export function toItemFormValues(
+  { name, qty, amount }: ReceiptData['items'][number],
+  currency: string,
+  { locale }: FormContext,
+): ItemFormValues {
+  return {
+    name,
+    qty: String(qty).replace('.', getDecimalSeparator(locale)),
+    amount: formatOptionalAmount(amount, currency, locale),
+  };
+}
+
+export function toReceiptFormValues(data: ReceiptData, context: FormContext): ReceiptFormValues {
+  const { currency } = data;
   return {
     merchant: data.merchant,
     date: data.date,
-    total: formatAmount(data.total),
-    currency: data.currency,
-    tax: formatAmount(data.tax),
+    total: formatOptionalAmount(data.total, currency, context.locale),
+    currency,
+    tax: formatOptionalAmount(data.tax, currency, context.locale),
     paymentMethod: data.paymentMethod ?? '',
-    items: data.items.map(({ name, qty, amount }) => ({
-      name,
-      qty: String(qty).replace('.', getDecimalSeparator(locale)),
-      amount: formatAmount(amount),
-    })),
+    items: data.items.map((item) => toItemFormValues(item, currency, context)),
   };
 }

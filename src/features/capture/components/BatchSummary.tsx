@@ -1,7 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ProgressBar } from '@/components';
-import { Card, Inline, sizes, spacing, Stack, Text, useTheme } from '@/design-system';
+import {
+  Card,
+  Inline,
+  sizes,
+  spacing,
+  Stack,
+  Text,
+  useAnnouncement,
+  useTheme,
+} from '@/design-system';
 import type { Draft } from '@/domain/records';
 import { captureStrings } from '@/strings/capture';
 
@@ -53,6 +63,9 @@ export function BatchSummary({
   );
   const isReading = unreadCount > 0;
   const hasSeveralFailures = retryableCount > 1;
+  useAnnouncement(
+    useIsFocused() && !isReading && readyCount > 0 ? strings.readyCount(readyCount) : null,
+  );
   if (!isReading && readyCount === 0 && !hasSeveralFailures) return null;
 
   const readCount = totalCount - unreadCount;

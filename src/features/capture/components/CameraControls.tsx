@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -71,7 +72,9 @@ export function CameraControls({ model }: { model: CameraScreenModel }): ReactEl
       )}
       <Inline>
         <Stack flex={1} align="center">
-          {!counter && (
+          {model.lastPhotoUri ? (
+            <Image source={model.lastPhotoUri} accessibilityLabel="" style={styles.lastPhoto} />
+          ) : (
             <IconButton
               icon="images"
               variant="media"
@@ -109,6 +112,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.onMedia,
     borderRadius: radii.pill,
+  },
+  lastPhoto: {
+    width: sizes.row,
+    height: sizes.row,
+    borderWidth: 2,
+    borderColor: colors.onMedia,
+    borderRadius: radii.control,
   },
   shutterDisc: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.onMedia },
   disabled: { opacity: opacities.disabled },

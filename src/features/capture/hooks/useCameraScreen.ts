@@ -29,6 +29,8 @@ export interface CameraScreenModel {
   isTorchOn: boolean;
   toggleTorch(): void;
   photoCount: number;
+  /** The newest photo of a series. */
+  lastPhotoUri: string | null;
   canTakePhoto: boolean;
   takePhoto(): void;
   finish(): void;
@@ -51,6 +53,7 @@ export function useCameraScreen(cameraRef: RefObject<CameraHandle | null>): Came
   const [mode, setMode] = useState<CameraMode>('single');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [photoCount, setPhotoCount] = useState(0);
+  const [lastPhotoUri, setLastPhotoUri] = useState<string | null>(null);
   const [firstTarget] = useState(() => createDraftTarget(account, kind, draftId));
 
   function finish(): void {
@@ -74,6 +77,7 @@ export function useCameraScreen(cameraRef: RefObject<CameraHandle | null>): Came
       : firstTarget;
     await addFiles(account, target, [photo]);
     setPhotoCount(photoCount + 1);
+    setLastPhotoUri(photo.uri);
     if (photoCount + 1 === (mode === 'pages' ? MAX_PAGE_COUNTS[kind] : MAX_BATCH_SIZE)) finish();
   });
 
@@ -87,6 +91,7 @@ export function useCameraScreen(cameraRef: RefObject<CameraHandle | null>): Came
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     photoCount,
+    lastPhotoUri,
     canTakePhoto: status === 'ready' && !shutter.isRunning && !fileImport.isImporting,
     takePhoto: shutter.run,
     finish,

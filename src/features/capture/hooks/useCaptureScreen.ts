@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useOverlay, type OverlayControls } from '@/components';
 import { selectDrafts } from '@/data/drafts-slice';
-import { selectAccountState, selectCaptures } from '@/data/selectors';
+import { selectAccountState, selectCaptures, selectIsRestoring } from '@/data/selectors';
 import type { Capture, CaptureKind, Draft } from '@/domain/records';
 import { useAppSelector } from '@/hooks';
 
@@ -15,6 +15,8 @@ const RECENT_CAPTURE_COUNT = 4;
 export interface CaptureScreenModel {
   spreadsheetTitle: string | undefined;
   isFirstRun: boolean;
+  /** The first read of the spreadsheet is running and has returned no capture yet. */
+  isLoading: boolean;
   /** False when there are drafts or cards but no spending, which calls for no invitation. */
   hasHero: boolean;
   drafts: Draft[];
@@ -31,7 +33,8 @@ export function useCaptureScreen(): CaptureScreenModel {
   const drafts = useAppSelector(selectDrafts);
   const captures = useAppSelector(selectCaptures);
   const hasSpending = useAppSelector((state) => !state.records.bookEntries.isEmpty());
-  const isFirstRun = drafts.length === 0 && captures.length === 0;
+  const isLoading = useAppSelector(selectIsRestoring) && captures.length === 0;
+  const isFirstRun = !isLoading && drafts.length === 0 && captures.length === 0;
   const [sourceKind, setSourceKind] = useState<CaptureKind>('receipt');
   const sourceSheet = useOverlay();
   useIncomingFiles();
@@ -39,7 +42,8 @@ export function useCaptureScreen(): CaptureScreenModel {
   return {
     spreadsheetTitle: spreadsheet?.title,
     isFirstRun,
-    hasHero: isFirstRun || hasSpending,
+    isLoading,
+    hasHero: isFirstRun || isLoading || hasSpending,
     drafts,
     recentCaptures: captures.slice(0, RECENT_CAPTURE_COUNT),
     sourceKind,

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceTile, ChoiceTileGroup, Screen, SectionLabel, TabHeader } from '@/components';
+import {
+  ChoiceTile,
+  ChoiceTileGroup,
+  FeedSkeleton,
+  Screen,
+  SectionLabel,
+  TabHeader,
+} from '@/components';
 import { Stack } from '@/design-system';
 import { SyncBanner, useSyncRefresh } from '@/features/app';
 import { CaptureCard } from '@/features/capture-card';
@@ -65,6 +72,7 @@ export function CaptureScreen(): ReactElement {
         </Stack>
       )}
 
+      {model.isLoading && <FeedSkeleton count={3} />}
       {recentCaptures.length > 0 && (
         <Stack gap="sm">
           <SectionLabel

@@ -49,6 +49,15 @@ test('choosing an alternative replaces the value and clears its flag', async () 
   expect(screen.queryByText('Check this')).toBeNull();
 });
 
+test('a date that was not read says so and offers today', async () => {
+  await renderExtraction({ date: createField(null, 0) });
+  expect(screen.getByText('Not found in the photo')).toBeOnTheScreen();
+
+  await press('Use today');
+
+  expect(screen.queryByText('Not found in the photo')).toBeNull();
+});
+
 test('an ambiguous date offers the other order', async () => {
   await renderExtraction({ date: createField('2026-03-04', 0.5, ['2026-04-03']) });
 
@@ -65,6 +74,17 @@ test('items that do not add up give a warning and still save', async () => {
   await press('Save');
 
   expect((await waitForSavedData(account)).total).toBe('12.00');
+});
+
+test('an omitted line that explains the item sum is added in one tap', async () => {
+  const tip = { name: 'Tip', qty: 1, amount: '4.40' };
+  await renderExtraction({
+    items: createField([{ name: 'Soup', qty: 1, amount: '14.00' }], 0.95, [tip]),
+  });
+
+  await press('Add Tip $4.40');
+
+  expect(screen.getByText('Items add up to $18.40.')).toBeOnTheScreen();
 });
 
 test('an ambiguous amount blocks the save and names the cause', async () => {

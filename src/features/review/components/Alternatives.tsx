@@ -24,8 +24,7 @@ export function Alternatives({
       {values.slice(0, MAX_CHIP_COUNT).map((value) => (
         <Chip
           key={value}
-          label={getLabel(value)}
-          accessibilityLabel={reviewStrings.useAlternative(getLabel(value))}
+          label={reviewStrings.useAlternative(getLabel(value))}
           onPress={() => onChoose(value)}
         />
       ))}

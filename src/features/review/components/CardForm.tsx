@@ -9,10 +9,22 @@ import { TextField } from './TextField';
 
 const strings = reviewStrings.card;
 
-export function CardForm({ form }: { form: ReviewForm }): ReactElement {
+interface CardFormProps {
+  form: ReviewForm;
+  /** Focuses the first field. */
+  autoFocus?: boolean;
+}
+
+export function CardForm({ form, autoFocus }: CardFormProps): ReactElement {
   return (
     <Stack gap="lg">
-      <TextField form={form} name="fullName" label={strings.fullName} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="fullName"
+        label={strings.fullName}
+        autoCapitalize="words"
+        autoFocus={autoFocus}
+      />
       <TextField form={form} name="company" label={strings.company} autoCapitalize="words" />
       <TextField form={form} name="title" label={strings.title} autoCapitalize="words" />
       <ListField form={form} name="phones" />

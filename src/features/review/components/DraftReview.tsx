@@ -28,7 +28,7 @@ export function DraftReview({ draft, stack }: { draft: Draft; stack: ReviewStack
   const model = useDraftReview(draft, stack, () => scrollRef.current?.scrollTo({ y: 0 }));
   const { form, images, duplicate } = model;
   const title = getTitle(draft, stack);
-  useAnnouncement(title);
+  useAnnouncement(draft.extraction ? `${title}. ${strings.extracted}` : title);
 
   const skipButton = (
     <Button variant="text" size="small" label={strings.skip} onPress={stack.skip} />
@@ -82,9 +82,9 @@ export function DraftReview({ draft, stack }: { draft: Draft; stack: ReviewStack
               onRemoveUnusableFiles={images.removeUnusableFiles}
             />
             {draft.kind === 'receipt' ? (
-              <ReceiptForm form={form} captureId={draft.id} />
+              <ReceiptForm form={form} captureId={draft.id} autoFocus={model.isEmpty} />
             ) : (
-              <CardForm form={form} />
+              <CardForm form={form} autoFocus={model.isEmpty} />
             )}
             {images.panel ? (
               <Button

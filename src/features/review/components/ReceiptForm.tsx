@@ -5,7 +5,6 @@ import { getTextStyle, Inline, spacing, Stack, Text, useTheme } from '@/design-s
 import { addDays, formatDate } from '@/domain/dates';
 import { formatAmountInput } from '@/domain/money';
 import { MAX_DAYS_IN_FUTURE } from '@/domain/validation';
-import { commonStrings } from '@/strings/common';
 import { reviewStrings } from '@/strings/review';
 
 import type { ReviewForm } from '../hooks/useReviewForm';
@@ -22,6 +21,13 @@ const strings = reviewStrings.receipt;
 /** A longer total does not fit a small phone at the display size. */
 const MAX_DISPLAY_LENGTH = 7;
 
+interface ReceiptFormProps {
+  form: ReviewForm;
+  captureId: string;
+  /** Focuses the total. */
+  autoFocus?: boolean;
+}
+
 /** Two fields side by side, or one above the other at large text sizes. */
 function FieldPair({ first, second }: { first: ReactElement; second: ReactElement }): ReactElement {
   return useTheme().isLargeText ? (
@@ -37,7 +43,7 @@ function FieldPair({ first, second }: { first: ReactElement; second: ReactElemen
   );
 }
 
-function TotalField({ form }: { form: ReviewForm }): ReactElement {
+function TotalField({ form, autoFocus }: Omit<ReceiptFormProps, 'captureId'>): ReactElement {
   const { colors } = useTheme();
   const { total, currency } = form.values;
   const variant = total.length > MAX_DISPLAY_LENGTH ? 'title' : 'display';
@@ -47,6 +53,7 @@ function TotalField({ form }: { form: ReviewForm }): ReactElement {
       form={form}
       name="total"
       label={strings.total}
+      autoFocus={autoFocus}
       placeholder={formatAmountInput('0', currency, form.context.locale)}
       // At this size the usual placeholder colour reads as a typed zero.
       placeholderTextColor={colors.border}
@@ -65,7 +72,7 @@ function DateAndCurrency({ form }: { form: ReviewForm }): ReactElement {
   const otherDates = form.isFlagged('date') ? form.getAlternatives('date') : [];
   const dateChoices = form.values.date || otherDates.length > 0 ? otherDates : [today];
   return (
-    <Stack gap="xs">
+    <Stack>
       <FieldPair
         first={
           <DateField
@@ -83,7 +90,7 @@ function DateAndCurrency({ form }: { form: ReviewForm }): ReactElement {
       <Inline justify="space-between" align="flex-start" wrap>
         <Alternatives
           values={dateChoices}
-          getLabel={(date) => (date === today ? commonStrings.today : formatDate(date, locale))}
+          getLabel={(date) => (date === today ? strings.today : formatDate(date, locale))}
           onChoose={(date) => form.setValue('date', date)}
         />
         <Stack flex={1} />
@@ -96,20 +103,14 @@ function DateAndCurrency({ form }: { form: ReviewForm }): ReactElement {
   );
 }
 
-export function ReceiptForm({
-  form,
-  captureId,
-}: {
-  form: ReviewForm;
-  captureId: string;
-}): ReactElement {
+export function ReceiptForm({ form, captureId, autoFocus }: ReceiptFormProps): ReactElement {
   return (
     <>
       <Stack gap="lg">
-        <TotalField form={form} />
-        <ItemSumWarning form={form} />
+        <TotalField form={form} autoFocus={autoFocus} />
         <TextField form={form} name="merchant" label={strings.merchant} autoCapitalize="words" />
         <DateAndCurrency form={form} />
+        <ItemSumWarning form={form} />
         <FieldPair
           first={
             <AmountField

@@ -25,5 +25,6 @@ export function getInputProps(
 }
 
 export function getWarning(form: ReviewForm, name: FieldName): string | undefined {
-  return form.isFlagged(name) ? reviewStrings.checkThis : undefined;
+  if (!form.isFlagged(name)) return undefined;
+  return form.values[name].length > 0 ? reviewStrings.checkThis : reviewStrings.notFound;
 }

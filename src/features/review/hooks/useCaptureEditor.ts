@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useOverlay, useToast, type OverlayControls } from '@/components';
 import { playHaptic } from '@/design-system';
+import { formatPhone } from '@/domain/phones';
 import type { Capture } from '@/domain/records';
 import { toReceiptFormValues } from '@/domain/validation';
 import { useAsyncAction } from '@/features/app';
@@ -50,7 +51,9 @@ export function useCaptureEditor(capture: Capture, scrollToTop: () => void): Cap
   const goBack = useGoBack();
   const context = getFormContext(account.device);
   const savedValues =
-    capture.kind === 'receipt' ? toReceiptFormValues(capture.data, context) : capture.data;
+    capture.kind === 'receipt'
+      ? toReceiptFormValues(capture.data, context)
+      : { ...capture.data, phones: capture.data.phones.map(formatPhone) };
   const form = useReviewForm({
     kind: capture.kind,
     context,

@@ -30,6 +30,8 @@ export interface DraftReviewModel {
   pause: ReadingPause | null;
   /** False while the skeleton stands in for it. */
   isFormShown: boolean;
+  /** A manual entry with nothing typed. */
+  isEmpty: boolean;
   duplicate: DuplicateWarning | null;
   isBusy: boolean;
   dialogs: Record<'duplicate' | 'discard' | 'leave', OverlayControls>;
@@ -99,6 +101,7 @@ export function useDraftReview(
     images,
     pause,
     isFormShown,
+    isEmpty,
     duplicate,
     isBusy: saving.isRunning || !stack.isSettled || stack.isClosing,
     dialogs,

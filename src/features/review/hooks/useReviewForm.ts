@@ -13,8 +13,11 @@ import type {
   CaptureContent,
   CaptureKind,
   CardData,
+  CardFields,
   Extraction,
   FormEdits,
+  ReceiptData,
+  ReceiptFields,
   ReceiptFormValues,
 } from '@/domain/records';
 import {
@@ -32,10 +35,9 @@ export type FormValues = ReceiptFormValues & CardData;
 
 type EditableValues = FormValues & Required<Pick<FormEdits, 'bookkeeping'>>;
 
-interface Reading {
-  boundingBox: BoundingBox | null;
-  alternatives?: string[];
-}
+type TextFieldName = Exclude<FieldName, 'items'>;
+
+type Readings = Partial<ReceiptFields & CardFields>;
 
 interface ReviewFormOptions {
   kind: CaptureKind;
@@ -61,7 +63,9 @@ export interface ReviewForm extends InputFocus {
   setValue<Name extends keyof EditableValues>(name: Name, value: EditableValues[Name]): void;
   getError(path: string): string | undefined;
   isFlagged(name: FieldName): boolean;
-  getAlternatives(name: FieldName): string[];
+  getAlternatives(name: TextFieldName): string[];
+  /** Printed lines that the extraction did not take as items, such as a tip. */
+  omittedItems: ReceiptData['items'];
   markFocused(name: FieldName): void;
   markBlurred(path: string): void;
   /** Resolves with the content, or shows the errors, moves to the first and resolves with null. */
@@ -92,7 +96,7 @@ export function useReviewForm({
   const baseValuesKey = JSON.stringify(baseValues);
   useLayoutEffect(() => void applyBaseValues(), [baseValuesKey, kind]);
 
-  const readings: Partial<Record<FieldName, Reading>> = extraction?.fields ?? {};
+  const readings: Readings = extraction?.fields ?? {};
   const flaggedNames = listFlaggedFields(extraction, edits);
   // The date has no input to focus, so an unsure one is shown without being asked for.
   const isDateUnsure = flaggedNames.includes('date') && Boolean(readings.date?.boundingBox);
@@ -126,6 +130,7 @@ export function useReviewForm({
     getError,
     isFlagged: (name) => flaggedNames.includes(name),
     getAlternatives: (name) => readings[name]?.alternatives ?? [],
+    omittedItems: readings.items?.alternatives ?? [],
     markFocused: setFocusedName,
     markBlurred(path) {
       if (getIn(values, path)) void formik.setFieldTouched(path);

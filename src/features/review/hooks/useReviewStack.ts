@@ -16,6 +16,7 @@ export interface ReviewStack {
   draft: Draft | undefined;
   /** Those that are neither saved nor discarded. */
   remainingDrafts: Draft[];
+  /** Counts every saved, discarded or skipped draft, so that it tells how many are left. */
   position: number;
   count: number;
   hasNext: boolean;
@@ -41,9 +42,8 @@ export function useReviewStack({ id, stack }: ReviewParams): ReviewStack {
   const [isCloseRequested, setIsCloseRequested] = useState(false);
 
   const remainingDrafts = drafts.filter((draft) => draftIds.includes(draft.id));
-  const [currentDraft, nextDraft] = remainingDrafts.filter(
-    (draft) => !skippedIds.includes(draft.id),
-  );
+  const pendingDrafts = remainingDrafts.filter((draft) => !skippedIds.includes(draft.id));
+  const [currentDraft, nextDraft] = pendingDrafts;
   const [shownDraft, setShownDraft] = useState(currentDraft);
   if (currentDraft && currentDraft !== shownDraft) setShownDraft(currentDraft);
 
@@ -74,7 +74,7 @@ export function useReviewStack({ id, stack }: ReviewParams): ReviewStack {
   return {
     draft: shownDraft,
     remainingDrafts,
-    position: draftIds.indexOf(shownId ?? '') + 1,
+    position: Math.min(draftIds.length - pendingDrafts.length + 1, draftIds.length),
     count: draftIds.length,
     hasNext: nextDraft !== undefined,
     isSettled: settledId === shownId,
