@@ -175,3 +175,19 @@ test('a receipt on one phone matches its alert on another', async ({
   await secondPhone.openTab('Capture');
   await expect(secondPhone.getButton(/^Spent in \w+ \$18.40/)).toBeVisible();
 });
+
+test('a month without spending leads to the latest month that has some', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.setSystemTime('2027-01-20T12:00:00Z');
+  await phone.setUp();
+  await enterReceipt(phone, 'Juniper Lane Cafe', '18.40');
+  await page.clock.setSystemTime('2027-02-01T12:00:00Z');
+  await phone.restart();
+  await phone.press(/Your latest spending is in January 2027/);
+
+  await phone.press('Go to January 2027');
+
+  await expect(phone.getButton(/^Juniper Lane Cafe/)).toBeVisible();
+});

@@ -41,7 +41,7 @@ export async function tourReview(context: TourContext): Promise<void> {
   await visitState('remove-photo-dialog', 'Remove this photo?');
   await closeOverlay(phone);
   await getInput(phone, 'Total').fill('148.20');
-  await visitState('item-sum-warning', /You can still save/);
+  await visitState('item-sum-warning', /You can still save/, { scrollsToMarker: true });
   await phone.press('Close');
   await visitState('leave-dialog', 'Finish this later?');
   await phone.press('Keep as draft');

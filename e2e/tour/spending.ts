@@ -43,6 +43,12 @@ export async function tourSpending(context: TourContext): Promise<void> {
   });
   await tourTransaction(context);
 
+  await phone.page.clock.setSystemTime('2027-02-01T09:00:00Z');
+  await phone.restart();
+  await visitState('capture-tab-new-month', /latest spending/);
+  await phone.press(/^Spent in/);
+  await visitState('empty-month', 'Nothing in February');
+
   await phone.page.goto('/transactions/unknown');
   await visitState('transaction-missing', 'This transaction is gone');
 }

@@ -55,6 +55,8 @@ export const spendingStrings = {
   emptyMonth: {
     title: (month: string) => `Nothing in ${month}`,
     message: 'Receipts and bank alerts from this month will show here.',
+    latest: (month: string) => `Your latest spending is in ${month}`,
+    openMonth: (month: string) => `Go to ${month}`,
   },
   types: {
     expense: 'Expense',

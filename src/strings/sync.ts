@@ -24,7 +24,7 @@ const FILTER_MODES: Record<MessageFilter['mode'], { title: string; description: 
 
 export const syncStrings = {
   title: 'Sync',
-  formatCaption: (spreadsheetTitle: string) => `To “${spreadsheetTitle}” in Google Sheets`,
+  formatCaption: (spreadsheetTitle: string) => `Saving to “${spreadsheetTitle}”`,
   lastSync: 'Last sync',
   notYet: 'Not yet',
   formatToday: (time: string) => `Today, ${time}`,
@@ -104,6 +104,7 @@ export const syncStrings = {
     periodLabel: 'Period',
     periods: { 30: 'Last 30 days', 90: 'Last 90 days', 365: 'Last 12 months' },
     confirm: 'Import',
+    openSpending: 'See spending',
     formatResult: (count: number) =>
       count === 0 ? 'No bank alerts in that period' : `Found ${formatCount(count, 'bank alert')}`,
   },

@@ -10,7 +10,7 @@ import { spendingStrings as strings } from '@/strings/spending';
 
 import { describeComparison } from '../labels';
 
-interface FootnoteProps {
+export interface FootnoteProps {
   icon: IconName;
   color?: ColorName;
   text: string;
@@ -19,7 +19,7 @@ interface FootnoteProps {
 function Footnote({ icon, color = 'textSecondary', text }: FootnoteProps): ReactElement {
   return (
     <Inline gap="sm">
-      <Icon name={icon} size={16} color={color} />
+      <Icon isInline name={icon} size={16} color={color} />
       <Text variant="small" color="textSecondary" style={{ flexShrink: 1 }}>
         {text}
       </Text>

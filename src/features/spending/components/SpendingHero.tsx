@@ -5,16 +5,16 @@ import { Badge, Skeleton } from '@/components';
 import { ShareBar } from '@/components/charts';
 import { selectIsRestoring } from '@/data/selectors';
 import { Illustration, Inline, spacing, Stack, Text, Touchable, useTheme } from '@/design-system';
-import { getMonthKey } from '@/domain/dates';
+import { formatMonth, getMonthKey } from '@/domain/dates';
 import { formatMoney, formatRoundedMoney } from '@/domain/money';
 import { useAppSelector, useLocaleTag, useToday } from '@/hooks';
-import { selectSuggestions } from '@/services/account-book';
+import { selectSuggestions, selectTransactionsByMonth } from '@/services/account-book';
 import { spendingStrings as strings } from '@/strings/spending';
 
 import { toChartSegments } from '../appearance';
 import { useMonthSummary } from '../hooks/useMonthSummary';
 import { ColorDot } from './ColorDot';
-import { MonthTotal } from './MonthTotal';
+import { MonthTotal, type FootnoteProps } from './MonthTotal';
 
 const LEGEND_ITEM_COUNT = 3;
 
@@ -34,16 +34,41 @@ function Invitation(): ReactElement {
   );
 }
 
+function HeroSkeleton(): ReactElement {
+  return (
+    <Stack gap="md">
+      <Skeleton width="35%" height={14} />
+      <Skeleton width="60%" height={56} />
+      <Skeleton width="70%" height={14} />
+      <Skeleton height={10} />
+      <Skeleton width="80%" height={14} />
+    </Stack>
+  );
+}
+
 function CurrentMonth(): ReactElement {
   const theme = useTheme();
   const locale = useLocaleTag();
   const month = getMonthKey(useToday());
   const summary = useMonthSummary(month, null);
   const suggestionCount = useAppSelector((state) => selectSuggestions(state, month).length);
+  const latestMonth = useAppSelector((state) => selectTransactionsByMonth(state).months[0]);
   const segments = toChartSegments(summary.categories, theme);
   const otherTotals = summary.currencyTotals
     .filter(({ currency, total }) => currency !== summary.currency && Number(total) !== 0)
     .map(({ currency, total }) => formatMoney(total, currency, locale));
+
+  function getFootnote(): FootnoteProps | undefined {
+    // After a pile of old receipts, a bare zero would look as if they were lost.
+    if (latestMonth && latestMonth < month) {
+      return {
+        icon: 'calendar',
+        text: strings.emptyMonth.latest(formatMonth(latestMonth, locale)),
+      };
+    }
+    if (otherTotals.length === 0) return undefined;
+    return { icon: 'globe', text: strings.otherCurrencies(otherTotals) };
+  }
 
   return (
     <Touchable
@@ -51,15 +76,7 @@ function CurrentMonth(): ReactElement {
       onPress={() => router.push('/spending')}
       style={{ gap: spacing.md }}
     >
-      <MonthTotal
-        summary={summary}
-        hasChevron
-        footnote={
-          otherTotals.length > 0
-            ? { icon: 'globe', text: strings.otherCurrencies(otherTotals) }
-            : undefined
-        }
-      />
+      <MonthTotal summary={summary} hasChevron footnote={getFootnote()} />
       <ShareBar segments={segments} />
       <Inline wrap style={{ columnGap: spacing.md, rowGap: spacing.xs }}>
         {segments.slice(0, LEGEND_ITEM_COUNT).map(({ key, value, color }) => (
@@ -88,5 +105,5 @@ export function SpendingHero(): ReactElement {
   const isBookEmpty = useAppSelector((state) => state.records.bookEntries.isEmpty());
   const isRestoring = useAppSelector(selectIsRestoring);
   if (!isBookEmpty) return <CurrentMonth />;
-  return isRestoring ? <Skeleton height={140} /> : <Invitation />;
+  return isRestoring ? <HeroSkeleton /> : <Invitation />;
 }

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DayHeader, useRefreshControl } from '@/components';
+import { Button, DayHeader, useRefreshControl } from '@/components';
 import { spacing, Stack, Text } from '@/design-system';
-import { formatDayHeader, formatMonthName } from '@/domain/dates';
+import { formatDayHeader, formatMonth, formatMonthName } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import { useSyncRefresh } from '@/features/app';
 import { useLocaleTag, useToday } from '@/hooks';
@@ -19,6 +19,7 @@ import { TransactionCard } from './TransactionCard';
 
 function EmptyList({ model }: { model: SpendingModel }): ReactElement {
   const locale = useLocaleTag();
+  const { latestMonth } = model;
   const isMonthEmpty = model.transactions.length === 0;
   const { allHaveReceipts, noMatches } = strings.list;
   const filterMessage = model.filter.scope === 'noReceipt' ? allHaveReceipts : noMatches;
@@ -32,6 +33,15 @@ function EmptyList({ model }: { model: SpendingModel }): ReactElement {
       <Text color="textSecondary" align="center">
         {isMonthEmpty ? strings.emptyMonth.message : filterMessage}
       </Text>
+      {isMonthEmpty && latestMonth && latestMonth !== model.summary.month && (
+        <Button
+          variant="tinted"
+          size="medium"
+          label={strings.emptyMonth.openMonth(formatMonth(latestMonth, locale))}
+          onPress={() => model.selectMonth(latestMonth)}
+          style={{ alignSelf: 'center', marginTop: spacing.md }}
+        />
+      )}
     </Stack>
   );
 }

@@ -28,6 +28,8 @@ export interface SpendingModel {
   summary: MonthSummary;
   /** The current month and those that have transactions, newest first. */
   months: MonthKey[];
+  /** The newest month that has transactions. */
+  latestMonth: MonthKey | undefined;
   monthlyTotals: { month: MonthKey; total: Amount }[];
   suggestions: Suggestion[];
   /** The month's transactions in the shown currency, before filtering. */
@@ -75,6 +77,7 @@ export function useSpending(): SpendingModel {
     isRestoring,
     summary,
     months: [...new Set([getMonthKey(today), month, ...book.months])].sort().reverse(),
+    latestMonth: book.months[0],
     monthlyTotals: getMonthlyTotals(book, month, currency, today),
     suggestions,
     transactions,

@@ -1,7 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, IconTile } from '@/components';
-import { Inline, spacing, Stack, Text, useTheme } from '@/design-system';
+import { Inline, spacing, Stack, Text, useAnnouncement, useTheme } from '@/design-system';
 
 import type { SyncStatus } from '../describe-status';
 
@@ -16,6 +17,8 @@ export function StatusLine({
   onRetry,
 }: SyncStatus & { onRetry: () => void }): ReactElement {
   const { isLargeText } = useTheme();
+  // A running count would interrupt the screen reader after every batch.
+  useAnnouncement(useIsFocused() && tone !== 'info' ? title : null);
   return (
     <Stack gap="md" style={{ paddingVertical: spacing.sm }}>
       <Inline role="status" gap="md">

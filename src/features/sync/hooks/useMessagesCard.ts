@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useToast } from '@/components';
@@ -55,7 +56,9 @@ export function useMessagesCard(): MessagesCardModel {
     setIsImportVisible(false);
     const since = toLocalDate(addDays(toIsoDate(Date.now()), -dayCount)).getTime();
     const alertCount = await importBankAlerts(account, since);
-    showToast({ tone: 'success', message: syncStrings.importAlerts.formatResult(alertCount) });
+    const { formatResult, openSpending } = syncStrings.importAlerts;
+    const action = { label: openSpending, onPress: () => router.push('/spending') };
+    showToast({ message: formatResult(alertCount), action: alertCount > 0 ? action : undefined });
   });
 
   return {
