@@ -23,10 +23,7 @@ export const appStrings = {
 export const syncBannerStrings = {
   offline: {
     title: 'You’re offline',
-    getMessage: (waitingCount: number) =>
-      waitingCount > 0
-        ? `${formatCount(waitingCount, 'item')} will sync when you reconnect.`
-        : 'Keep capturing. It all syncs when you reconnect.',
+    message: 'Keep capturing. It all syncs when you reconnect.',
   },
   unreachable: {
     title: 'Can’t reach Sliprow right now',

@@ -23,8 +23,7 @@ export const welcomeStrings = {
 export const setupStrings = {
   getStepLabel: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,
   spreadsheetTitle: 'Choose your spreadsheet',
-  spreadsheetMessage:
-    'Your rows go there. It stays in your own Google Drive, and you can change it later.',
+  spreadsheetMessage: 'Everything you capture goes into one spreadsheet in your own Google Drive.',
   searching: {
     title: 'Finding your spreadsheet',
     message: 'You have used Sliprow before, so your records will come back from it.',
@@ -67,14 +66,14 @@ export const spreadsheetChoiceStrings = {
 
 export const permissionStrings = {
   camera: { title: 'Camera', reason: 'To photograph receipts and business cards.' },
-  photos: { title: 'Photos', reason: 'To read the pictures that you choose, and no others.' },
+  photos: { title: 'Photos', reason: 'To read the photos you choose, and no others.' },
   sms: {
     title: 'SMS',
-    reason: 'To log new texts, such as bank alerts, if you turn on their sync.',
+    reason: 'To log bank alerts and other texts, once you turn that on in Sync.',
   },
   contacts: {
     title: 'Contacts',
-    reason: 'To keep a copy in your sheet, if you turn on their sync.',
+    reason: 'To back them up in your spreadsheet, once you turn that on in Sync.',
   },
   statuses: {
     undetermined: 'Not asked',

@@ -24,7 +24,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   const { ink, tint } = tones[tone];
   return (
     <Inline gap="xs" style={[styles.pill, { backgroundColor: colors[tint] }]}>
-      {icon && <Icon name={icon} size={12} color={ink} />}
+      {icon && <Icon isInline name={icon} size={12} color={ink} />}
       <Text variant="caption" weight="semibold" color={ink} style={styles.label}>
         {label}
       </Text>

@@ -52,7 +52,7 @@ export function Banner({
       style={{ borderRadius: radii.card, backgroundColor: colors[tint] }}
     >
       <View style={{ height: 20 * fontScale, justifyContent: 'center' }}>
-        <Icon name={icon} size={16} color={ink} />
+        <Icon isInline name={icon} size={16} color={ink} />
       </View>
       <Stack flex={1}>
         <Text variant="small" weight="semibold" color={tone === 'neutral' ? 'text' : ink}>

@@ -43,13 +43,10 @@ export function ChoiceTile({
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile, isPrimary && styles.primaryTile]}
     >
-      <Inline justify="space-between" align="flex-start">
-        <View style={[styles.iconCircle, isSelected && styles.selectedIconCircle]}>
-          <Icon name={icon} color={isSelected ? 'onAccent' : 'accent'} />
-        </View>
-        {isSelected && <Icon name="check" color="accent" />}
-      </Inline>
-      <Stack gap="xs">
+      <View style={[styles.iconCircle, isSelected && styles.selectedIconCircle]}>
+        <Icon name={icon} color={isSelected ? 'onAccent' : 'accent'} />
+      </View>
+      <Stack gap="xs" style={styles.text}>
         <Text weight="semibold" color={isPrimary ? 'onAccent' : 'text'}>
           {title}
         </Text>
@@ -60,6 +57,11 @@ export function ChoiceTile({
           {caption}
         </Text>
       </Stack>
+      {isSelected && (
+        <View style={styles.check}>
+          <Icon name="check" color="accent" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -83,6 +85,8 @@ export function ChoiceTileGroup({ label, children }: ChoiceTileGroupProps): Reac
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   tile: {
     flex: isLargeText ? undefined : 1,
+    flexDirection: isLargeText ? 'row' : 'column',
+    alignItems: 'flex-start',
     minHeight: 110,
     gap: spacing.md,
     padding: spacing.lg,
@@ -91,6 +95,8 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.card,
   },
+  text: isLargeText ? { flex: 1, paddingEnd: spacing.lg } : { alignSelf: 'stretch' },
+  check: { position: 'absolute', top: spacing.lg, end: spacing.lg },
   selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   primaryTile: { borderColor: colors.accent, backgroundColor: colors.accent },
   iconCircle: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.accentTint },

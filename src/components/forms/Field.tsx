@@ -64,7 +64,12 @@ export function Field({
       {caption ? (
         <Inline gap="xs" style={{ marginStart: spacing.xs }}>
           {color !== 'textSecondary' && (
-            <Icon name={error ? 'circle-alert' : 'triangle-alert'} size={14} color={color} />
+            <Icon
+              isInline
+              name={error ? 'circle-alert' : 'triangle-alert'}
+              size={14}
+              color={color}
+            />
           )}
           <Text
             role={error ? 'alert' : undefined}

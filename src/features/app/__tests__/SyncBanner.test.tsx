@@ -1,4 +1,4 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { updateAccountState } from '@/data/database';
 import { connectivityChanged, outboxPaused } from '@/data/sync-slice';
@@ -14,12 +14,11 @@ function renderBanner(app) {
 
 afterEach(() => jest.useRealTimers());
 
-test('offline, it counts what is waiting', async () => {
-  const { app, account } = await createTestApp();
-  await saveCard(account, 'card-1');
+test('offline, it says that syncing resumes on reconnect', async () => {
+  const { app } = await createTestApp();
   app.store.dispatch(connectivityChanged(false));
   await renderBanner(app);
-  expect(screen.getByText('1 item will sync when you reconnect.')).toBeOnTheScreen();
+  expect(screen.getByText('Keep capturing. It all syncs when you reconnect.')).toBeOnTheScreen();
 });
 
 test.each([
@@ -32,6 +31,15 @@ test.each([
   app.store.dispatch(outboxPaused({ reason, resumeAt: null }));
   await renderBanner(app);
   expect(screen.getByRole('button', { name: action })).toBeOnTheScreen();
+});
+
+test('Try again sends without waiting for the pause to end', async () => {
+  const { app, account, server } = await createTestApp();
+  await saveCard(account, 'card-1');
+  app.store.dispatch(outboxPaused({ reason: 'unreachable', resumeAt: Date.now() + 15_000 }));
+  await renderBanner(app);
+  await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await waitFor(() => expect(server.spreadsheet.tabs.BusinessCards).toHaveLength(1));
 });
 
 test('an unreadable row is reported by its number', async () => {

@@ -1,14 +1,9 @@
 import { useRouter } from 'expo-router';
 
 import { useToast, type BannerProps } from '@/components';
-import {
-  selectAccountState,
-  selectOutboxSummary,
-  selectSyncBlocker,
-  type SyncBlocker,
-} from '@/data/selectors';
+import { selectAccountState, selectSyncBlocker, type SyncBlocker } from '@/data/selectors';
 import { useAccount, useApp, useAppSelector } from '@/hooks';
-import { flushOutbox } from '@/services/outbox';
+import { flushOutbox, skipPause } from '@/services/outbox';
 import { dismissUnreadableRecordNotice, signIn } from '@/services/session';
 import { copyRecordsToSpreadsheet, dismissSpreadsheetNotices } from '@/services/spreadsheet';
 import { syncBannerStrings as strings } from '@/strings/app';
@@ -23,11 +18,11 @@ export function useBlockerBanner(): BannerProps | null {
   const account = useAccount();
   const router = useRouter();
   const blocker = useAppSelector(selectSyncBlocker);
-  const waitingCount = useAppSelector((state) =>
-    blocker === 'offline' ? selectOutboxSummary(state).waiting.total : 0,
-  );
   const signInAgain = useAsyncAction(() => signIn(app));
-  const flush = useAsyncAction(() => flushOutbox(account));
+  const flush = useAsyncAction(() => {
+    skipPause(account);
+    return flushOutbox(account);
+  });
   const retryAction = {
     label: commonStrings.tryAgain,
     onPress: flush.run,
@@ -35,12 +30,7 @@ export function useBlockerBanner(): BannerProps | null {
   };
 
   const banners: Record<SyncBlocker, BannerProps> = {
-    offline: {
-      tone: 'neutral',
-      icon: 'cloud-off',
-      title: strings.offline.title,
-      message: strings.offline.getMessage(waitingCount),
-    },
+    offline: { tone: 'neutral', icon: 'cloud-off', ...strings.offline },
     unreachable: {
       tone: 'neutral',
       icon: 'cloud-off',

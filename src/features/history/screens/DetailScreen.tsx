@@ -13,7 +13,7 @@ import {
   Screen,
 } from '@/components';
 import { selectCapture } from '@/data/selectors';
-import { Inline, Stack, Text } from '@/design-system';
+import { Inline, sizes, Stack, Text } from '@/design-system';
 import { formatDateTime } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import type { Capture } from '@/domain/records';
@@ -28,13 +28,19 @@ import { CardDetails } from '../components/CardDetails';
 import { ReceiptDetails } from '../components/ReceiptDetails';
 import { useDetail } from '../hooks/useDetail';
 
-function Summary({ capture }: { capture: Capture }): ReactElement {
+interface SummaryProps {
+  capture: Capture;
+  /** Null while the capture has no row. */
+  onOpenRow: (() => void) | null;
+}
+
+function Summary({ capture, onOpenRow }: SummaryProps): ReactElement {
   const locale = useLocaleTag();
   const { kind, data } = capture;
   const position =
     kind === 'card' && [data.title, data.fullName && data.company].filter(Boolean).join(' · ');
   return (
-    <Stack gap="sm">
+    <Stack>
       <Stack>
         <Text role="heading" variant={kind === 'receipt' ? 'heading' : 'title'}>
           {getCaptureTitle(capture)}
@@ -46,8 +52,20 @@ function Summary({ capture }: { capture: Capture }): ReactElement {
         )}
         {position ? <Text color="textSecondary">{position}</Text> : null}
       </Stack>
-      <Inline aria-live="polite">
-        <Badge {...getCaptureBadge(capture)} />
+      <Inline justify="space-between" wrap style={{ minHeight: sizes.touchTarget }}>
+        <Inline aria-live="polite">
+          <Badge {...getCaptureBadge(capture)} />
+        </Inline>
+        {onOpenRow && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="file-spreadsheet"
+            label={strings.openInSpreadsheet}
+            onPress={onOpenRow}
+            style={{ flexShrink: 1 }}
+          />
+        )}
       </Inline>
     </Stack>
   );
@@ -70,7 +88,7 @@ function CaptureDetail({ capture }: { capture: Capture }): ReactElement {
     >
       {banner ? <Banner {...banner} /> : capture.status === 'queued' && <SyncBanner />}
       <CaptureImages capture={capture} />
-      <Summary capture={capture} />
+      <Summary capture={capture} onOpenRow={openRow} />
       {capture.kind === 'receipt' ? (
         <>
           <ReceiptDetails receipt={capture.data} />
@@ -85,17 +103,7 @@ function CaptureDetail({ capture }: { capture: Capture }): ReactElement {
           <Row title={strings.edited} value={formatDateTime(capture.updatedAt, locale)} />
         )}
       </RowGroup>
-      <Stack gap="sm">
-        {openRow && (
-          <Button
-            variant="tinted"
-            icon="file-spreadsheet"
-            label={strings.openInSpreadsheet}
-            onPress={openRow}
-          />
-        )}
-        <Button variant="destructiveText" icon="trash" label={strings.delete} onPress={remove} />
-      </Stack>
+      <Button variant="destructiveText" icon="trash" label={strings.delete} onPress={remove} />
     </Screen>
   );
 }
