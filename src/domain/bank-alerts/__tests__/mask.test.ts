@@ -31,6 +31,27 @@ const CODE_TEMPLATES = [
   'Ihre TAN für die Überweisung von 100,00 EUR lautet #',
   'Никому не сообщайте код #. Списание 500р',
   'Vash kod: #',
+  'Use # for two-factor authentication on Kite',
+  'Your verification number is #',
+  'Enter # to confirm your payment of $54.00 at KITE',
+  'Sign in: https://kite.example/login?code=#',
+  '【风筝】验证码#，请勿泄露',
+  '您的驗證碼是 #',
+  '認証コード：#',
+  'ワンタイムパスワードは#です',
+  'आपका ओटीपी # है',
+  'আপনার যাচাইকরণ কোড #',
+  'Il tuo codice di verifica è #',
+  'Je verificatiecode is #',
+  'Mã xác thực của bạn là #',
+  'Ma xac thuc cua ban la #',
+  'Kode verifikasi Anda #. JANGAN berikan',
+  'Din engångskod är #',
+  'Vahvistuskoodisi on #',
+  'קוד האימות שלך הוא #',
+  'Ο κωδικός σας είναι #',
+  'Codul tău este #',
+  'Seu token: #',
 ];
 
 describe('one-time codes', () => {
@@ -55,6 +76,14 @@ describe('one-time codes', () => {
     ['Your code is 048 913', 'Your code is ••• •••'],
     ['Your code is A7K9Q2', 'Your code is ••••••'],
     ['OTP 4829 for Rs 5000', 'OTP •••• for Rs 5000'],
+    ['Your code is 48 29 13', 'Your code is •• •• ••'],
+    ['Your code is 4 8 2 9 1 3', 'Your code is • • • • • •'],
+    ['Your code is 482.913', 'Your code is •••••••'],
+    ['Your code is a7k9q2.', 'Your code is ••••••.'],
+    ['Your temporary password is Xk29!pq7', 'Your temporary password is ••••••••'],
+    ['Your code is 482913.\n\n@kite.com #482913', 'Your code is ••••••.\n\n@kite.com #••••••'],
+    ['Kite: 482913\n\n@kite.com #482913', 'Kite: ••••••\n\n@kite.com #••••••'],
+    ['Code 482-913, or open kite.com/v/482913', 'Code •••-•••, or open kite.com/v/••••••'],
   ])('masks %j as %j', (body, expected) => {
     expect(maskSensitiveText(body)).toBe(expected);
   });
@@ -67,6 +96,15 @@ describe('card numbers', () => {
     ['Card 3782-822463-10005', 'Card ••••-••••••-•0005'],
     ['کارت ۶۰۳۷-۹۹۱۱-۲۲۳۳-۴۴۵۵', 'کارت ••••-••••-••••-۴۴۵۵'],
     ['Card 4111 1111 1111 1111 2500 RUB', 'Card •••• •••• •••• 1111 2500 RUB'],
+    ['Exp 12/2027 4111 1111 1111 1111', 'Exp 12/2027 •••• •••• •••• 1111'],
+    ['Card 4111.1111.1111.1111', 'Card •••••••••••••••1111'],
+    ['Card 4111  1111  1111  1111', 'Card ••••  ••••  ••••  1111'],
+    ['Card 4111 - 1111 - 1111 - 1111', 'Card •••• - •••• - •••• - 1111'],
+    ['Card 4111 1111-1111 1111', 'Card •••• ••••-•••• 1111'],
+    ['Card 4111\n1111\n1111\n1111', 'Card ••••\n••••\n••••\n1111'],
+    ['Card 41111111 11111111', 'Card •••••••• ••••1111'],
+    ['Card 3782 8224 6310 005', 'Card •••• •••• •••0 005'],
+    ['Karta 8600123456789012', 'Karta ••••••••••••9012'],
   ])('masks %j as %j', (body, expected) => {
     expect(maskSensitiveText(body)).toBe(expected);
   });
@@ -78,6 +116,10 @@ describe('other text', () => {
     'Meter token 1234 5678 9012 3456 7890',
     'Ref 4111111111111112',
     'See you at 1930, flat 4821',
+    'Order #482913 has shipped',
+    'Your code is on its way',
+    'Minimum spend with this code is $25.00',
+    'Call +4915112345678903',
     ...ALERT_EXAMPLES.map(([, body]) => body),
   ])('leaves %j as it is', (body) => {
     expect(maskSensitiveText(body)).toBe(body);

@@ -4,6 +4,7 @@ import { english } from './english';
 import { french } from './french';
 import { german } from './german';
 import { korean } from './korean';
+import { otherLanguages } from './other-languages';
 import { persian } from './persian';
 import { portuguese } from './portuguese';
 import type { Vocabulary } from './roles';
@@ -30,6 +31,7 @@ export const VOCABULARIES: readonly Vocabulary[] = [
   swahili,
   turkish,
   czech,
+  otherLanguages,
 ];
 
 export function splitPhrases(phraseList: string): string[] {

@@ -23,7 +23,7 @@ export const portuguese: Vocabulary = {
   account: `conta, final, terminado em`,
   card: `cartao, cartao de credito, cartao de debito`,
   oneTimeCode: `codigo de verificacao, codigo de seguranca, codigo de acesso, codigo de confirmacao`,
-  possibleCode: `senha`,
+  possibleCode: `senha, seu token`,
   failure: `negad*, recusad*, nao autorizad*, nao aprovad*, nao foi, falhou, sem sucesso`,
   future: `agendad*, agendamento, lembrete, vencimento em, fatura fechou, fatura fechada, solicitou`,
   promotion: `promocao, desconto, ganhe, aproveite, pre-aprovado`,

@@ -26,7 +26,7 @@ export const spanish: Vocabulary = {
   reference: `referencia, folio, autorizacion, aut`,
   oneTimeCode: `codigo de verificacion, codigo de seguridad, codigo de acceso, clave dinamica,
     clave temporal, clave de firma, clave de seguridad`,
-  possibleCode: `codigo, clave, contrasena`,
+  possibleCode: `codigo, clave, contrasena, tu token, su token`,
   failure: `rechazad*, denegad*, declinad*, fallid*, insuficiente*, no se pudo, no pudo,
     no se ha podido, no autorizad*, no fue, no aprobad*`,
   future: `vence, vencimiento, vencera, recordatorio, recuerda, recordamos, programad*, se cargara,

@@ -1,0 +1,47 @@
+import { isCodeTerm, type Span } from './codes';
+import { getTokenText, getTokenType, type Message } from './tokenize';
+
+/** The line that phones autofill from, "@kite.com #482913", and a link's "?code=482913". */
+const MACHINE_READABLE_CODE_PATTERN =
+  /(@[\w.-]{3,253} #|[?&](?:code|otp|pin)=)([a-z\d]{4,10})(?![a-z\d])/gi;
+/** "48 29 13" and "482.913", which the tokenizer reads as several numbers or as money. */
+const SEPARATED_DIGITS_PATTERN = /(?:\d\d?(?:[ -]\d\d?){2,7}|\d{3}\.\d{3})(?![.,]?\d)/y;
+/** A word with both a letter and a digit, such as "a7k9q2" or "Xk29!pq7". */
+const PASSWORD_PATTERN =
+  /(?=[^\s.,]{0,31}\d)(?=[^\s.,]{0,31}[a-z])[a-z\d][\w!@#$%&*?+=]{2,30}[a-z\d]/iy;
+
+export function findMachineReadableCodeSpans(text: string): Span[] {
+  return Array.from(text.matchAll(MACHINE_READABLE_CODE_PATTERN), (match) => {
+    const [fullMatch, label = ''] = match;
+    return { start: match.index + label.length, end: match.index + fullMatch.length };
+  });
+}
+
+/** True for the X of "code is X" and "code: X". */
+function isStatedCode(message: Message, index: number): boolean {
+  const isLinked =
+    getTokenType(message, index - 1) === 'copula' || getTokenText(message, index - 1) === ':';
+  return isLinked && isCodeTerm(getTokenType(message, index - 2));
+}
+
+/** Finds codes of unusual shapes, which count only directly after a code term. */
+export function findStatedCodeSpans(message: Message): Span[] {
+  return message.tokens
+    .filter((_token, index) => isStatedCode(message, index))
+    .flatMap(({ start }) =>
+      [SEPARATED_DIGITS_PATTERN, PASSWORD_PATTERN].flatMap((pattern) => {
+        pattern.lastIndex = start;
+        return pattern.test(message.text) ? [{ start, end: pattern.lastIndex }] : [];
+      }),
+    );
+}
+
+/** Finds every occurrence in `text` of the codes at `codeSpans`: a link often repeats one. */
+export function findRepeatedCodeSpans(text: string, codeSpans: readonly Span[]): Span[] {
+  const codes = new Set(
+    codeSpans.map(({ start, end }) => text.slice(start, end).replace(/[ -]/g, '')),
+  );
+  return Array.from(text.matchAll(/\d+/g))
+    .filter(([digits]) => codes.has(digits))
+    .map((match) => ({ start: match.index, end: match.index + match[0].length }));
+}
