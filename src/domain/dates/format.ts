@@ -7,9 +7,10 @@ const STYLES = {
   weekdayWithYear: { weekday: 'long', year: 'numeric', month: 'short', day: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   dateTime: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
-  month: { year: 'numeric', month: 'long' },
-  monthName: { month: 'long' },
-  shortMonthName: { month: 'short' },
+  // A month key spans two months of the Persian or Islamic calendar, which some locales default to.
+  month: { calendar: 'gregory', year: 'numeric', month: 'long' },
+  monthName: { calendar: 'gregory', month: 'long' },
+  shortMonthName: { calendar: 'gregory', month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Constructing an Intl formatter crosses into platform code on Hermes, too slowly for a list row.

@@ -1,5 +1,7 @@
+import { toAsciiDigits } from '@/domain/digits';
+
 import { type Amount, normalizeAmount } from './arithmetic';
-import { getDecimalCount } from './currencies';
+import { CURRENCIES, getDecimalCount } from './currencies';
 import { getDecimalSeparator } from './format';
 
 export type AmountProblem =
@@ -22,11 +24,14 @@ interface NumberParts {
 const MAX_INTEGER_DIGIT_COUNT = 12;
 const MAX_TEXT_LENGTH = 64;
 
-/** Code points of zero in the Arabic, Persian, Devanagari, Bengali, Thai and full-width scripts. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
-
-const CURRENCY_MARK =
-  /(?:[A-Z]{0,2}[$¢£¥\u20a0-\u20bf฿﷼円元원]|[A-Z]{3}|(?:R[SMP]?|KR|FR|ZŁ|KČ|FT)\.?)/.source;
+const CURRENCY_MARK = `(?:${[
+  /[A-Z]{0,2}[$¢£¥\u20a0-\u20bf฿﷼円元원]/.source,
+  // Only real codes, because "2 LAC" and "5 MIL" are not 2 and 5.
+  ...CURRENCIES.map(({ code }) => code),
+  /(?:R[SMP]?|KR|FR|ZŁ|KČ|FT)\.?/.source,
+].join('|')})`;
+/** "12,-" and "500/-" say that there is no fraction. */
+const NO_FRACTION_SUFFIX_PATTERN = /(\d)[.,/]-+(?![\d-])/;
 const AMOUNT_PATTERN = new RegExp(
   `^([-+]?) ?${CURRENCY_MARK}? ?(-?)([\\d.,][\\d.,' ]*?) ?${CURRENCY_MARK}?$`,
 );
@@ -34,20 +39,14 @@ const AMOUNT_PATTERN = new RegExp(
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-function convertDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint < start + 10);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 function normalizeCharacters(text: string): string {
-  return Array.from(text, convertDigit)
-    .join('')
-    .replace(/[\u200e\u200f\u061c]/g, '')
-    .replace(/[٫．]/g, '.')
-    .replace(/[٬’]/g, "'")
-    .replace(/，/g, ',')
-    .replace(/[−–]/g, '-')
+  return toAsciiDigits(text)
+    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/．/g, '.')
+    .replace(/[٬’ʼ´`]/g, "'")
+    .replace(/[，،]/g, ',')
+    .replace(/[−－\u2010-\u2014]/g, '-')
+    .replace(NO_FRACTION_SUFFIX_PATTERN, '$1')
     .replace(/\s+/g, ' ')
     .trim()
     .toUpperCase();

@@ -4,6 +4,8 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js';
 
+import { toAsciiDigits } from '@/domain/digits';
+
 const MIN_DIGIT_COUNT = 3;
 const MAX_DIGIT_COUNT = 24;
 
@@ -14,10 +16,10 @@ function parsePhone(text: string, region: string | null): PhoneNumber | undefine
 
 /**
  * E.164 where `text` is a valid number, by its own country code or else in `region`.
- * Any other text is kept as typed, because a guessed country code would be a wrong number.
+ * Any other text keeps its formatting, because a guessed country code would be a wrong number.
  */
 export function normalizePhone(text: string, region: string | null): string {
-  const trimmedText = text.trim();
+  const trimmedText = toAsciiDigits(text.trim());
   const phone = parsePhone(trimmedText, region);
   if (!phone?.isValid()) return trimmedText;
   return phone.ext ? `${phone.number} ext. ${phone.ext}` : phone.number;
@@ -31,6 +33,6 @@ export function formatPhone(phone: string): string {
 
 /** A loose check that accepts short codes, extensions and numbers of an unknown country. */
 export function isPlausiblePhone(text: string): boolean {
-  const digitCount = text.replace(/\D/g, '').length;
+  const digitCount = toAsciiDigits(text).replace(/\D/g, '').length;
   return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT;
 }

@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '@/domain/digits';
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -19,7 +21,7 @@ const NUMBER_TERM = /^[$€£¥₹₩(+]?(\d[\d.,-]*)[$€£¥₹₩)]?$/;
 /** Removes case, accents and apostrophes, so that "Joe’s Café" and "joes cafe" are equal. */
 export function foldText(text: string): string {
   // normalize() calls into platform code on Hermes, so plain ASCII skips it.
-  const decomposed = NON_ASCII.test(text) ? text.normalize('NFKD') : text;
+  const decomposed = NON_ASCII.test(text) ? toAsciiDigits(text.normalize('NFKD')) : text;
   return decomposed
     .toLowerCase()
     .replace(COMBINING_MARKS, '')

@@ -1,7 +1,10 @@
+import { normalizePhone } from '@/domain/phones';
+
 /** Dials the number up to its extension. A card's text cannot add a dialler code such as *#06#. */
 export function createPhoneUrl(phone: string): string {
-  const number = /\+?[\d(][\d\s().\/-]*/.exec(phone)?.[0] ?? '';
-  return `tel:${number.replace(/[^\d+]/g, '')}`;
+  const number = /\+?\(?\d[\d\s().\/-]*/.exec(phone)?.[0] ?? '';
+  // A row retyped in the spreadsheet can hold a trunk prefix, as in "+44 (0)20".
+  return `tel:${normalizePhone(number.replace(/[^\d+]/g, ''), null)}`;
 }
 
 /** Encodes the address, so that a "?" in it cannot add recipients or a body. */

@@ -7,7 +7,7 @@ const MAX_LINE_BYTES = 75;
 const MAX_FILE_NAME_LENGTH = 60;
 
 function escapeText(text: string): string {
-  return text.replace(/[\\;,]/g, '\\$&').replace(/\r\n|[\r\n]/g, '\\n');
+  return text.replace(/[\\;,]/g, '\\$&').replace(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/g, '\\n');
 }
 
 /** Continues a long line on lines that start with a space, never inside a character. */

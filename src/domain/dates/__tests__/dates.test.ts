@@ -49,6 +49,10 @@ describe('formatting', () => {
     expect(formatMonth('2026-09', 'en-US')).toBe('September 2026');
   });
 
+  it('names the Gregorian month in a locale with another calendar', () => {
+    expect(formatMonth('2026-09', 'en-US-u-ca-persian')).toBe('September 2026');
+  });
+
   it.each([
     ['2026-09-10', 'Today'],
     ['2026-09-09', 'Yesterday'],

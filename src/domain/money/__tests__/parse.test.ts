@@ -22,6 +22,16 @@ describe('parseAmount', () => {
     ['$-3', '-3.00'],
     ['-0', '0.00'],
     ['١٢٫٥٠', '12.50'],
+    ['١٢،٥٠', '12.50'],
+    ['၁၂.၅၀', '12.50'],
+    ['૧૨.૫૦', '12.50'],
+    ['\u206612.50\u2069', '12.50'],
+    ['1´234.50', '1234.50'],
+    ['－3', '-3.00'],
+    ['—3', '-3.00'],
+    ['12,-', '12.00'],
+    ['Fr. 12.–', '12.00'],
+    ['Rs.1,500/-', '1500.00'],
   ])('reads %s as %s', (text, expectedAmount) => {
     expect(parseAmount(text, 'USD', 'en-US').amount).toBe(expectedAmount);
   });
@@ -39,6 +49,9 @@ describe('parseAmount', () => {
     [' ', 'USD', 'empty'],
     ['twelve', 'USD', 'notANumber'],
     ['12k', 'USD', 'notANumber'],
+    ['2 lac', 'USD', 'notANumber'],
+    ['5 mil', 'USD', 'notANumber'],
+    ['12.50-', 'USD', 'notANumber'],
     ['1e5', 'USD', 'notANumber'],
     ['.', 'USD', 'notANumber'],
     ['--3', 'USD', 'notANumber'],

@@ -9,6 +9,10 @@ describe('normalizePhone', () => {
     expect(normalizePhone('+44 20 7946 0018', 'US')).toBe('+442079460018');
   });
 
+  it('reads Devanagari digits', () => {
+    expect(normalizePhone('९८७६५ ४३२१०', 'IN')).toBe('+919876543210');
+  });
+
   it('keeps an extension', () => {
     expect(normalizePhone('(212) 555-0142 x31', 'US')).toBe('+12125550142 ext. 31');
   });
@@ -32,6 +36,10 @@ describe('formatPhone', () => {
 });
 
 describe('isPlausiblePhone', () => {
+  it('accepts a number in Arabic digits', () => {
+    expect(isPlausiblePhone('٠٥٠١٢٣٤٥٦٧')).toBe(true);
+  });
+
   it('rejects text without digits', () => {
     expect(isPlausiblePhone('call me')).toBe(false);
   });

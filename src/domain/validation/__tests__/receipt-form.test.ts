@@ -60,6 +60,24 @@ describe('receipt form', () => {
   });
 });
 
+describe('quantity', () => {
+  it('rejects "1,000" in a locale where the comma groups thousands', async () => {
+    expect(await getErrors({ items: [{ name: 'Pens', qty: '1,000', amount: '5' }] })).toEqual({
+      items: [{ qty: 'quantityInvalid' }],
+    });
+  });
+
+  it.each([
+    ['1,250', 'de-DE', 1.25],
+    ['1.250', 'en-US', 1.25],
+    ['٢٫٥', 'ar-EG', 2.5],
+  ])('reads %s in %s as %d', (qty, locale, expectedQuantity) => {
+    const values = { ...VALID_VALUES, items: [{ name: 'Figs', qty, amount: '5' }] };
+
+    expect(toReceiptData(values, { ...FORM_CONTEXT, locale }).items[0].qty).toBe(expectedQuantity);
+  });
+});
+
 describe('toReceiptData', () => {
   it('stores typed numbers in their normal form', () => {
     const values = { ...VALID_VALUES, items: [{ name: ' Figs ', qty: '0,5', amount: '$ 12,5' }] };

@@ -51,6 +51,10 @@ describe('createVCard', () => {
     expect(listLines({ company: 'A\r\nTEL:1' })).toContain('ORG:A\\nTEL:1');
   });
 
+  test.each(['\v', '\f', '\u0085', '\u2028'])('escapes the line separator %j', (separator) => {
+    expect(listLines({ company: `A${separator}TEL:1` })).toContain('ORG:A\\nTEL:1');
+  });
+
   test('keeps every line within 75 bytes', async () => {
     await fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), (address) => {
@@ -76,6 +80,10 @@ test.each([
 
 test('a phone link stops before an extension', () => {
   expect(createPhoneUrl('+1 (415) 555-0134 ext. 12')).toBe('tel:+14155550134');
+});
+
+test.each(['(+44) 20 7946 0018', '+44 (0)20 7946 0018'])('%j is dialled as E.164', (phone) => {
+  expect(createPhoneUrl(phone)).toBe('tel:+442079460018');
 });
 
 test('a mail link cannot gain a query', () => {
