@@ -22,13 +22,21 @@ function getIdKeys(contact: Matchable): string[] {
   return contact.phoneContactId === null || isRemoved ? [] : [contact.phoneContactId];
 }
 
+/** An id alone is not enough: after a restore it can belong to another person. */
+function getRenameKeys(contact: Matchable): string[] {
+  const addressKeys = getAddressKeys(contact);
+  return getIdKeys(contact).flatMap((id) =>
+    addressKeys.length === 0 ? [id] : addressKeys.map((key) => `${id} ${key}`),
+  );
+}
+
 /** Two contacts match under a rule if they share a key. The strongest rule is first. */
 const MATCH_RULES: ((contact: Matchable) => string[])[] = [
   (contact) => getIdKeys(contact).map((id) => `${id} ${contact.hash}`),
   (contact) => [contact.hash],
   (contact) => getIdKeys(contact).map((id) => `${id} ${contact.name}`),
   (contact) => getAddressKeys(contact).map((key) => `${key} ${contact.name.toLowerCase()}`),
-  getIdKeys,
+  getRenameKeys,
 ];
 
 /** Each list is reversed, so that `pop` returns the rows in their original order. */

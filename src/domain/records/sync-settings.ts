@@ -10,6 +10,8 @@ export const syncSettingsSchema = v.object({
   lastSmsTimestamp: v.number(),
   /** The highest inbox row id that has been read. */
   lastSmsRowId: v.number(),
+  /** Epoch milliseconds of the newest message that was synced and then removed from the phone. */
+  lastExpiredSmsTimestamp: v.number(),
   lastSmsSyncAt: v.nullable(v.string()),
   /** Epoch milliseconds of the last background pass, or of turning message sync on. */
   lastSmsBackgroundRunAt: v.number(),
@@ -19,8 +21,8 @@ export const syncSettingsSchema = v.object({
   smsImportedRange: v.nullable(v.object({ since: v.number(), until: v.number() })),
   contactsEnabled: v.boolean(),
   lastContactsSyncAt: v.nullable(v.string()),
-  /** The spreadsheet whose existing rows all of this phone's contacts have been matched against. */
-  contactsAdoptedSpreadsheetId: v.nullable(v.string()),
+  /** Epoch milliseconds of the last read of the Contacts tab. Null if that read is stale. */
+  lastContactRowsReadAt: v.nullable(v.number()),
   accountBookEnabled: v.boolean(),
 });
 
@@ -31,12 +33,13 @@ export const DEFAULT_SYNC_SETTINGS: SyncSettings = {
   smsConsentPeriods: [],
   lastSmsTimestamp: 0,
   lastSmsRowId: 0,
+  lastExpiredSmsTimestamp: 0,
   lastSmsSyncAt: null,
   lastSmsBackgroundRunAt: 0,
   smsQueuedCount: 0,
   smsImportedRange: null,
   contactsEnabled: false,
   lastContactsSyncAt: null,
-  contactsAdoptedSpreadsheetId: null,
+  lastContactRowsReadAt: null,
   accountBookEnabled: true,
 };

@@ -1,2 +1,2 @@
 export { enqueueAllContacts, enqueueContact } from './contact-rows';
-export { setContactsEnabled, syncContacts } from './sync-contacts';
+export { markContactRowsStale, setContactsEnabled, syncContacts } from './sync-contacts';

@@ -6,7 +6,7 @@ import {
   type ContactDetails,
   type HashedContact,
 } from '@/domain/contacts';
-import type { ContactSnapshot } from '@/domain/records';
+import { REMOVED_MARKER, type ContactSnapshot } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { readAllRows } from '../refresh/read-rows';
@@ -14,7 +14,16 @@ import { readAllRows } from '../refresh/read-rows';
 const HASH_CHUNK_SIZE = 250;
 
 /** A row that is in the spreadsheet but has no snapshot on this phone. */
-export type AdoptableRow = Omit<ContactSnapshot, 'phoneContactId'> & { phoneContactId: null };
+type AdoptableRow = Omit<ContactSnapshot, 'phoneContactId'> & { phoneContactId: null };
+
+export type ContactRow = ContactSnapshot | AdoptableRow;
+
+export interface ContactsTab {
+  /** The rows that an earlier installation or another phone wrote. */
+  adoptableRows: AdoptableRow[];
+  /** The ids of the rows that say "removed". */
+  markedIds: Set<string>;
+}
 
 /** Normalizes and hashes in chunks, and lets the UI render between them. */
 async function hashContacts<Contact extends ContactDetails>(
@@ -50,13 +59,16 @@ export async function readPhoneContacts(
   return contacts.filter(({ name, phones, emails }) => name || phones.length || emails.length);
 }
 
-/** The rows that an earlier installation or another phone wrote. */
-export async function readAdoptableRows(account: AccountContext): Promise<AdoptableRow[]> {
+export async function readContactsTab(account: AccountContext): Promise<ContactsTab> {
   const { records } = await readAllRows(account, 'Contacts');
-  return hashContacts(
-    account,
-    records
-      .filter(({ id }) => !account.database.get('contacts', id))
-      .map(({ id, row, values }) => ({ ...values, id, sheetRow: row, phoneContactId: null })),
-  );
+  const markedRecords = records.filter(({ values }) => values.updatedAt === REMOVED_MARKER);
+  return {
+    markedIds: new Set(markedRecords.map(({ id }) => id)),
+    adoptableRows: await hashContacts(
+      account,
+      records
+        .filter(({ id }) => !account.database.get('contacts', id))
+        .map(({ id, row, values }) => ({ ...values, id, sheetRow: row, phoneContactId: null })),
+    ),
+  };
 }

@@ -2,50 +2,31 @@ import { chunk, delay } from 'es-toolkit';
 
 import { getAccountState, getSyncSettings, updateSyncSettings } from '@/data/database';
 import { matchContacts, type HashedContact } from '@/domain/contacts';
-import { REMOVED_MARKER, type ContactSnapshot } from '@/domain/records';
 
 import type { AccountContext } from '../context';
 import { runPass } from '../run-pass';
 import { saveContact } from './contact-rows';
-import { readAdoptableRows, readPhoneContacts, type AdoptableRow } from './read-contacts';
+import { planChanges } from './plan-changes';
+import { readContactsTab, readPhoneContacts } from './read-contacts';
 
 /** One commit fills one outbox batch. An interrupted pass keeps the commits that it made. */
 const COMMIT_SIZE = 500;
 /** The share of the progress bar that reading and hashing take. */
 const READ_PROGRESS_SHARE = 0.5;
+/** For the writes of another phone whose live update this one missed. */
+const TAB_READ_INTERVAL_MS = 24 * 60 * 60_000;
 
-type Row = ContactSnapshot | AdoptableRow;
+async function shouldReadTab(
+  { database, device }: AccountContext,
+  phoneContacts: HashedContact[],
+): Promise<boolean> {
+  // A contact that is new to this phone may already have a row from another one.
+  const { rowsByContact } = matchContacts(phoneContacts, database.list('contacts'));
+  if (rowsByContact.size < phoneContacts.length) return true;
 
-interface ContactChange {
-  contact: ContactSnapshot;
-  previous?: ContactSnapshot;
-}
-
-/** Null if `row` is this phone's snapshot and is up to date. */
-function planContact(
-  { device }: AccountContext,
-  phoneContact: HashedContact,
-  row: Row | undefined,
-): ContactChange | null {
-  const updatedAt = new Date().toISOString();
-  if (!row) {
-    return {
-      contact: { ...phoneContact, id: device.crypto.createUuid(), updatedAt, sheetRow: null },
-    };
-  }
-  const previous = { ...row, phoneContactId: phoneContact.phoneContactId };
-  if (row.hash !== phoneContact.hash || row.updatedAt === REMOVED_MARKER) {
-    return { contact: { ...previous, ...phoneContact, updatedAt }, previous };
-  }
-  return row.phoneContactId === phoneContact.phoneContactId
-    ? null
-    : { contact: previous, previous };
-}
-
-/** Only this phone's own rows: the others can belong to another phone. */
-function planRemoval(row: Row): ContactChange | null {
-  if (row.phoneContactId === null || row.updatedAt === REMOVED_MARKER) return null;
-  return { contact: { ...row, updatedAt: REMOVED_MARKER }, previous: row };
+  const readAt = getSyncSettings(database).lastContactRowsReadAt;
+  const isStale = readAt === null || Math.abs(Date.now() - readAt) >= TAB_READ_INTERVAL_MS;
+  return isStale && device.connectivity.isOnline();
 }
 
 async function runContactsPass(
@@ -54,8 +35,7 @@ async function runContactsPass(
 ): Promise<void> {
   const { database, device } = account;
   const isEnabled = (): boolean => getSyncSettings(database).contactsEnabled;
-  const spreadsheetId = getAccountState(database).spreadsheet?.spreadsheetId;
-  if (!isEnabled() || !spreadsheetId) return;
+  if (!isEnabled() || !getAccountState(database).spreadsheet) return;
   const access = await device.permissions.getStatus('contacts');
   if (access !== 'granted' && access !== 'limited') return;
 
@@ -67,24 +47,9 @@ async function runContactsPass(
   const isComplete =
     access === 'granted' && (await device.permissions.getStatus('contacts')) === 'granted';
 
-  const snapshots = database.list('contacts');
-  let matches = matchContacts<Row>(phoneContacts, snapshots);
-  const hasAdopted = getSyncSettings(database).contactsAdoptedSpreadsheetId === spreadsheetId;
-  if (!hasAdopted && matches.rowsByContact.size < phoneContacts.length) {
-    matches = matchContacts<Row>(phoneContacts, [
-      ...snapshots,
-      ...(await readAdoptableRows(account)),
-    ]);
-  }
+  const tab = (await shouldReadTab(account, phoneContacts)) ? await readContactsTab(account) : null;
 
-  const changes = [
-    ...phoneContacts.map((contact) =>
-      planContact(account, contact, matches.rowsByContact.get(contact)),
-    ),
-    ...(isComplete ? matches.unmatchedRows.map(planRemoval) : []),
-  ].filter((change) => change !== null);
-
-  const commits = chunk(changes, COMMIT_SIZE);
+  const commits = chunk(planChanges(account, phoneContacts, { tab, isComplete }), COMMIT_SIZE);
   for (const [index, commit] of commits.entries()) {
     if (!isEnabled()) return;
     await database.write((writer) => {
@@ -99,7 +64,7 @@ async function runContactsPass(
   await database.write((writer) =>
     updateSyncSettings(writer, {
       lastContactsSyncAt: new Date().toISOString(),
-      ...(isComplete && { contactsAdoptedSpreadsheetId: spreadsheetId }),
+      ...(tab && { lastContactRowsReadAt: Date.now() }),
     }),
   );
 }
@@ -114,4 +79,15 @@ export function setContactsEnabled(
   contactsEnabled: boolean,
 ): Promise<void> {
   return account.database.write((writer) => updateSyncSettings(writer, { contactsEnabled }));
+}
+
+/** Makes the next pass read the Contacts tab. It waits for a running pass, whose read is older. */
+export function markContactRowsStale(account: AccountContext): Promise<void> {
+  return account
+    .getMutex('contacts')
+    .runExclusive(() =>
+      account.database.write((writer) =>
+        updateSyncSettings(writer, { lastContactRowsReadAt: null }),
+      ),
+    );
 }

@@ -33,10 +33,12 @@ function pauseReading(account: AccountContext, pause: ReadingPause, error: unkno
   // Signing in again resumes the drafts; until then every request would fail.
   if (pause === 'signInExpired') return;
   const delayMs = (error instanceof ApiError && error.retryAfterMs) || DEFAULT_PAUSE_MS;
+  if (!resumeTimers.has(account)) {
+    account.signal.addEventListener('abort', () => clearTimeout(resumeTimers.get(account)));
+  }
   clearTimeout(resumeTimers.get(account));
   const timer = setTimeout(() => runUnattended(account.device, resumeDrafts(account)), delayMs);
   resumeTimers.set(account, timer);
-  account.signal.addEventListener('abort', () => clearTimeout(timer));
 }
 
 /** The open draft comes first. Conversion needs no network, so it goes on during a pause. */

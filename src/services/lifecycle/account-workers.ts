@@ -5,6 +5,7 @@ import type { AppStore, RootState } from '@/data/store';
 import type { Unsubscribe } from '@/device/device';
 
 import { purgeDeletedCaptures } from '../captures';
+import { markContactRowsStale } from '../contacts';
 import type { AccountContext, AppContext } from '../context';
 import { runUnattended } from '../errors';
 import { onLiveUpdate, type LiveUpdate } from '../live-updates';
@@ -29,6 +30,9 @@ function followLiveUpdates(account: AccountContext): Unsubscribe {
   );
   return onLiveUpdate(account, (update: LiveUpdate) => {
     if (update.type === 'rows_changed' && REFRESHED_TARGETS.includes(update.target)) refresh();
+    if (update.type === 'rows_changed' && update.target === 'Contacts') {
+      void runUnattended(device, markContactRowsStale(account));
+    }
     // For a deleted account the check fails with `account_deleted`, which erases the phone's copy.
     if (update.type === 'spreadsheet_changed' || update.type === 'account_deleted') {
       void runUnattended(device, checkSpreadsheet(account));

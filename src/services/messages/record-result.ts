@@ -1,7 +1,7 @@
 import type { RecordWriter } from '@/data/database';
 import type { MessageLog } from '@/domain/records';
 
-import { isExpired } from './retention';
+import { isExpired, removeExpiredMessage } from './retention';
 
 export function recordMessageResult(
   writer: RecordWriter,
@@ -11,6 +11,6 @@ export function recordMessageResult(
   const storedMessage = writer.get('messages', messageId);
   if (!storedMessage) return;
   const message = { ...storedMessage, status };
-  if (isExpired(writer, message)) writer.remove('messages', messageId);
+  if (isExpired(writer, message)) removeExpiredMessage(writer, message);
   else writer.put('messages', message);
 }

@@ -1,4 +1,9 @@
-import { getSyncSettings, type RecordReader, type RecordWriter } from '@/data/database';
+import {
+  getSyncSettings,
+  updateSyncSettings,
+  type RecordReader,
+  type RecordWriter,
+} from '@/data/database';
 import type { MessageLog } from '@/domain/records';
 
 /** Each pass reads this far back again: Android can hold a message out of the inbox for hours. */
@@ -9,8 +14,15 @@ export function isExpired(reader: RecordReader, { status, receivedAt }: MessageL
   return status === 'synced' && receivedAt < getSyncSettings(reader).lastSmsTimestamp - OVERLAP_MS;
 }
 
+export function removeExpiredMessage(writer: RecordWriter, { id, receivedAt }: MessageLog): void {
+  writer.remove('messages', id);
+  if (receivedAt > getSyncSettings(writer).lastExpiredSmsTimestamp) {
+    updateSyncSettings(writer, { lastExpiredSmsTimestamp: receivedAt });
+  }
+}
+
 export function removeExpiredMessages(writer: RecordWriter): void {
   for (const message of writer.list('messages')) {
-    if (isExpired(writer, message)) writer.remove('messages', message.id);
+    if (isExpired(writer, message)) removeExpiredMessage(writer, message);
   }
 }

@@ -45,3 +45,13 @@ export function stopMessageSync(account: AccountContext): Promise<void> {
     });
   });
 }
+
+/** Keeps the filter, and leaves out for good the messages that arrived since the last pass. */
+export async function skipUnreadMessages(account: AccountContext): Promise<void> {
+  const filter = getCurrentFilter(getSyncSettings(account.database).smsConsentPeriods);
+  if (!filter) return;
+  await stopMessageSync(account);
+  if ((await account.device.permissions.getStatus('sms')) === 'granted') {
+    await setMessageFilter(account, filter);
+  }
+}

@@ -20,11 +20,16 @@ async function logMessages(
   );
   await account.database.write((writer) => {
     // Read inside the write, because the user can narrow the filter during a pass.
-    const { smsConsentPeriods, lastSmsRowId } = getSyncSettings(writer);
+    const { smsConsentPeriods, lastSmsRowId, lastExpiredSmsTimestamp } = getSyncSettings(writer);
     const consentedMessages = identifiedMessages.filter((message) =>
       isConsented(message, smsConsentPeriods, { now: Date.now(), region }),
     );
-    addToQueuedCount(writer, queueMessages(writer, consentedMessages, region).length);
+    // A clock that was set back brings expired messages into the overlap again. They keep their
+    // rows, and were counted the first time.
+    const uncountedMessages = queueMessages(writer, consentedMessages, region).filter(
+      ({ rowId, receivedAt }) => rowId > lastSmsRowId || receivedAt > lastExpiredSmsTimestamp,
+    );
+    addToQueuedCount(writer, uncountedMessages.length);
     if (lastRowId > lastSmsRowId) updateSyncSettings(writer, { lastSmsRowId: lastRowId });
   });
 }

@@ -9,6 +9,7 @@ import type { UserProfile } from '@/domain/records';
 import { recoverCaptures } from '../captures';
 import { createAccountContext, type AccountContext, type AppContext } from '../context';
 import { runUnattended } from '../errors';
+import { skipUnreadMessages } from '../messages';
 import { getPause } from '../outbox/pause';
 import { eraseAccount, eraseAccountIfDeleted } from './erase-account';
 
@@ -53,6 +54,7 @@ export async function openAccount(
   app: AppContext,
   profile: UserProfile,
   token: string,
+  { wasSignedOut } = { wasSignedOut: false },
 ): Promise<AccountContext> {
   const { changes, unreadableCount } = await loadRecords(app.device.storage, profile.id);
   if (unreadableCount > 0) {
@@ -68,6 +70,8 @@ export async function openAccount(
     recordUnreadableCount(writer, unreadableCount);
   });
   await runUnattended(app.device, recovery);
+  // Before any pass starts: nobody agreed to upload what arrived while the account was signed out.
+  if (wasSignedOut) await runUnattended(app.device, skipUnreadMessages(account));
   app.account = account;
   app.store.dispatch(signedIn(profile));
   return account;

@@ -6,6 +6,7 @@ import { readSession, removeSession, storeToken } from '@/data/session-storage';
 import { purgeDeletedCaptures } from '../captures';
 import { getOpenAccount, type AccountContext, type AppContext } from '../context';
 import { runUnattended } from '../errors';
+import { syncMessages } from '../messages';
 import { closeAccount, openAccount } from './open-account';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
@@ -45,6 +46,8 @@ export function signOut(app: AppContext): Promise<void> {
     if (!account) return;
     // Their undo timers end with the account.
     await runUnattended(app.device, purgeDeletedCaptures(account, Infinity));
+    // The next sign-in skips whatever is unread.
+    await runUnattended(app.device, syncMessages(account, { isBackground: false }));
     await removeSession(app.device);
     void runUnattended(app.device, endSession(app.http, account.api.getToken()));
     await closeAccount(account, 'requested');

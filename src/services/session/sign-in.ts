@@ -44,7 +44,7 @@ export async function signIn(app: AppContext): Promise<'signedIn' | 'cancelled'>
       void runUnattended(app.device, endSession(app.http, account.api.getToken()));
       await closeAccount(account, null);
     }
-    await openAccount(app, profile, token);
+    await openAccount(app, profile, token, { wasSignedOut: true });
   });
   return 'signedIn';
 }

@@ -70,6 +70,16 @@ describe('matchContacts', () => {
     expect(findRows([createContact('31', 'Ben', ['222'])], [removedRow])).toEqual([undefined]);
   });
 
+  it('does not overwrite a deleted contact with a stranger who reuses the id', () => {
+    const rows = [createRow('31', 'Ana', ['111'])];
+    expect(findRows([createContact('31', 'Ben', ['222'])], rows)).toEqual([undefined]);
+  });
+
+  it('follows a renamed contact that has no number or email address', () => {
+    const rows = [createRow('31', 'Ana')];
+    expect(findRows([createContact('31', 'Ana Silva')], rows)).toEqual(rows);
+  });
+
   it('uses every row exactly once, as a match or as unmatched', async () => {
     const contactArgs = fc.tuple(
       fc.constantFrom('1', '2', '3'),

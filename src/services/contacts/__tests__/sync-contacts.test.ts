@@ -4,8 +4,9 @@ import { flushOutbox } from '@/services/outbox';
 import { refuse } from '@/testing/fake-server';
 import { createTestApp, restartTestApp } from '@/testing/test-app';
 
-import { setContactsEnabled, syncContacts } from '..';
+import { markContactRowsStale, setContactsEnabled, syncContacts } from '..';
 
+const DAY_MS = 24 * 60 * 60_000;
 const ANA = { id: '31', name: 'Ana Silva', phones: ['+14155550101', '+14155550102'], emails: [] };
 const BEN = { id: '32', name: 'Ben Ito', phones: ['+14155550103'], emails: ['ben@example.com'] };
 
@@ -36,6 +37,8 @@ beforeEach(async () => {
   phone = await createPhone();
   await sync(phone, [ANA, BEN]);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 it('appends new contacts', () => {
   expect(getRows()).toMatchObject([
@@ -133,6 +136,60 @@ describe('another phone of the account', () => {
     await sync(newPhone, [ANA]);
     expect(getRows()).toHaveLength(2);
   });
+});
+
+describe('two phones that hold the same person', () => {
+  let otherPhone;
+
+  beforeEach(async () => {
+    otherPhone = await createPhone(phone.server);
+    await sync(otherPhone, [ANA, BEN]);
+  });
+
+  it('clear the mark of the other phone at the next pass after its live update', async () => {
+    await sync(otherPhone, [BEN]);
+    await markContactRowsStale(phone.account);
+    await sync(phone, [ANA, BEN]);
+    expect(getRemovedNames()).toEqual([]);
+  });
+
+  it('clear the mark within a day without a live update', async () => {
+    await sync(phone, [BEN]);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+    await sync(otherPhone, [ANA, BEN]);
+    expect(getRemovedNames()).toEqual([]);
+  });
+
+  it('do not mark the row again once it is cleared', async () => {
+    await sync(otherPhone, [BEN]);
+    await markContactRowsStale(phone.account);
+    await sync(phone, [ANA, BEN]);
+    await markContactRowsStale(otherPhone.account);
+    await sync(otherPhone, [BEN]);
+    expect(getRemovedNames()).toEqual([]);
+  });
+
+  it('keep the mark once both have deleted the person', async () => {
+    await sync(otherPhone, [BEN]);
+    await markContactRowsStale(phone.account);
+    await sync(phone, [BEN]);
+    expect(getRemovedNames()).toEqual(['Ana Silva']);
+  });
+
+  it('write one row for a person who is added to both later', async () => {
+    const cleo = { id: '33', name: 'Cleo', phones: ['+14155550104'], emails: [] };
+    await sync(phone, [ANA, BEN, cleo]);
+    await sync(otherPhone, [ANA, BEN, cleo]);
+    expect(getRows()).toHaveLength(3);
+  });
+});
+
+it('queues an edit offline, although the daily read is due', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+  phone.phone.isOnline = false;
+  phone.server.interceptor = () => refuse('unreachable');
+  await sync(phone, [{ ...ANA, name: 'Ana Costa' }, BEN]);
+  expect(phone.account.database.list('jobs')).toHaveLength(1);
 });
 
 it('resumes a pass that was interrupted after its first commit', async () => {

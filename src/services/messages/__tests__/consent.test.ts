@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import { signOut } from '@/services/session';
+import { signInAs } from '@/testing/test-app';
+
 import { setMessageFilter, stopMessageSync } from '..';
 import { CARD_ALERT, createMessagePhone, DAY_MS, HOUR_MS, START_TIME } from './message-phone';
 
@@ -74,6 +77,37 @@ it('does not store a filtered message', async () => {
   phone.receive('Private text', { sender: 'Mum' });
   await phone.sync();
   expect(JSON.stringify([...phone.phone.storage])).not.toContain('Private text');
+});
+
+describe('across a sign-out', () => {
+  async function signInAndSync() {
+    phone.account = await signInAs(phone.app, 'ana');
+    await phone.sync();
+  }
+
+  beforeEach(() => phone.enable());
+
+  it('skips a message from the time when the user was signed out', async () => {
+    await signOut(phone.app);
+    phone.receive('While signed out');
+    await signInAndSync();
+    expect(phone.getRows()).toEqual([]);
+  });
+
+  it('logs a message that was unread at sign-out', async () => {
+    phone.receive('Before');
+    await signOut(phone.app);
+    await signInAndSync();
+    expect(phone.getLoggedBodies()).toEqual(['Before']);
+  });
+
+  it('logs again once the user has signed in', async () => {
+    await signOut(phone.app);
+    await signInAndSync();
+    phone.receive('After');
+    await phone.sync();
+    expect(phone.getLoggedBodies()).toEqual(['After']);
+  });
 });
 
 describe('"Bank alerts only"', () => {

@@ -72,6 +72,16 @@ describe('completeness', () => {
     expect(phone.getLoggedBodies()).toEqual(['Hello']);
   });
 
+  it('does not count a message again after the clock is set back', async () => {
+    phone.receive('Hello');
+    await phone.sync();
+    phone.advanceClock(3 * DAY_MS);
+    await phone.sync();
+    phone.advanceClock(-3 * DAY_MS);
+    await phone.sync();
+    expect(getSyncSettings(phone.account.database).smsQueuedCount).toBe(1);
+  });
+
   it('catches up after three days without a pass', async () => {
     phone.receive('Monday');
     phone.advanceClock(3 * DAY_MS);
