@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BottomSheet, type OverlayControls } from '@/components';
@@ -26,6 +26,7 @@ interface SourceSheetProps {
 
 export function SourceSheet({ kind, draftId, controls }: SourceSheetProps): ReactElement {
   const account = useAccount();
+  const router = useRouter();
   const camera = usePermissionGate('camera');
   const photos = usePermissionGate('photos');
   const fileImport = useFileImport({ kind, draftId, navigate: router.push });

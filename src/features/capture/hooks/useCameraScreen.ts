@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type RefObject } from 'react';
 
 import { useToast } from '@/components';
@@ -44,6 +44,7 @@ export function useCameraScreen(cameraRef: RefObject<CameraHandle | null>): Came
   const kind = params.kind === 'card' ? 'card' : 'receipt';
   const { draftId } = params;
   const account = useAccount();
+  const router = useRouter();
   const showToast = useToast();
   const goBack = useGoBack();
   const permission = usePermissionGate('camera');

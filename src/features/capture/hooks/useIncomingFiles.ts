@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/hooks';
@@ -9,6 +9,8 @@ import { useBatchOpener } from './useBatchOpener';
 /** Opens files shared from other apps, now and whenever the app returns to the foreground. */
 export function useIncomingFiles(): void {
   const account = useAccount();
+  // The methods of the imported `router` throw if they are read during the app's first render.
+  const router = useRouter();
   const openBatch = useBatchOpener(router.push);
 
   const openIncomingFiles = useEffectEvent(() => {
