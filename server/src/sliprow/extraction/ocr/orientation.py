@@ -13,6 +13,7 @@ from sliprow.extraction.ocr.models import Corners, OcrModels, Pixels
 
 SAMPLE_LINE_COUNT = 7
 CLASSIFIER_ASPECT_RATIO = 4
+RECOGNITION_ASPECT_RATIO = 5
 
 
 def estimate_quarter_turns(models: OcrModels, image: Pixels, corners: Corners) -> int:
@@ -33,7 +34,7 @@ def _are_upside_down(models: OcrModels, lines: list[Pixels]) -> bool:
     )
     if vote_count * 3 < len(lines):
         return False
-    samples = [line[:, : line.shape[0] * 2 * CLASSIFIER_ASPECT_RATIO] for line in lines]
+    samples = [line[:, : line.shape[0] * RECOGNITION_ASPECT_RATIO] for line in lines]
     turned = [turn_image(line, 2) for line in samples]
     return _score_readings(models, turned) > _score_readings(models, samples)
 

@@ -31,7 +31,7 @@ def read_page(
 ) -> PageText:
     """Raises `TimeoutError` once `time.monotonic()` passes `deadline`."""
     image, quarter_turns, all_corners = _detect_upright(models, page)
-    recognizer = PageRecognizer(models)
+    recognizer = PageRecognizer(models, line_count=len(all_corners))
     readings, aspect_ratios = [], []
     for corners in all_corners:
         if time.monotonic() > deadline:
