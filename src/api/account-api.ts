@@ -3,7 +3,7 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { SheetTarget } from '@/domain/records';
 
 import { ApiError } from './api-error';
-import { sendRequest } from './http';
+import { sendRequest, sendUpload } from './http';
 import type { RowPages, Schemas, WriteRowsRequest } from './types';
 
 const EXTRACTION_TIMEOUT_MS = 30_000;
@@ -51,8 +51,9 @@ export function createAccountApi(http: AxiosInstance, options: AccountApiOptions
   }
 
   async function send<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const sendCall = config.data instanceof FormData ? sendUpload : sendRequest;
     try {
-      return await sendRequest(http, { ...config, headers: getHeaders(), signal });
+      return await sendCall<Body>(http, { ...config, headers: getHeaders(), signal });
     } catch (error) {
       if (error instanceof ApiError && !signal.aborted) onError(error);
       throw error;

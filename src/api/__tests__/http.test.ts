@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 import { AxiosError } from 'axios';
 
-import { createHttpClient, sendRequest } from '../http';
+import { createHttpClient, sendRequest, sendUpload } from '../http';
 
 async function requestFrom(handler, config = {}) {
   const server = createServer(handler).listen(0, '127.0.0.1');
@@ -15,6 +15,20 @@ async function requestFrom(handler, config = {}) {
     server.closeAllConnections();
     server.close();
   }
+}
+
+/** Starts an upload that never ends. Its outcome is null until it fails. */
+async function startUpload(signal = new AbortController().signal) {
+  jest.useFakeTimers();
+  const upload = { outcome: null, reportProgress: null };
+  function adapter(config) {
+    upload.reportProgress = config.onUploadProgress;
+    return new Promise((_resolve, reject) => config.signal.addEventListener('abort', reject));
+  }
+  const http = createHttpClient('https://api.sliprow.test');
+  sendUpload(http, { url: '/', adapter, signal }).catch((error) => (upload.outcome = error.code));
+  await jest.advanceTimersByTimeAsync(0);
+  return upload;
 }
 
 afterEach(() => jest.useRealTimers());
@@ -54,4 +68,32 @@ test("Android's network error at the end of the timeout is a timeout", async () 
   const request = sendRequest(createHttpClient('https://api.sliprow.test'), { url: '/', adapter });
 
   await expect(request).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('an upload that makes progress outlasts the timeout', async () => {
+  const upload = await startUpload();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+  upload.reportProgress();
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(upload.outcome).toBeNull();
+});
+
+test('an upload without progress for 20 seconds is a timeout', async () => {
+  const upload = await startUpload();
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(upload.outcome).toBe('timeout');
+});
+
+test('aborting an upload ends it without a timeout', async () => {
+  const controller = new AbortController();
+  const upload = await startUpload(controller.signal);
+
+  controller.abort();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(upload.outcome).toBe('unreachable');
 });
