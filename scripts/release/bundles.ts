@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { compileBundle } from './hermes';
 import { ROOT_DIRECTORY, runExpo } from './run-expo';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -27,7 +28,7 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-/** Exports both production bundles, checks that they hold no dev tooling, and prints their size. */
+/** Exports both production bundles, checks for dev tooling, compiles them and prints their size. */
 export function checkBundles(outputDirectory: string): void {
   // JavaScript instead of Hermes bytecode: it can be searched, and hermesc has no Arm Linux build.
   runExpo([
@@ -61,6 +62,11 @@ export function checkBundles(outputDirectory: string): void {
     console.log(
       `${platform} bundle: ${formatMegabytes(Buffer.byteLength(bundle))}, ` +
         `${formatMegabytes(gzipSync(bundle).length)} gzipped, ${sources.length} modules, no dev tooling`,
+    );
+    const bytecodeSize = compileBundle(path.join(outputDirectory, fileMetadata[platform].bundle));
+    console.log(
+      `${platform} Hermes bytecode: ` +
+        (bytecodeSize === null ? 'no compiler for this machine' : formatMegabytes(bytecodeSize)),
     );
   }
 }

@@ -68,6 +68,7 @@ async function checkAndroidProject(androidDirectory: string): Promise<void> {
     'false',
     'Android must refuse cleartext',
   );
+  assert.equal(application['android:supportsRtl'], 'false', 'Android must not mirror the layout');
   assert.equal(application['android:allowBackup'], 'false', 'Android backup must be off');
   assert.match(
     readFileSync(path.join(androidDirectory, 'gradle.properties'), 'utf8'),
