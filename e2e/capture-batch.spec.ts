@@ -209,3 +209,12 @@ test.describe('duplicates', () => {
     await expect(phone.getText('A saved card has the same email')).toBeVisible();
   });
 });
+
+test('picked photos open in Review right after a cold start', async ({ phone }) => {
+  await phone.setUp();
+  await phone.restart();
+
+  await pickTwoReceipts(phone);
+
+  await expect(phone.getButton('Save and next')).toBeVisible();
+});
