@@ -34,6 +34,11 @@ export const selectCaptures = createSelector(
       .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1)),
 );
 
+export const selectMissingRowCount = createSelector(
+  [selectCaptures],
+  (captures): number => captures.filter((capture) => capture.isRowMissing).length,
+);
+
 export function selectCapture(state: RootState, captureId: string): Capture | undefined {
   return state.records.captures.get(captureId);
 }

@@ -34,6 +34,9 @@ export const syncStrings = {
     upToDate: 'Everything is in your spreadsheet',
     paused: 'Syncing is paused',
     upToDateDetail: 'Nothing is waiting to be sent.',
+    idle: 'Nothing is waiting',
+    formatMissingRows: (count: number) =>
+      `${formatCount(count, 'capture')} ${count === 1 ? 'has' : 'have'} no row in your spreadsheet. You can copy your records to it in Settings.`,
     formatSending: (count: number) => `Sending ${formatCount(count, 'item')}`,
     formatWaiting: (count: number) => `${formatCount(count, 'item')} waiting`,
     formatFailed: (count: number) => `${formatCount(count, 'item')} could not be sent`,

@@ -24,6 +24,7 @@ function listItems(counts: JobCounts): string {
 export function describeStatus(
   { waiting, failed, nextRetryAt }: OutboxSummary,
   blocker: SyncBlocker | null,
+  missingRowCount: number,
   formatRetryTime: (time: number) => string,
 ): SyncStatus {
   if (waiting.total > 0 && blocker) {
@@ -67,6 +68,14 @@ export function describeStatus(
       tone: 'info',
       title: strings.formatSending(waiting.total),
       detail: listItems(waiting),
+    };
+  }
+  if (missingRowCount > 0) {
+    return {
+      icon: 'check',
+      tone: 'neutral',
+      title: strings.idle,
+      detail: strings.formatMissingRows(missingRowCount),
     };
   }
   return {

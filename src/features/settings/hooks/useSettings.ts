@@ -1,7 +1,7 @@
 import type { ExportJob } from '@/data/export-slice';
 import {
   selectAccountState,
-  selectCaptures,
+  selectMissingRowCount,
   selectSyncBlocker,
   selectUnsyncedCount,
 } from '@/data/selectors';
@@ -28,7 +28,6 @@ export function useSettings(): Settings {
   const openUrl = useOpenUrl();
   const { spreadsheet } = useAppSelector(selectAccountState);
   const permissions = useAppSelector((state) => state.permissions);
-  const captures = useAppSelector(selectCaptures);
 
   return {
     email: useAppSelector((state) => state.session.profile?.email ?? ''),
@@ -39,7 +38,7 @@ export function useSettings(): Settings {
       (name) => permissions[name] === 'granted' || permissions[name] === 'limited',
     ).map((name) => permissionStrings[name].title),
     unsyncedCount: useAppSelector(selectUnsyncedCount),
-    missingRowCount: captures.filter((capture) => capture.isRowMissing).length,
+    missingRowCount: useAppSelector(selectMissingRowCount),
     exportStatus: useAppSelector((state) => state.exportJob?.status),
     openSpreadsheet: () => spreadsheet && openUrl(spreadsheet.url),
     openPrivacyPolicy: useOpenPrivacyPolicy(),

@@ -10,9 +10,9 @@ const NO_JOBS = {
 };
 const THREE_JOBS = { ...NO_JOBS, Receipts: 2, Messages: 1, total: 3 };
 
-function getStatus(summary, blocker = null) {
+function getStatus(summary, blocker = null, missingRowCount = 0) {
   const fullSummary = { waiting: NO_JOBS, failed: NO_JOBS, nextRetryAt: null, ...summary };
-  return describeStatus(fullSummary, blocker, () => '10:05');
+  return describeStatus(fullSummary, blocker, missingRowCount, () => '10:05');
 }
 
 it('reports an empty outbox as up to date, even offline', () => {
@@ -21,6 +21,10 @@ it('reports an empty outbox as up to date, even offline', () => {
 
 it('does not report a lost spreadsheet as up to date', () => {
   expect(getStatus({}, 'accessLost').title).toBe('Syncing is paused');
+});
+
+it('does not report captures without a row as in the spreadsheet', () => {
+  expect(getStatus({}, null, 2).detail).toMatch(/^2 captures have no row/);
 });
 
 it('says what waits and why', () => {

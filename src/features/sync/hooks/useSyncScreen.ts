@@ -1,5 +1,10 @@
 import type { Refresh } from '@/components';
-import { selectAccountState, selectOutboxSummary, selectSyncBlocker } from '@/data/selectors';
+import {
+  selectAccountState,
+  selectMissingRowCount,
+  selectOutboxSummary,
+  selectSyncBlocker,
+} from '@/data/selectors';
 import { useAsyncAction, useSyncRefresh } from '@/features/app';
 import { useAccount, useAppSelector } from '@/hooks';
 import { syncContacts } from '@/services/contacts';
@@ -20,6 +25,7 @@ export function useSyncScreen(): SyncScreenModel {
   const account = useAccount();
   const summary = useAppSelector(selectOutboxSummary);
   const blocker = useAppSelector(selectSyncBlocker);
+  const missingRowCount = useAppSelector(selectMissingRowCount);
   const spreadsheetTitle = useAppSelector((state) => selectAccountState(state).spreadsheet?.title);
   const formatSyncTime = useFormatSyncTime();
   const { isRefreshing, onRefresh } = useSyncRefresh();
@@ -37,6 +43,9 @@ export function useSyncScreen(): SyncScreenModel {
   return {
     spreadsheetTitle,
     refresh: { isRefreshing, onRefresh: refreshAll },
-    status: { ...describeStatus(summary, blocker, formatSyncTime), onRetry: () => retry.run() },
+    status: {
+      ...describeStatus(summary, blocker, missingRowCount, formatSyncTime),
+      onRetry: () => retry.run(),
+    },
   };
 }
