@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { createStyles, radii, spacing } from '@/design-system';
+import { createStyles, radii } from '@/design-system';
 import { fitSize, type Rectangle, type Size } from '@/domain/crop';
 
 import { useZoom, type Zoom } from './useZoom';
@@ -16,6 +16,8 @@ const MAX_HIGHLIGHT_HEIGHT = 0.8;
 
 /** An image that would grow less than this, such as a business card, stays whole. */
 const MIN_HIGHLIGHT_SCALE = 1.3;
+
+const OUTLINE_WIDTH = 2;
 
 interface ZoomableImageProps {
   uri: string;
@@ -42,10 +44,10 @@ function Outline({ area, content, viewport, zoom }: OutlineProps): ReactElement 
     const width = content.width * scale.get();
     const height = content.height * scale.get();
     return {
-      left: (viewport.width - width) / 2 + offsetX.get() + area.x * width - spacing.xs,
-      top: (viewport.height - height) / 2 + offsetY.get() + area.y * height - spacing.xs,
-      width: area.width * width + 2 * spacing.xs,
-      height: area.height * height + 2 * spacing.xs,
+      left: (viewport.width - width) / 2 + offsetX.get() + area.x * width - OUTLINE_WIDTH,
+      top: (viewport.height - height) / 2 + offsetY.get() + area.y * height - OUTLINE_WIDTH,
+      width: area.width * width + 2 * OUTLINE_WIDTH,
+      height: area.height * height + 2 * OUTLINE_WIDTH,
     };
   });
   return <Animated.View testID="image-highlight" style={[styles.outline, position]} />;
@@ -122,8 +124,9 @@ const useStyles = createStyles(({ colors }) => ({
   outline: {
     position: 'absolute',
     pointerEvents: 'none',
-    borderWidth: 2.5,
+    borderWidth: OUTLINE_WIDTH,
     borderColor: colors.onPaper,
+    backgroundColor: `${colors.onPaper}26`,
     borderRadius: radii.sm,
   },
 }));

@@ -52,7 +52,11 @@ function Summary({ capture, onOpenRow }: SummaryProps): ReactElement {
         )}
         {position ? <Text color="textSecondary">{position}</Text> : null}
       </Stack>
-      <Inline justify="space-between" wrap style={{ minHeight: sizes.touchTarget }}>
+      <Inline
+        justify="space-between"
+        wrap
+        style={{ minHeight: sizes.touchTarget, alignContent: 'center' }}
+      >
         <Inline aria-live="polite">
           <Badge {...getCaptureBadge(capture)} />
         </Inline>

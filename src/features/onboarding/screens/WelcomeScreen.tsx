@@ -13,6 +13,9 @@ import { useWelcome } from '../hooks/useWelcome';
 /** On a shorter screen the animation would push the benefits out of view. */
 const MIN_HEIGHT_FOR_ANIMATION = 720;
 
+/** Fits the benefits and the longest banner, so that the headline stays put when they swap. */
+const MESSAGE_AREA_HEIGHT = 104;
+
 function Benefit({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Inline gap="md">
@@ -61,7 +64,9 @@ export function WelcomeScreen(): ReactElement {
         <Text role="heading" variant="display">
           {strings.headline}
         </Text>
-        {banner ? <Banner {...banner} /> : <Benefits canReadMessages={canReadMessages} />}
+        <Stack style={{ minHeight: MESSAGE_AREA_HEIGHT }}>
+          {banner ? <Banner {...banner} /> : <Benefits canReadMessages={canReadMessages} />}
+        </Stack>
       </Stack>
     </Screen>
   );
