@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
+import { test } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 
-import { findChromium } from '../support/chromium';
 import { clearDirectory, listScreenshots, OUTPUT_DIRECTORY } from './output-files';
 import { renderHtml, toDataUrl } from './render-html';
 import { ALL_VARIANTS } from './variants';
@@ -26,11 +25,10 @@ async function createFigure(filePath: string): Promise<string> {
   return `<figure><figcaption>${caption}</figcaption>${image}</figure>`;
 }
 
-/** Lays out every screenshot in OUTPUT_DIRECTORY, including those of tours that were not rerun. */
-export default async function writeContactSheets(): Promise<void> {
+// Lays out every screenshot in OUTPUT_DIRECTORY, including those of tours that were not rerun.
+test('contact sheets', async ({ browser }) => {
   const sheetDirectory = path.join(OUTPUT_DIRECTORY, 'contact-sheets');
   await clearDirectory(sheetDirectory);
-  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const { name } of ALL_VARIANTS) {
     const sheets = chunk(await listScreenshots(name), COLUMN_COUNT * ROW_COUNT);
     for (const [index, filePaths] of sheets.entries()) {
@@ -39,5 +37,4 @@ export default async function writeContactSheets(): Promise<void> {
       await renderHtml(browser, STYLE + figures.join(''), outputPath);
     }
   }
-  await browser.close();
-}
+});

@@ -30,6 +30,10 @@ export async function tourCamera(context: TourContext): Promise<void> {
   await getTile(phone, 'Receipt').click();
   await phone.press(/^Take photo./);
   await shutter.waitFor();
+  // The stand-in camera fails when its sample does not load.
+  await phone.page.route(/receipt-bakery/, (route) => route.abort());
+  await phone.control('updateState', { cameraSample: 'receipt-bakery.jpg' });
+  await visitState('failed', 'The camera didn’t start');
   await phone.control('setPermission', 'camera', 'blocked');
   await visitState('permission-denied', 'The camera is off for Sliprow');
   await phone.press('Close');

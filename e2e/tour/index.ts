@@ -5,7 +5,7 @@ import { tourFirstRun, tourRestore } from './onboarding';
 import { tourReview, tourReviewFailures } from './review';
 import { tourSettings } from './settings';
 import { tourSpending } from './spending';
-import { tourSync, tourSyncFailures } from './sync';
+import { tourSync, tourSyncFailures, tourSyncNotices } from './sync';
 import type { Tour } from './tour';
 
 export { runTour, TOUR_TIMEOUT_MS, type ScreenState } from './tour';
@@ -21,6 +21,7 @@ export const TOURS: Record<string, Tour> = {
   history: tourHistory,
   spending: tourSpending,
   sync: tourSync,
+  'sync-notices': tourSyncNotices,
   'sync-failures': tourSyncFailures,
   settings: tourSettings,
   ios: tourIos,

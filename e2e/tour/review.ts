@@ -1,4 +1,6 @@
-import { getSamplePath } from '../support';
+import { writeFile } from 'node:fs/promises';
+
+import { getSamplePath, test } from '../support';
 import { enterManually, getInput, getTile, pickSamples, takePhoto } from '../support/capture';
 import { closeOverlay, holdRequests, waitForToastToHide, type TourContext } from './tour';
 
@@ -50,6 +52,24 @@ export async function tourReview(context: TourContext): Promise<void> {
   await pickSamples(phone, 'Business card', ['card-architect.jpg']);
   await phone.press('Use photo');
   await visitMainState('card', 'Check this');
+  await phone.press('Close');
+
+  await phone.press(/^Millbrook Hardware/i);
+  await phone.press('Save');
+  await phone.press(/^Millbrook Hardware.*Synced/i);
+  await waitForToastToHide(phone);
+  await visitState('long-receipt-saved', phone.getButton('View image 1 of 2'));
+}
+
+async function tourDamagedPhoto({ phone, visitState }: TourContext): Promise<void> {
+  const filePath = test.info().outputPath('damaged.jpg');
+  await writeFile(filePath, 'not an image');
+  await getTile(phone, 'Receipt').click();
+  await phone.pickFiles(/^Choose from gallery/, [filePath]);
+  await visitState('conversion-failed', 'This photo couldn’t be opened');
+  await phone.press('Try again');
+  await visitState('file-rejected', 'This file can’t be used');
+  await phone.press('Close');
 }
 
 export async function tourReviewFailures(context: TourContext): Promise<void> {
@@ -79,6 +99,8 @@ export async function tourReviewFailures(context: TourContext): Promise<void> {
   await enterManually(phone, 'Receipt');
   await visitState('manual-receipt', getInput(phone, 'Total'));
   await phone.press('Close');
+
+  await tourDamagedPhoto(context);
 
   await phone.control('updateState', { isAirplaneMode: true });
   await getTile(phone, 'Receipt').click();

@@ -1,5 +1,5 @@
 import { SAMPLE_CONTACTS } from '../../dev/sample-records';
-import { getSyncSwitch } from '../support';
+import { enableMessageSync, getSyncSwitch } from '../support';
 import { enterManually, getInput } from '../support/capture';
 import {
   closeOverlay,
@@ -52,6 +52,35 @@ async function saveManualReceipt({ phone }: TourContext, merchant: string): Prom
   await phone.press('Save');
   await phone.getText('Receipt saved').waitFor();
   await waitForToastToHide(phone);
+}
+
+/** The states that pass by themselves, and those that follow an edit in the spreadsheet. */
+export async function tourSyncNotices(context: TourContext): Promise<void> {
+  const { phone, google, visitState } = context;
+  const { page } = phone;
+  await setUpWithSamples(context);
+  await enableMessageSync(phone, 'Bank alerts only');
+
+  const totalCell = { tab: 'Receipts', rowIndex: 1, columnIndex: 3 };
+  await google.editSpreadsheet({ kind: 'set_cell', ...totalCell, value: 'ask Sam' });
+  await google.editSpreadsheet({ kind: 'delete_row', tab: 'Receipts', rowIndex: 6 });
+  await page.clock.setSystemTime('2027-01-14T09:00:00Z');
+  await phone.control('reopenApp');
+  await visitState('unreadable-row', '1 row could not be read');
+  await phone.press('Dismiss');
+  await visitState('background-stopped', /Battery saving/);
+  await phone.openTab('History');
+  await phone.press(/^Northside Fuel.*Row missing/);
+  await visitState('row-missing', 'Add it again');
+  await phone.press('Back');
+
+  await page.route('**/sheets/append', (route) => route.abort());
+  await saveManualReceipt(context, 'Night Market');
+  await visitState('server-unreachable', 'Can’t reach Sliprow right now');
+  await google.addFault({ kind: 'quota', operation: 'write', count: 100 });
+  await page.unroute('**/sheets/append');
+  await phone.restart();
+  await visitState('quota', 'Syncing is taking a short break');
 }
 
 export async function tourSyncFailures(context: TourContext): Promise<void> {
