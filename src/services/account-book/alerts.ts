@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { RecordReader, RecordWriter } from '@/data/database';
 import {
   type AlertMessage,
@@ -12,6 +14,31 @@ import { chooseCategory } from './bookkeeping';
 import { type BookEditor, editBook } from './editor';
 import { findNearbyEntries } from './match-index';
 
+function hasOtherEnd(reader: RecordReader, entry: BookEntry): boolean {
+  return (
+    entry.type === 'transfer' &&
+    findNearbyEntries(reader, entry, 'alert').some(
+      (other) => other.type === 'transfer' && isOwnTransfer(entry, other),
+    )
+  );
+}
+
+/** A transfer has two ends, so a further purchase of the same amount stays spending. */
+function findOtherEnd(
+  reader: RecordReader,
+  entry: BookEntry,
+  nearbyAlerts: BookEntry[],
+): BookEntry | undefined {
+  const candidates = nearbyAlerts.filter(
+    (other) => isOwnTransfer(other, entry) && !hasOtherEnd(reader, other),
+  );
+  const [otherEnd] = sortBy(candidates, [
+    ({ type }) => (type === 'transfer' ? 0 : 1),
+    ({ alert }) => Math.abs((alert?.receivedAt ?? 0) - (entry.alert?.receivedAt ?? 0)),
+  ]);
+  return otherEnd;
+}
+
 function addAlertEntry(editor: BookEditor, entry: BookEntry): void {
   const nearbyAlerts = findNearbyEntries(editor.writer, entry, 'alert');
   if (nearbyAlerts.some(({ repeatIds }) => repeatIds.includes(entry.id))) return;
@@ -21,11 +48,9 @@ function addAlertEntry(editor: BookEditor, entry: BookEntry): void {
     editor.update(original.id, { repeatIds: [...original.repeatIds, entry.id] });
     return;
   }
-  const otherEnds = nearbyAlerts.filter((other) => isOwnTransfer(other, entry));
-  for (const { id, type } of otherEnds) {
-    if (type !== 'excluded') editor.update(id, { type: 'transfer' });
-  }
-  editor.put(otherEnds.length > 0 ? { ...entry, type: 'transfer' } : entry);
+  const otherEnd = findOtherEnd(editor.writer, entry, nearbyAlerts);
+  if (otherEnd && otherEnd.type !== 'excluded') editor.update(otherEnd.id, { type: 'transfer' });
+  editor.put(otherEnd ? { ...entry, type: 'transfer' } : entry);
 }
 
 /** The entry that `message` would become. Null unless it reports a transaction in a known currency. */

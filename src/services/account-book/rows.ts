@@ -8,6 +8,11 @@ import { enqueueAppend, enqueueClear, enqueueNewRow, enqueueUpdate } from '../ou
 
 export type TransactionRow = RowValues['Transactions'];
 
+export interface SheetRow {
+  id: string;
+  values: TransactionRow;
+}
+
 /** Null when no transaction has that id. */
 export function getRow(entries: EntryLookup, id: string): TransactionRow | null {
   const transaction = getTransaction(entries, id);

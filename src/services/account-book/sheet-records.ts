@@ -12,16 +12,12 @@ import { getAbsoluteAmount, normalizeAmount } from '@/domain/money';
 import { type BookEntry, getJobId, type ReceiptCapture } from '@/domain/records';
 
 import { enqueueClear } from '../outbox/enqueue';
+import { takeAbsorbedEdits } from './absorbed-edits';
 import { changeTransaction, chooseCategory, getBookkeeping, rememberCategory } from './bookkeeping';
 import { type BookEditor, createBookEditor, editBook } from './editor';
 import { confirmPair, rejectPair } from './links';
 import { putReceiptEntry } from './receipts';
-import type { TransactionRow } from './rows';
-
-interface SheetRow {
-  id: string;
-  values: TransactionRow;
-}
+import type { SheetRow, TransactionRow } from './rows';
 
 export interface SheetRecords {
   /** Every readable row of the Transactions tab. */
@@ -72,6 +68,7 @@ function adoptLink(
   editor: BookEditor,
   { id, values }: SheetRow,
   alertId: string | undefined,
+  listedIds: Set<string>,
 ): void {
   const entries = editor.writer.getCollection('bookEntries');
   const receipt = entries.get(id);
@@ -81,17 +78,19 @@ function adoptLink(
     importEntry(editor, alertId, 'alert', values);
     confirmPair(editor, id, alertId);
     editor.update(alertId, { hasRow: false });
-  } else if (partnerId) {
+  } else if (partnerId && listedIds.has(partnerId)) {
+    // A split gives the alert a row. Without one, the other phone wrote before it knew of the match.
     rejectPair(editor, id, partnerId);
   }
 }
 
-function adoptRow(editor: BookEditor, row: SheetRow): void {
+/** `listedIds` are the ids that any row of the tab has, or lists as a source. */
+function adoptRow(editor: BookEditor, row: SheetRow, listedIds: Set<string>): void {
   const { id, values } = row;
   const origin = editor.writer.get('bookEntries', id)?.origin ?? getOrigin(editor.writer, row);
   importEntry(editor, id, origin, values);
   const messageIds = values.sourceIds.filter((sourceId) => origin === 'alert' || sourceId !== id);
-  if (origin === 'receipt') adoptLink(editor, row, messageIds[0]);
+  if (origin === 'receipt') adoptLink(editor, row, messageIds[0], listedIds);
 
   const transaction = getTransaction(editor.writer.getCollection('bookEntries'), id);
   if (!transaction) return;
@@ -129,7 +128,7 @@ function isRowCurrent(reader: RecordReader, { id, values }: SheetRow): boolean {
 
 /**
  * Takes over what a read of the spreadsheet found. It queues a write only when the read changed a
- * receipt, or brought the counterpart of a receipt or an alert that was created on this phone.
+ * receipt, or brought the counterpart of a receipt or an alert that was created or edited here.
  */
 export function applySheetRecords(
   writer: RecordWriter,
@@ -141,9 +140,11 @@ export function applySheetRecords(
       values.sourceIds.filter((sourceId) => sourceId !== id),
     ),
   );
+  const listedIds = new Set([...absorbedIds, ...transactionRows.map(({ id }) => id)]);
+  const absorbedEdits = takeAbsorbedEdits(writer, transactionRows);
   const importer = createBookEditor(writer);
   for (const row of transactionRows.filter((candidate) => isRowCurrent(writer, candidate))) {
-    if (!absorbedIds.has(row.id)) adoptRow(importer, fillCategory(row));
+    if (!absorbedIds.has(row.id)) adoptRow(importer, fillCategory(row), listedIds);
     // Two phones wrote at once: this phone's alert also has a place in its receipt's row.
     else if (knownEntries.get(row.id)?.isImported === false)
       enqueueClear(writer, 'Transactions', row.id);
@@ -158,6 +159,9 @@ export function applySheetRecords(
     for (const id of importer.affectedIds) editor.affectedIds.add(id);
     for (const receipt of receipts) {
       if (knownEntries.has(receipt.id)) putReceiptEntry(editor, receipt);
+    }
+    for (const { transactionId, changes } of absorbedEdits) {
+      changeTransaction(editor, transactionId, changes);
     }
   });
 }

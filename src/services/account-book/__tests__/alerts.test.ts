@@ -97,6 +97,22 @@ describe('types', () => {
     expect(getSpending(account)).toBe(0);
   });
 
+  it.each(['2027-01-04T12:00', '2027-01-08T12:00'])(
+    'counts a purchase on %s that has the amount of a card bill payment',
+    async (purchaseTime) => {
+      const { account } = await createTestApp();
+      const alerts = [
+        [purchaseTime, '$500.00 spent at KITE with card ending 9020'],
+        ['2027-01-06T09:00', '$500.00 debited from account 7001'],
+        ['2027-01-06T15:00', 'We received $500.00 towards your card 4410'],
+      ].sort();
+      for (const [time, body] of alerts) await receiveAlert(account, body, time);
+
+      const expenses = listTransactions(account).filter(({ type }) => type === 'expense');
+      expect(expenses).toMatchObject([{ merchant: 'KITE' }]);
+    },
+  );
+
   it('books nothing for a one-time code', async () => {
     const { account } = await createTestApp();
     await receiveAlert(account, '•••••• is your code for a payment of $54.00 at KITE');

@@ -6,11 +6,13 @@ import {
   syncTransactionRows,
 } from '@/testing/account-book-fixtures';
 import { saveReceipt } from '@/testing/capture-fixtures';
+import { refuse } from '@/testing/fake-server';
 import { createTestApp, type TestApp } from '@/testing/test-app';
 
 import { editTransaction, getBookkeeping, rejectMatch } from '..';
 import { flushOutbox } from '../../outbox';
 import { refreshFromSpreadsheet } from '../../refresh';
+import { copyRecordsToSpreadsheet } from '../../spreadsheet';
 
 async function syncPhone({ account }: TestApp) {
   await flushOutbox(account);
@@ -94,6 +96,29 @@ describe('two phones', () => {
       expect(await syncTransactionRows(receiptPhone)).toHaveLength(1);
     },
   );
+
+  it('keep a match whose row is overwritten by the phone that has not read it', async () => {
+    const { receiptPhone, alertPhone } = await createUnmatchedPhones();
+    const { server } = receiptPhone;
+    server.interceptor = ({ body }, handle) =>
+      body?.target === 'Transactions' ? refuse('google_unavailable') : handle();
+    await flushOutbox(receiptPhone.account);
+    server.interceptor = null;
+    await syncPhone(alertPhone);
+    await copyRecordsToSpreadsheet(receiptPhone.account, ['Transactions']);
+    for (const phone of [receiptPhone, alertPhone]) await syncPhone(phone);
+
+    expect(getSpending(alertPhone.account)).toBe(18.4);
+  });
+
+  it('move an unsent edit of an alert to the match that the other phone made', async () => {
+    const { receiptPhone, alertPhone, alertId } = await createUnmatchedPhones();
+    for (const phone of [alertPhone, receiptPhone]) await syncPhone(phone);
+    await editTransaction(alertPhone.account, alertId, { note: 'Lunch' });
+    await syncPhone(alertPhone);
+
+    expect(await syncTransactionRows(alertPhone)).toMatchObject([{ note: 'Lunch' }]);
+  });
 
   it('follow a split made on the other', async () => {
     const { receiptPhone, alertPhone, alertId } = await createUnmatchedPhones();
