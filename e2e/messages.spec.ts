@@ -19,7 +19,13 @@ test('Acceptance check 6: SMS sync', async ({ phone, google, page }) => {
   const rows = await google.getRecords('Messages');
   await phone.control('runBackgroundTask');
 
-  expect(rows).toMatchObject([{ Sender: '+14155550188', Body: 'Running ten minutes late' }]);
+  expect(rows).toMatchObject([
+    {
+      Sender: '+14155550188',
+      ReceivedAt: expect.stringContaining('10:05'),
+      Body: 'Running ten minutes late',
+    },
+  ]);
   expect(await google.getRecords('Messages')).toEqual(rows);
   await expect(page.getByLabel('Messages logged: 1')).toBeVisible();
 });

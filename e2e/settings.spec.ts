@@ -1,6 +1,8 @@
-import { expect, test } from './support';
+import { enableContactsSync, enableMessageSync, expect, test } from './support';
 import { enterManually, getInput } from './support/capture';
 import { setUpWithRecords, submitSpreadsheetLink } from './support/existing-records';
+
+const APP_TABS = ['Receipts', 'BusinessCards', 'Messages', 'Contacts', 'Transactions'];
 
 async function confirmDeleteAll(phone, { clearRows }) {
   await phone.openTab('Settings');
@@ -19,6 +21,13 @@ async function saveManualReceipt(phone, merchant) {
   await getInput(phone, 'Total').fill('12.50');
   await phone.press('Save');
   await expect(phone.getButton(new RegExp(`^${merchant}`))).toBeVisible();
+}
+
+async function saveManualCard(phone) {
+  await phone.openTab('Capture');
+  await enterManually(phone, 'Business card');
+  await getInput(phone, 'Name').fill('Maya Okafor');
+  await phone.press('Save');
 }
 
 async function setUpWithReceipt(phone) {
@@ -42,13 +51,23 @@ function countStoredRecords(phone) {
 }
 
 test('Acceptance check 11: Delete all', async ({ phone, google }) => {
+  const countRows = () =>
+    Promise.all(APP_TABS.map(async (tab) => (await google.getRecords(tab)).length));
   await setUpWithReceipt(phone);
-  expect(await google.getRecords('Receipts')).toHaveLength(1);
+  await saveManualCard(phone);
+  await phone.control('saveContact', { id: '31', name: 'Ana Silva', phones: [], emails: [] });
+  await enableContactsSync(phone);
+  await enableMessageSync(phone, 'All messages');
+  await phone.control('deliverMessage', { sender: 'PIZZA', body: 'Your order is on its way' });
+  await phone.control('reopenApp');
+  await expect.poll(countRows).toEqual([1, 1, 1, 1, 1]);
 
   await confirmDeleteAll(phone, { clearRows: true });
 
   await expect(phone.getText('Your data has been deleted')).toBeVisible();
-  expect(await google.getRecords('Receipts')).toEqual([]);
+  await expect(phone.getButton('Continue with Google')).toBeVisible();
+  expect(await countRows()).toEqual([0, 0, 0, 0, 0]);
+  await expect.poll(() => countStoredRecords(phone)).toBe(0);
   await phone.signIn();
   await phone.press('Create spreadsheet');
   await phone.press('Skip');

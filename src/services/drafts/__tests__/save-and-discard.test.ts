@@ -19,6 +19,21 @@ describe('saveDraft', () => {
     expect(server.listRequests('POST /media')).toHaveLength(1);
   });
 
+  it('uploads a photo cropped and saved offline after the system emptied the cache', async () => {
+    const { account, server, addDraft, setOnline } = await createDraftApp();
+    setOnline(false);
+    await addDraft([createPhoto()], 'draft', 'awaitingCrop');
+    const region = { left: 0, top: 0, right: 1, bottom: 0.5 };
+    await confirmCrop(account, 'draft', { rotation: 0, region });
+    await saveDraft(account, 'draft', CONTENT);
+
+    account.device.files.save = () => Promise.reject(new Error('The cache file does not exist'));
+    setOnline(true);
+    await flushOutbox(account);
+
+    expect(server.spreadsheet.tabs.Receipts).toMatchObject([{ mediaKeys: ['media-1'] }]);
+  });
+
   it('saves once when called twice', async () => {
     const { account, addDraft } = await createDraftApp();
     await addDraft();

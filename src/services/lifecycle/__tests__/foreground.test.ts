@@ -1,4 +1,4 @@
-import { getAccountState } from '@/data/database';
+import { getAccountState, getSyncSettings, updateSyncSettings } from '@/data/database';
 import { selectAppStage } from '@/data/selectors';
 import { deleteCapture } from '@/services/captures';
 import { flushOutbox } from '@/services/outbox';
@@ -128,6 +128,17 @@ describe('a live update', () => {
     await jest.advanceTimersByTimeAsync(1500);
 
     expect(app.account.database.list('captures')).toMatchObject([{ id: 'c1' }]);
+  });
+
+  test('marks the read of the Contacts tab as stale', async () => {
+    const { app, sockets } = await openApp(await createTestApp());
+    const { database } = app.account;
+    await database.write((writer) => updateSyncSettings(writer, { lastContactRowsReadAt: 1 }));
+
+    sockets[0].receive({ type: 'rows_changed', target: 'Contacts' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSyncSettings(database).lastContactRowsReadAt).toBeNull();
   });
 
   test('switches to the spreadsheet that another phone linked', async () => {
