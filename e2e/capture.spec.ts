@@ -52,7 +52,7 @@ test('Acceptance check 4: Failed extraction', async ({ phone, google }) => {
   await pickSamples(phone, 'Business card', ['card-architect.jpg']);
   await phone.press('Use photo');
   await expect(phone.getText('This couldn’t be read')).toBeVisible();
-  for (const label of ['Name', 'Company', 'Title', 'Website', 'Address']) {
+  for (const label of ['Name', 'Company', 'Job title', 'Website', 'Address']) {
     await expect(getInput(phone, label)).toHaveValue('');
   }
   await getInput(phone, 'Name').fill('Maya Okafor');
