@@ -5,7 +5,7 @@ import { reopenApp } from './stand-ins/app-state';
 import { runBackgroundTask } from './stand-ins/background-task';
 import { addIncomingFiles } from './stand-ins/sharing';
 
-export interface DeliveredMessage {
+interface DeliveredMessage {
   sender: string;
   body: string;
   /** Epoch milliseconds; defaults to the current time. */

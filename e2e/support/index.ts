@@ -8,7 +8,7 @@ import { Phone, PHONE_CONTEXT_OPTIONS } from './phone';
 export { expect } from '@playwright/test';
 export { callFakeGoogle, GoogleLogin } from './fake-google';
 export { getSamplePath, Phone } from './phone';
-export { API_URL, APP_URL, FAKE_GOOGLE_URL } from './stack';
+export { API_URL } from './stack';
 export { enableContactsSync, enableMessageSync, getSyncSwitch } from './sync';
 
 interface Fixtures {

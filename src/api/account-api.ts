@@ -32,7 +32,7 @@ export interface AccountApi {
   getExport(exportId: string): Promise<Schemas['ExportInfo']>;
 }
 
-export type ExtractResponse = Schemas['ReceiptExtraction'] | Schemas['CardExtraction'];
+type ExtractResponse = Schemas['ReceiptExtraction'] | Schemas['CardExtraction'];
 
 export interface AccountApiOptions {
   token: string;

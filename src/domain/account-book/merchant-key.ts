@@ -7,7 +7,7 @@ const GENERIC_WORDS = new Set(
 const MIN_SHARED_WORD_LENGTH = 4;
 
 /** Lower-case words without accents. Branch numbers are dropped. */
-export function splitWords(text: string): string[] {
+function splitWords(text: string): string[] {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')

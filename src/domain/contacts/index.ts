@@ -1,2 +1,2 @@
 export { getContactFingerprint, normalizeContact, type ContactDetails } from './details';
-export { matchContacts, type HashedContact, type KnownContact } from './match';
+export { matchContacts, type HashedContact } from './match';

@@ -8,7 +8,7 @@ export interface HashedContact extends ContactDetails {
 }
 
 /** A row of the spreadsheet. `phoneContactId` is null for a row that this phone has not adopted. */
-export interface KnownContact extends ContactDetails {
+interface KnownContact extends ContactDetails {
   phoneContactId: string | null;
   hash: string;
   updatedAt: string;

@@ -19,7 +19,7 @@ import {
 
 export type FieldName = keyof ReceiptFields | keyof CardFields;
 
-export const CONFIDENCE_THRESHOLD = 0.6;
+const CONFIDENCE_THRESHOLD = 0.6;
 
 /** Every receipt has these. Any other field that is empty was most likely never printed. */
 const EXPECTED_FIELDS: readonly string[] = ['merchant', 'date', 'total', 'currency'];

@@ -18,11 +18,11 @@ import {
   toReceiptFormValues,
 } from '@/domain/validation';
 
-export function getReceiptFields({ extraction }: Draft): ReceiptFields | null {
+function getReceiptFields({ extraction }: Draft): ReceiptFields | null {
   return extraction?.kind === 'receipt' ? extraction.fields : null;
 }
 
-export function getCardFields({ extraction }: Draft): CardFields | null {
+function getCardFields({ extraction }: Draft): CardFields | null {
   return extraction?.kind === 'card' ? extraction.fields : null;
 }
 

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 const receiptItemSchema = v.object({ name: v.string(), qty: v.number(), amount: v.string() });
 
 /** Amounts are decimal strings, `date` is an ISO date and `currency` is an ISO 4217 code. */
-export const receiptDataSchema = v.object({
+const receiptDataSchema = v.object({
   merchant: v.string(),
   date: v.string(),
   total: v.string(),
@@ -55,13 +55,11 @@ export const captureSchema = v.variant('kind', [
   v.object({ ...commonEntries, kind: v.literal('card'), data: cardDataSchema }),
 ]);
 
-export type ReceiptItem = v.InferOutput<typeof receiptItemSchema>;
 export type ReceiptData = v.InferOutput<typeof receiptDataSchema>;
 export type CardData = v.InferOutput<typeof cardDataSchema>;
 export type CaptureImage = v.InferOutput<typeof captureImageSchema>;
 export type Capture = v.InferOutput<typeof captureSchema>;
 export type CaptureKind = Capture['kind'];
 export type ReceiptCapture = Extract<Capture, { kind: 'receipt' }>;
-export type CardCapture = Extract<Capture, { kind: 'card' }>;
 export type CaptureContent =
   { kind: 'receipt'; data: ReceiptData } | { kind: 'card'; data: CardData };

@@ -4,7 +4,7 @@ import type { Capture, CaptureKind } from '@/domain/records';
 import { createTextMatcher, foldText } from './search-text';
 
 /** `waiting` is queued or syncing. `failed` includes a capture whose row is missing. */
-export type StatusFilter = 'waiting' | 'synced' | 'failed';
+type StatusFilter = 'waiting' | 'synced' | 'failed';
 
 /** Null means any. */
 export interface CaptureFilter {

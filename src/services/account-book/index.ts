@@ -4,4 +4,4 @@ export { getBookkeeping, type TransactionChanges } from './bookkeeping';
 export { applyReceipt, removeReceipt } from './receipts';
 export { enqueueAllTransactions, enqueueTransaction } from './rows';
 export * from './selectors';
-export { applySheetRecords, type SheetRecords } from './sheet-records';
+export { applySheetRecords } from './sheet-records';

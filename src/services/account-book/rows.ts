@@ -14,7 +14,7 @@ export interface SheetRow {
 }
 
 /** Null when no transaction has that id. */
-export function getRow(entries: EntryLookup, id: string): TransactionRow | null {
+function getRow(entries: EntryLookup, id: string): TransactionRow | null {
   const transaction = getTransaction(entries, id);
   if (!transaction) return null;
   const { date, merchant, amount, currency, category, account, note } = transaction;

@@ -19,7 +19,7 @@ import { confirmPair, rejectPair } from './links';
 import { putReceiptEntry } from './receipts';
 import type { SheetRow, TransactionRow } from './rows';
 
-export interface SheetRecords {
+interface SheetRecords {
   /** Every readable row of the Transactions tab. */
   transactionRows: readonly SheetRow[];
   /** The receipts that this read added or changed. */

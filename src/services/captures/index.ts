@@ -1,4 +1,4 @@
 export { getCaptureTarget } from './capture-row';
 export { deleteCapture, purgeDeletedCaptures, UNDO_WINDOW_MS, undoCaptureDeletion } from './delete';
 export { loadCaptureImage } from './download-image';
-export { recoverCaptures, retryCapture, saveCapture, type CaptureInput } from './save';
+export { recoverCaptures, retryCapture, saveCapture } from './save';

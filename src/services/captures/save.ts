@@ -14,7 +14,7 @@ import type { AccountContext } from '../context';
 import { restartJob } from '../outbox/retry';
 import { getCaptureTarget, queueCapture, queueCaptureEdit, queueNewCapture } from './capture-row';
 
-export type CaptureInput = CaptureContent & {
+type CaptureInput = CaptureContent & {
   id: string;
   /** Ignored for an edit: a saved capture keeps its images. */
   images: CaptureImage[];

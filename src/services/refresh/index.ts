@@ -1,3 +1,2 @@
-export { readAllRows } from './read-rows';
 export * from './refresh';
 export * from './sync-now';
