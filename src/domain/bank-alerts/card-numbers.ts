@@ -5,7 +5,7 @@ const VISIBLE_DIGIT_COUNT = 4;
 const PRINTED_CARD_PATTERN =
   /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}|3\d{3}[ -]\d{6}[ -]\d{4,5})(?!\d)([ -]\d{4})?/g;
 
-const SEPARATOR = '[ .\\n\\u2011-]{1,3}';
+const SEPARATOR = '[ ./\\n\\u2011-]{1,3}';
 const POSSIBLE_CARD_LAYOUTS = [
   `[2-689]\\d{3}${SEPARATOR}\\d{4}${SEPARATOR}\\d{4}${SEPARATOR}\\d{3,4}`,
   `3\\d{3}${SEPARATOR}\\d{6}${SEPARATOR}\\d{4,5}`,
