@@ -85,13 +85,16 @@ class Line:
         return self.middle - self.height / 2
 
 
-def build_lines(boxes: Iterable[TextBox]) -> list[Line]:
-    """Return the lines of every page, by page index and then from top to bottom."""
+def build_lines(boxes: Iterable[TextBox], drift: float = 0.0) -> list[Line]:
+    """Return the lines of every page, by page index and then from top to bottom.
+
+    `drift` is how many text heights lower than its slope predicts a line ends, across the page.
+    """
     by_page = sorted((box for box in boxes if box.text.strip()), key=lambda box: box.page_index)
     return [
         line
         for _, page_boxes in groupby(by_page, key=lambda box: box.page_index)
-        for line in _group_cells(deskew_boxes(list(page_boxes)))
+        for line in _group_cells(deskew_boxes(list(page_boxes)), drift)
     ]
 
 
@@ -139,11 +142,11 @@ def _rotate_box(box: TextBox, angle: float) -> Cell:
     )
 
 
-def _group_cells(cells: Sequence[Cell]) -> list[Line]:
+def _group_cells(cells: Sequence[Cell], drift: float) -> list[Line]:
     """Join cells along the best aligned links first, never stacking two cells in one line."""
     groups = {index: [index] for index in range(len(cells))}
     group_ids = list(range(len(cells)))
-    for first, second in _find_links(cells):
+    for first, second in _find_links(cells, drift):
         kept_id, merged_id = group_ids[first], group_ids[second]
         if kept_id == merged_id or any(
             _are_stacked(cells[kept], cells[merged])
@@ -161,12 +164,13 @@ def _group_cells(cells: Sequence[Cell]) -> list[Line]:
     return sorted(lines, key=lambda line: (line.middle, line.left))
 
 
-def _find_links(cells: Sequence[Cell]) -> list[tuple[int, int]]:
+def _find_links(cells: Sequence[Cell], drift: float) -> list[tuple[int, int]]:
     """Return the index pairs of cells that may share a line, the best aligned first."""
     centers = np.array([cell.center for cell in cells])
     middles = np.array([cell.middle for cell in cells])
     heights = np.array([cell.height for cell in cells])
-    slopes = _estimate_local_slopes(cells)
+    page_width = max(cell.right for cell in cells) - min(cell.left for cell in cells)
+    slopes = _estimate_local_slopes(cells) + drift * np.median(heights) / max(page_width, 1.0)
     runs = centers[None, :] - centers[:, None]
     expected_rises = runs * (slopes[None, :] + slopes[:, None]) / 2
     pair_heights = (heights[None, :] + heights[:, None]) / 2

@@ -110,3 +110,22 @@ def test_the_bounding_box_is_the_dates_own_cell():
     assert read_date(text).bounding_box == merge_bounding_boxes(
         print_boxes(f"{text} / Total|5.00")[1:2]
     )
+
+
+@pytest.mark.parametrize(
+    "printed",
+    [
+        "03114/2026 14:15",
+        "03/14126 14:15",
+        "03/14 2026 14:15",
+        "0314/26 14:15",
+        "447103/14/26 14:15",
+        "14,03,2026 14:15",
+        "DATE 031426",
+        "Sat Mar 14 14:15:22 EDT 2026",
+        "SATMARCH14,2026",
+        "Nar 14, 2026",
+    ],
+)
+def test_reads_a_date_with_misread_or_missing_separators_and_letters(printed):
+    assert parse_text(f"Total|10.80 / {printed}", "US").date.value == "2026-03-14"

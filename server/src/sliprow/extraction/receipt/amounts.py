@@ -35,6 +35,8 @@ _MINUS_AFTER = re.compile(r"-(?![\w-]{2})")
 _PARENTHESIS_BEFORE = re.compile(r"\([^\w ]?$")
 _SIGN_BEFORE = re.compile(r"(?:[$€£¥₡-₿฿]|\b(?:Rs|Rp|RM|RP|RS)\.?) ?$")
 _LETTER_BEFORE = re.compile(rf"[^\W\d{CJK_RANGE}]$")
+# The end of "Mar14'26" or "March 14,2026"
+_DAY_AND_YEAR = re.compile(r"\d\d?(?:'\d\d|,20\d\d)")
 _FUEL_PRICE = re.compile(r"\d\.\d{3}")
 
 
@@ -107,7 +109,7 @@ def _read_amount(match: re.Match[str], cell: Cell, decimal_count: int) -> Amount
     if not number or _NOT_MONEY_AFTER.match(after) or _NOT_MONEY_BEFORE.search(before):
         return None
     has_sign = bool(_SIGN_BEFORE.search(before))
-    if not has_sign and _is_code(text, before):
+    if (not has_sign and _is_code(text, before)) or _DAY_AND_YEAR.fullmatch(text):
         return None
     value, fraction_length = number
     is_line_end = len(after.strip()) <= 3 and not any(map(str.isdigit, after))

@@ -96,6 +96,23 @@ def find_net_payments(entries: Sequence[Entry]) -> set[Decimal]:
     return {value for value in net_payments if value > 0}
 
 
+def is_tax_contained(tax: Decimal, gross: Decimal) -> bool:
+    """Return whether `tax` is the part of `gross` at a rate that is a multiple of 0.5%."""
+    rate = Decimal(round(200 * tax / (gross - tax))) / 200
+    half_unit = Decimal("0.5") if tax % 1 == gross % 1 == 0 else Decimal("0.005")
+    return abs(gross * rate / (1 + rate) - tax) <= half_unit
+
+
+def find_remainders(summary: Sequence[Entry]) -> set[Decimal]:
+    """Return the amounts that are still due after a partial payment of a total above them."""
+    return {
+        due.value
+        for total, payment, due in zip(summary, summary[1:], summary[2:], strict=False)
+        if (total.role, payment.role, due.role) == (Role.TOTAL, Role.PAYMENT, Role.TOTAL)
+        and 0 < due.value == total.value - payment.value < total.value
+    }
+
+
 def find_tax_splits(rows: Sequence[Row]) -> list[TaxSplit]:
     splits = []
     for row in rows:

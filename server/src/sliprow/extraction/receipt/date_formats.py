@@ -10,7 +10,7 @@ from babel import Locale
 
 from sliprow.extraction.receipt.locale_facts import DateOrder
 from sliprow.extraction.receipt.text import build_key
-from sliprow.extraction.receipt.vocabulary import LANGUAGES
+from sliprow.extraction.receipt.vocabulary import BASE_LANGUAGE, LANGUAGES
 
 EARLIEST_YEAR = 1990
 COMMON_MONTH_LANGUAGES = ("en", "es", "de", "fr", "pt", "it", "id")
@@ -32,7 +32,7 @@ class PrintedDate:
 
 _YEAR = r"(?P<y>(?:19|20)\d\d(?!:)|\d\d(?![\d:])|\d\d(?=\d\d:\d\d))"
 # Digits stand for misread letters in "0ct", "N0V" and "Ju1".
-_MONTH_NAME = r"(?P<name>[^\W\d_]{3,12}|0[^\W\d_]{2,8}|[^\W\d_]0[^\W\d_]{1,7}|Ju1)"
+_MONTH_NAME = r"(?P<name>[^\W\d_]{3,18}|0[^\W\d_]{2,8}|[^\W\d_]0[^\W\d_]{1,7}|Ju1)"
 # "4.9.26", "2026-09-04"; the last field may run into a time: "04.09.202614:02".
 _NUMERIC = re.compile(
     r"(?<![\d])(?P<a>\d{1,4})(?P<s> ?[./-] ?)(?P<b>\d\d?)(?P<t> ?[./,-] ?)"
@@ -51,7 +51,8 @@ _NAMED = (
     ),
     re.compile(
         rf"(?<![^\W\d]){_MONTH_NAME}[ ./-]{{0,2}}(?P<d>\d\d?)(?i:st|nd|rd|th)?"
-        rf"(?![.,]\d\d(?:$| ?[A-Z]$))(?:[ .,/'’`-]{{1,3}}|(?=20\d\d))(?:\d\d:\d\d:\d\d )?{_YEAR}"
+        rf"(?![.,]\d\d(?:$| ?[A-Z]$))(?:[ .,/'’`-]{{1,3}}|(?=20\d\d))"
+        rf"(?:\d\d:\d\d:\d\d (?:[A-Z]{{3,4}} )?)?{_YEAR}"
     ),
     re.compile(
         rf"(?P<y>20\d\d)[ ./-]{{1,2}}(?i:m\. )?{_MONTH_NAME}[ ./-]{{1,2}}(?P<d>\d\d?)(?![\d:])"
@@ -64,10 +65,17 @@ _UNSEPARATED = re.compile(
     | (?<![\w/-]) (20\d\d) [ ]? (\d\d) [ ]? (\d\d) (?![\w-])    # "20180327"
     | (?<![\w/-]) (\d\d) [ ] (\d\d) [ ] (\d\d) (?=[ ]\d\d:\d\d) # "27 03 18 14:02"
     | ([0-3]?\d) / ([0-3]?\d) / (20\d\d)                        # joined to a number before it
+    | ([0-3]\d) / ([0-3]\d) / ([0-3]\d) (?![\d/])               # the same with a short year
+    | (?<![\d/]) (\d\d?) / (\d\d) [17 ] ((?:20)?\d\d) (?![\d:/.,]) # "03/14126", "03/14 2026"
+    | (?<![\d/]) (\d\d) [17]? (\d\d) / ((?:20)?\d\d) (?![\d/])     # "03114/26", "0314/26"
+    | (?<![\d.,]) (\d\d) [.,:] (\d\d) [.,] (20\d\d|\d\d(?=[ ]\d\d:)) (?!\d) # "14,03,2026"
+    | (?i:date) [ :]* (\d\d) (\d\d) (\d\d) (?!\d)               # "DATE 031426"
     """,
     re.VERBOSE,
 )
 _MISREAD_DIGIT = re.compile(r"(?<=[\d/.-])[OoIl](?=[\d/])|(?<![A-Za-z])[Oo](?=\d[/.-])")
+_WEEKDAY = re.compile(r"^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?")
+_MISREAD_M = re.compile(r"^[hn](?=a[ry])")
 _DIGIT_LOOKALIKES = str.maketrans("OoIl", "0011")
 
 
@@ -149,7 +157,13 @@ def _find_month(name: str, language_codes: Iterable[str]) -> int | None:
     key = build_key(name)
     other_codes = LANGUAGES if len(key) > 3 else COMMON_MONTH_LANGUAGES
     months = (_index_months(code).get(key) for code in (*language_codes, *other_codes))
-    return next((month for month in months if month), None)
+    return next((month for month in months if month), None) or _find_damaged_month(key)
+
+
+def _find_damaged_month(key: str) -> int | None:
+    """Read an English month that is joined to its weekday or has a misread M: "SATMARCH", "Nar"."""
+    repaired = _MISREAD_M.sub("m", _WEEKDAY.sub("", key))
+    return _index_months(BASE_LANGUAGE).get(repaired)
 
 
 @cache

@@ -48,7 +48,7 @@ def _get_usual_order(printed: PrintedDate, text: str, country: str) -> DateOrder
         return DateOrder.MONTH_FIRST
     order = get_date_order(country)
     is_dotted_month_first = order is DateOrder.MONTH_FIRST and printed.separator == "."
-    return DateOrder.DAY_FIRST if is_dotted_month_first else order
+    return DateOrder.DAY_FIRST if is_dotted_month_first and not has_twelve_hour_time else order
 
 
 def _is_order_known(printed: PrintedDate, text: str, country: CountryGuess) -> bool:

@@ -20,6 +20,8 @@ _MISREAD_AMOUNT = re.compile(
     r"(?:(?<![A-Za-z])|(?<=RM))(?=[\w.,]{0,6}\d)"
     r"[\dOoDIlB][\dOoDIlBS]{0,3}[.,][\dOoDCQUIlBS]{2}(?![a-z\d])"
 )
+# "S12.00"
+_MISREAD_DOLLAR = re.compile(r"^S(?=\d+\.\d\d$)")
 # "75,-" and "450/-" for whole amounts
 _DASH_DECIMALS = re.compile(r"(?<=\d)[.,:] ?-{1,2}(?!\d)|(?<=\d)/[-=]")
 # "24. 75"
@@ -100,6 +102,6 @@ def _repair_digits(text: str) -> str:
     text = text.translate(_TYPOGRAPHIC_VARIANTS)
     if not any(map(str.isdigit, text)):
         return text
-    text = _DASH_DECIMALS.sub(".00", text)
+    text = _MISREAD_DOLLAR.sub("$", _DASH_DECIMALS.sub(".00", text))
     text = _MISREAD_AMOUNT.sub(lambda match: match[0].translate(_DIGIT_LOOKALIKES), text)
     return _SPACED_DECIMALS.sub(r"\1\2\3", text)

@@ -7,7 +7,8 @@ from decimal import Decimal
 from babel.numbers import get_currency_precision
 
 from sliprow.extraction.fields import ReceiptFields
-from sliprow.extraction.layout import build_lines
+from sliprow.extraction.layout import Line
+from sliprow.extraction.receipt.alignment import read_best_layout
 from sliprow.extraction.receipt.country import infer_country
 from sliprow.extraction.receipt.currency import choose_currency
 from sliprow.extraction.receipt.currency_signs import find_currency_signs
@@ -36,7 +37,12 @@ def parse_receipt(boxes: Sequence[TextBox], region: str | None, today: date) -> 
     `region` is the phone's ISO 3166 country code; what is printed outranks it. Dates more than a
     day after `today` are not the purchase's.
     """
-    lines = remove_page_overlaps(build_lines(boxes))
+    return read_best_layout(
+        boxes, lambda lines: _read_fields(remove_page_overlaps(lines), region, today)
+    )
+
+
+def _read_fields(lines: Sequence[Line], region: str | None, today: date) -> ReceiptFields:
     if not lines:
         return ReceiptFields()
 

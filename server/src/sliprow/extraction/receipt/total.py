@@ -35,7 +35,7 @@ def choose_total(sections: Sections, item_sum: Decimal) -> Total | None:
         return None
     best = _find_total_before_rounding(candidates, sums) or candidates[0]
     others = [candidate for candidate in candidates if candidate is not best]
-    confidence = estimate_confidence(best, others, summary)
+    confidence = estimate_confidence(best, others, sections.summary, sums)
     printed = [other.value for other in others if other.score > 0 or other.is_called_total]
 
     # The printed total may be misread or cut off while the amounts that give it are not.
@@ -48,6 +48,10 @@ def choose_total(sections: Sections, item_sum: Decimal) -> Total | None:
         return Total(agreed[0], None, COMPUTED_CONFIDENCE, [best.value, *printed])
     if confidence >= REVIEW_THRESHOLD:
         return Total(best.value, best.entry, confidence, printed)
+    restored = [value for value in summed if value * 100 == best.value]
+    if restored:
+        # The decimal separator was not read.
+        return Total(restored[0], best.entry, confidence, [best.value])
     is_last_price = best.entry.row_index == list_entries(sections.rows)[-1].row_index
     if best.score <= 0 and computed and not (is_last_price or best.is_called_total):
         return Total(computed[0], None, confidence, [best.value])

@@ -8,6 +8,7 @@ from enum import Enum, auto
 from sliprow.extraction.receipt.arithmetic import (
     Step,
     find_net_payments,
+    find_remainders,
     find_steps,
     find_tax_splits,
 )
@@ -35,6 +36,7 @@ class Evidence(Enum):
     ADJUSTED_LATER = auto()
     IS_ADJUSTMENT = auto()
     IS_TENDERED = auto()
+    IS_REMAINDER = auto()
     FAR_BELOW_SUBTOTAL = auto()
 
 
@@ -52,18 +54,17 @@ WEIGHTS = {
     Evidence.ADJUSTED_LATER: -4.0,
     Evidence.IS_ADJUSTMENT: -3.0,
     Evidence.IS_TENDERED: -2.5,
+    Evidence.IS_REMAINDER: -3.0,
     Evidence.FAR_BELOW_SUBTOTAL: -2.5,
 }
 
 
 FIRM_LABELS = frozenset((Evidence.LABELLED_DUE, Evidence.LABELLED_TOTAL))
 PAYMENTS = frozenset((Evidence.EQUALS_PAYMENT, Evidence.EQUALS_PAYMENT_MINUS_CHANGE))
-CONFIRMATIONS = PAYMENTS | {
-    Evidence.EQUALS_ITEM_SUM,
-    Evidence.EQUALS_NET_PLUS_TAX,
-    Evidence.FOLLOWS_FROM_ADJUSTMENTS,
-    Evidence.REPEATED,
-}
+SUMS = frozenset(
+    (Evidence.EQUALS_ITEM_SUM, Evidence.EQUALS_NET_PLUS_TAX, Evidence.FOLLOWS_FROM_ADJUSTMENTS)
+)
+CONFIRMATIONS = PAYMENTS | SUMS | {Evidence.REPEATED}
 
 
 @dataclass(frozen=True, slots=True)
@@ -90,6 +91,10 @@ class Candidate:
         return not self.evidence.isdisjoint(PAYMENTS)
 
     @property
+    def is_summed(self) -> bool:
+        return not self.evidence.isdisjoint(SUMS)
+
+    @property
     def is_confirmed(self) -> bool:
         return not self.evidence.isdisjoint(CONFIRMATIONS)
 
@@ -102,6 +107,7 @@ class Sums:
     largest_subtotal: Decimal
     steps: Sequence[Step]
     net_payments: set[Decimal]
+    remainders: set[Decimal]
     gross_amounts: set[Decimal]
 
 
@@ -114,6 +120,7 @@ def compute_sums(sections: Sections, item_sum: Decimal) -> Sums:
         largest_subtotal=max(subtotals, default=item_sum),
         steps=find_steps(summary, item_sum),
         net_payments=find_net_payments(summary),
+        remainders=find_remainders(summary),
         gross_amounts={*gross_amounts[:1], sum(gross_amounts, Decimal(0))} - {Decimal(0)},
     )
 
@@ -134,9 +141,9 @@ def rank_candidates(entries: Sequence[Entry], sums: Sums) -> list[Candidate]:
 
 def _read_label_evidence(entry: Entry, sums: Sums) -> Evidence:
     label = entry.label
-    # "Total includes GST 9.00" is the total if the amount is too large to be the tax.
+    # "Total includes GST 9.00" is the total if the amount is too large to be the tax or the tip.
     is_oversized = entry.value * 2 > sums.largest_subtotal > 0
-    if entry.role is Role.TAX and is_oversized and label.has(Concept.TOTAL):
+    if entry.role in (Role.TAX, Role.TIP) and is_oversized and label.has(Concept.TOTAL):
         return Evidence.LABELLED_TOTAL
     if entry.role is Role.SUBTOTAL and not label.has(Concept.NET):
         return Evidence.LABELLED_VAGUELY
@@ -168,17 +175,22 @@ def _collect_arithmetic_evidence(
         Evidence.FOLLOWS_FROM_ADJUSTMENTS: is_result,
         Evidence.REPEATED: len(entries) > 1 and value > 0,
         Evidence.ADJUSTED_LATER: any(
-            step.base == value and _can_be_total(step.result) for step in sums.steps
+            step.base == value and _ends_in_total(step) for step in sums.steps
         ),
         Evidence.IS_ADJUSTMENT: any(
             entry.value == value for step in sums.steps for entry in step.adjustments
         ),
         Evidence.IS_TENDERED: is_payment and is_tendered,
+        Evidence.IS_REMAINDER: value in sums.remainders,
         Evidence.FAR_BELOW_SUBTOTAL: value * 2 < sums.largest_subtotal and not is_result,
     }
     return {evidence for evidence, is_found in findings.items() if is_found}
 
 
-def _can_be_total(entry: Entry) -> bool:
+def _ends_in_total(step: Step) -> bool:
+    entry = step.result
+    # In South and Southeast Asia "net" is the amount after tax.
+    if entry.label.has(Concept.NET) and entry.value > step.base and len(entry.prices) == 1:
+        return True
     is_named_total = entry.label.has(Concept.TOTAL) and entry.role is not Role.SUBTOTAL
     return entry.role in FINAL_ROLES or is_named_total
