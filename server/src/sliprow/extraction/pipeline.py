@@ -8,7 +8,7 @@ from sliprow.extraction.card import parse_card
 from sliprow.extraction.fields import CardFields, DocumentKind, ReceiptFields
 from sliprow.extraction.images import decode_image
 from sliprow.extraction.ocr.models import OcrModels
-from sliprow.extraction.ocr.reader import read_page
+from sliprow.extraction.ocr.reader import PageText, read_page
 from sliprow.extraction.receipt import parse_receipt
 
 ILLEGIBLE_CONFIDENCE = 0.4
@@ -32,13 +32,20 @@ class ExtractionPipeline:
             read_page(self._models, decode_image(content), page_index, deadline)
             for page_index, content in enumerate(files)
         ]
-        boxes = [box for page in pages for box in page.boxes]
-        fields: ReceiptFields | CardFields
-        if kind == "card":
-            fields = parse_card(boxes, region)
-        else:
-            fields = parse_receipt(boxes, region, datetime.now(UTC).date())
-        return fields if all(page.is_legible for page in pages) else _flag_all_fields(fields)
+        return parse_pages(pages, kind, region)
+
+
+def parse_pages(
+    pages: Sequence[PageText], kind: DocumentKind, region: str | None
+) -> ReceiptFields | CardFields:
+    """Return the fields in `pages`, all flagged if a page is not legible."""
+    boxes = [box for page in pages for box in page.boxes]
+    fields: ReceiptFields | CardFields
+    if kind == "card":
+        fields = parse_card(boxes, region)
+    else:
+        fields = parse_receipt(boxes, region, datetime.now(UTC).date())
+    return fields if all(page.is_legible for page in pages) else _flag_all_fields(fields)
 
 
 def _flag_all_fields(fields: ReceiptFields | CardFields) -> ReceiptFields | CardFields:
