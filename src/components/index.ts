@@ -27,6 +27,7 @@ export { Switch, SwitchRow } from './forms/Switch';
 export { FormScreen } from './layout/FormScreen';
 export { Header, TabHeader } from './layout/Header';
 export { Screen, useRefreshControl, type Refresh } from './layout/Screen';
+export { useScrollEdge } from './layout/useScrollEdge';
 export { ZoomableImage } from './media/ZoomableImage';
 export { BottomSheet } from './overlays/BottomSheet';
 export { Dialog } from './overlays/Dialog';

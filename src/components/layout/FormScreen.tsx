@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/design-system';
 
 import { Footer, Screen, useContentStyle } from './Screen';
+import { useScrollEdge } from './useScrollEdge';
 
 interface FormScreenProps {
   header: ReactNode;
@@ -21,10 +22,12 @@ interface FormScreenProps {
 export function FormScreen({ header, footer, scrollRef, children }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle(true);
+  const scrollEdge = useScrollEdge();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen header={header} isScrollable={false}>
+      {scrollEdge.divider}
       <KeyboardAwareScrollView
         ref={scrollRef}
         // The extra space keeps the caption below the focused field visible.
@@ -32,6 +35,7 @@ export function FormScreen({ header, footer, scrollRef, children }: FormScreenPr
         contentContainerStyle={contentStyle}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        onScroll={scrollEdge.onScroll}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, sizes, spacing, Stack, useTheme } from '@/design-system';
 
+import { useScrollEdge } from './useScrollEdge';
+
 export interface Refresh {
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -77,16 +79,19 @@ export function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const contentStyle = useContentStyle(Boolean(footer));
   const refreshControl = useRefreshControl(refresh);
+  const scrollEdge = useScrollEdge();
 
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.column}>
         {header}
+        {isScrollable && scrollEdge.divider}
         {isScrollable ? (
           <ScrollView
             contentContainerStyle={contentStyle}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={scrollEdge.onScroll}
           >
             {children}
           </ScrollView>

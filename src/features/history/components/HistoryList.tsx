@@ -3,7 +3,7 @@ import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { DayHeader, useRefreshControl, type Refresh } from '@/components';
+import { DayHeader, useRefreshControl, useScrollEdge, type Refresh } from '@/components';
 import { spacing } from '@/design-system';
 import { formatDayHeader } from '@/domain/dates';
 import type { CaptureFilter } from '@/domain/search';
@@ -46,6 +46,7 @@ export function HistoryList({
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const refreshControl = useRefreshControl(refresh);
   const today = useToday();
+  const scrollEdge = useScrollEdge();
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
@@ -58,27 +59,31 @@ export function HistoryList({
   useEffect(() => revealNewestCapture(), [newestCaptureId]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      extraData={today}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <HistoryRow item={item} today={today} />
-        </View>
-      )}
-      ListHeaderComponent={SyncBanner}
-      ListHeaderComponentStyle={styles.row}
-      ListEmptyComponent={emptyState}
-      // By default the list would stay put and hide a newly saved capture above its top edge.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-    />
+    <>
+      {scrollEdge.divider}
+      <FlashList
+        ref={listRef}
+        data={items}
+        extraData={today}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <HistoryRow item={item} today={today} />
+          </View>
+        )}
+        ListHeaderComponent={SyncBanner}
+        ListHeaderComponentStyle={styles.row}
+        ListEmptyComponent={emptyState}
+        // By default the list would stay put and hide a newly saved capture above its top edge.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onScroll={scrollEdge.onScroll}
+      />
+    </>
   );
 }
 

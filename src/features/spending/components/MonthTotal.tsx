@@ -49,7 +49,7 @@ export function MonthTotal({ summary, hasChevron, footnote }: MonthTotalProps): 
       </Inline>
       <HeroAmount text={formatMoney(total, currency, locale)} maxSize={64} />
       <Stack gap="xs">
-        {comparison && (
+        {comparison && Number(total) !== 0 && (
           <Footnote
             icon={difference > 0 ? 'trending-up' : 'trending-down'}
             color={difference > 0 ? 'warning' : 'accent'}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, DayHeader, useRefreshControl } from '@/components';
+import { Button, DayHeader, useRefreshControl, useScrollEdge } from '@/components';
 import { spacing, Stack, Text } from '@/design-system';
 import { formatDayHeader, formatMonth, formatMonthName } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
@@ -49,6 +49,7 @@ function EmptyList({ model }: { model: SpendingModel }): ReactElement {
 export function TransactionList({ model }: { model: SpendingModel }): ReactElement {
   const locale = useLocaleTag();
   const today = useToday();
+  const scrollEdge = useScrollEdge();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(useSyncRefresh());
   const suggestedIds = new Set(model.suggestions.map(({ receipt }) => receipt.id));
@@ -76,19 +77,23 @@ export function TransactionList({ model }: { model: SpendingModel }): ReactEleme
   }
 
   return (
-    <FlashList
-      data={model.items}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      ListHeaderComponent={<MonthOverview model={model} />}
-      ListEmptyComponent={<EmptyList model={model} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.xxl + insets.bottom,
-      }}
-      refreshControl={refreshControl}
-    />
+    <>
+      {scrollEdge.divider}
+      <FlashList
+        data={model.items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={<MonthOverview model={model} />}
+        ListEmptyComponent={<EmptyList model={model} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: spacing.xxl + insets.bottom,
+        }}
+        refreshControl={refreshControl}
+        onScroll={scrollEdge.onScroll}
+      />
+    </>
   );
 }
