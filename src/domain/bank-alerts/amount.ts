@@ -1,13 +1,7 @@
 import { type Amount, getDecimalCount } from '@/domain/money';
 
 import { type Figure, isFormatted } from './figures';
-import {
-  findPreviousIndex,
-  getTokenText,
-  getTokenType,
-  type Message,
-  type TokenType,
-} from './tokenize';
+import type { Message, TokenType } from './message';
 
 /** A longer run of digits is a reference. */
 const MAX_INTEGER_DIGIT_COUNT = 12;
@@ -51,9 +45,9 @@ export function readAmount(digits: string, currency: string | null): Amount | nu
 
 /** True after "Amount:", "debited" or "debited by". */
 export function followsAmountLead(message: Message, figure: Figure): boolean {
-  const previousIndex = findPreviousIndex(message, figure.index);
-  const isLinked = LINK_TYPES.has(getTokenType(message, previousIndex));
-  return AMOUNT_LEAD_TYPES.has(getTokenType(message, previousIndex - Number(isLinked)));
+  const previousIndex = message.findPreviousIndex(figure.index);
+  const isLinked = LINK_TYPES.has(message.getType(previousIndex));
+  return AMOUNT_LEAD_TYPES.has(message.getType(previousIndex - Number(isLinked)));
 }
 
 /** Ranks the evidence that `figure` is the transaction's amount. Zero rules it out. */
@@ -61,7 +55,7 @@ function rankFigure(message: Message, figure: Figure): number {
   const { label, digits, currencies } = figure;
   if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
   // In "120,000원 중 100,000원" the first figure is the bill and the second what was paid of it.
-  if (getTokenText(message, figure.lastIndex + 1) === '중') return 0;
+  if (message.getText(figure.lastIndex + 1) === '중') return 0;
   // A fee is the amount only when the message reports nothing else.
   if (label === 'fee') return currencies.length > 0 ? 1 : 0;
   if (currencies.length > 0) return TOP_RANK;
@@ -80,10 +74,21 @@ function findBilledFigure(
 ): Figure {
   const isConversion =
     next?.firstIndex === figure.lastIndex + 2 &&
-    getTokenText(message, figure.lastIndex + 1) === '(' &&
+    message.getPunctuation(figure.lastIndex + 1) === '(' &&
     next.currencies.includes(homeCurrency) &&
     !figure.currencies.includes(homeCurrency);
   return isConversion ? next : figure;
+}
+
+/** In "sent 500 with a fee of 5, a total of 505" the account moved by the last figure. */
+export function findTotalFigure(figures: readonly Figure[], amount: Figure): Figure | undefined {
+  const fee = figures.find(({ label, index }) => label === 'fee' && index > amount.index);
+  return (
+    fee &&
+    figures.find(
+      ({ label, index, digits }) => label === 'total' && index > fee.index && /[1-9]/.test(digits),
+    )
+  );
 }
 
 export function findAmountFigure(

@@ -2,6 +2,7 @@ export const MASK_CHARACTER = '•';
 
 /** Code points of zero in the Arabic, Persian, Devanagari, Bengali and Thai scripts. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const UNDERSCORE = 0x5f;
 const ARABIC_START = 0x600;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -20,15 +21,6 @@ const PUNCTUATION_VARIANTS: Readonly<Record<string, string>> = {
   '–': '-',
   '−': '-',
   '’': "'",
-};
-
-/** Letters that Unicode does not decompose, or that Arabic and Persian keyboards type differently. */
-const LETTER_VARIANTS: Readonly<Record<string, string>> = {
-  ı: 'i',
-  ة: 'ه',
-  ى: 'ي',
-  ی: 'ي',
-  ک: 'ك',
 };
 
 export function isInvisible(character: string): boolean {
@@ -68,17 +60,21 @@ export function isUnspacedLetter(code: number): boolean {
   return (code > 0xe00 && code < 0xe5c && code !== 0xe3f) || (code > 0x3040 && code < 0xd7a4);
 }
 
-const foldedCodes = new Uint16Array(0x700);
+export function skipDigits(text: string, start: number): number {
+  let end = start;
+  while (end < text.length && isDigit(text.charCodeAt(end))) end += 1;
+  return end;
+}
 
-/** The lower-case, unaccented form of a UTF-16 code unit. */
-export function foldCode(code: number): number {
-  if (code >= foldedCodes.length) return code;
-  const cachedCode = foldedCodes[code];
-  if (cachedCode) return cachedCode;
-  const base = String.fromCharCode(code).toLowerCase().normalize('NFD').charAt(0);
-  const foldedCode = (LETTER_VARIANTS[base] ?? base).charCodeAt(0);
-  foldedCodes[code] = foldedCode;
-  return foldedCode;
+/** The end of the run of letters, digits and underscores that starts at `start`. */
+export function skipAlphanumerics(text: string, start: number): number {
+  const firstCode = text.charCodeAt(start);
+  let end = start;
+  for (; end < text.length; end += 1) {
+    const code = text.charCodeAt(end);
+    if (!isDigit(code) && !continuesWord(firstCode, code) && code !== UNDERSCORE) break;
+  }
+  return end;
 }
 
 export function startsWithLowerCase(text: string, index: number): boolean {

@@ -1,5 +1,5 @@
 import { isCodeTerm, type Span } from './codes';
-import { getTokenText, getTokenType, type Message } from './tokenize';
+import type { Message } from './message';
 
 /** The line that phones autofill from, "@kite.com #482913", and a link's "?code=482913". */
 const MACHINE_READABLE_CODE_PATTERN =
@@ -20,8 +20,8 @@ export function findMachineReadableCodeSpans(text: string): Span[] {
 /** True for the X of "code is X" and "code: X". */
 function isStatedCode(message: Message, index: number): boolean {
   const isLinked =
-    getTokenType(message, index - 1) === 'copula' || getTokenText(message, index - 1) === ':';
-  return isLinked && isCodeTerm(getTokenType(message, index - 2));
+    message.getType(index - 1) === 'copula' || message.getPunctuation(index - 1) === ':';
+  return isLinked && isCodeTerm(message.getType(index - 2));
 }
 
 /** Finds codes of unusual shapes, which count only directly after a code term. */

@@ -1,12 +1,6 @@
 import { followsAmountLead } from './amount';
 import { COMPLETION_TYPES, type Figure, hasIdentifierLabel, isFormatted } from './figures';
-import {
-  findPreviousIndex,
-  getTokenText,
-  getTokenType,
-  type Message,
-  type TokenType,
-} from './tokenize';
+import type { Message, TokenType } from './message';
 
 /** A range of the normalized text. */
 export interface Span {
@@ -23,11 +17,11 @@ export function isCodeTerm(type: TokenType | null): boolean {
 
 /** True for "code: X", "code is X" and "X is your". */
 function adjoinsCodeTerm(message: Message, index: number): boolean {
-  const previousIndex = findPreviousIndex(message, index);
-  const isLinked = getTokenType(message, previousIndex) === 'copula';
+  const previousIndex = message.findPreviousIndex(index);
+  const isLinked = message.getType(previousIndex) === 'copula';
   return (
-    isCodeTerm(getTokenType(message, previousIndex - Number(isLinked))) ||
-    (getTokenType(message, index + 1) === 'copula' && isCodeTerm(getTokenType(message, index + 2)))
+    isCodeTerm(message.getType(previousIndex - Number(isLinked))) ||
+    (message.getType(index + 1) === 'copula' && isCodeTerm(message.getType(index + 2)))
   );
 }
 
@@ -46,9 +40,9 @@ function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
 
 function isMoney(message: Message, figure: Figure): boolean {
   if (figure.currencies.length > 0 || isFormatted(figure.digits)) return true;
-  if (getTokenType(message, figure.index - 1) === 'currency') return true;
+  if (message.getType(figure.index - 1) === 'currency') return true;
   if (adjoinsCodeTerm(message, figure.index)) return false;
-  const previousType = getTokenType(message, findPreviousIndex(message, figure.index));
+  const previousType = message.getType(message.findPreviousIndex(figure.index));
   const isAfterVerb = previousType !== 'outgoing' && followsAmountLead(message, figure);
   return isAfterVerb || previousType === 'balance';
 }
@@ -61,13 +55,13 @@ function readCodeSpan(message: Message, index: number): Span | null {
     NUMERIC_CODE_PATTERN.lastIndex = start;
     const isCode = NUMERIC_CODE_PATTERN.test(message.text) && NUMERIC_CODE_PATTERN.lastIndex >= end;
     // A masked card number keeps its last digits; a masked code keeps none.
-    const isCardNumber = type === 'masked' && /\d/.test(getTokenText(message, index));
+    const isCardNumber = type === 'masked' && /\d/.test(message.getText(index));
     return isCode && !isCardNumber ? { start, end: NUMERIC_CODE_PATTERN.lastIndex } : null;
   }
   const isAlphanumericCode =
     (type === 'word' || type === 'identifier') &&
     adjoinsCodeTerm(message, index) &&
-    ALPHANUMERIC_CODE_PATTERN.test(getTokenText(message, index));
+    ALPHANUMERIC_CODE_PATTERN.test(message.getText(index));
   return isAlphanumericCode ? { start, end } : null;
 }
 
@@ -92,8 +86,7 @@ export function findCodeSpans(message: Message, figures: readonly Figure[]): Spa
     else if (type === 'contact') isAfterTerm = false;
     const span = moneyIndexes.has(index) ? null : readCodeSpan(message, index);
     // "Never share your code. It is 482913", unlike the rest of an alert's footer.
-    const isIntroduced =
-      isAfterTerm && (!isCompleted || getTokenType(message, index - 1) === 'copula');
+    const isIntroduced = isAfterTerm && (!isCompleted || message.getType(index - 1) === 'copula');
     if (!span || !(isAnnounced || isIntroduced || adjoinsCodeTerm(message, index))) return;
     (hasIdentifierLabel(message, index) ? labelledSpans : spans).push(span);
   });

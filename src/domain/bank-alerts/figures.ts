@@ -1,12 +1,6 @@
-import {
-  findPreviousIndex,
-  getTokenText,
-  getTokenType,
-  type Message,
-  type TokenType,
-} from './tokenize';
+import type { Message, TokenType } from './message';
 
-export type FigureLabel = 'amount' | 'balance' | 'limit' | 'fee';
+export type FigureLabel = 'amount' | 'balance' | 'limit' | 'fee' | 'total';
 
 /** A number in a message that could be a sum of money. */
 export interface Figure {
@@ -38,14 +32,14 @@ export function isFormatted(digits: string): boolean {
 }
 
 export function hasIdentifierLabel(message: Message, index: number): boolean {
-  return IDENTIFIER_LABELS.has(getTokenType(message, findPreviousIndex(message, index)));
+  return IDENTIFIER_LABELS.has(message.getType(message.findPreviousIndex(index)));
 }
 
 /** The index of the number that follows the currency mark at `markIndex`, or -1. */
 function findNumberAfter(message: Message, markIndex: number): number {
-  if (getTokenType(message, markIndex + 1) === 'number') return markIndex + 1;
-  const isSeparated = getTokenType(message, markIndex + 2) === 'number';
-  return isSeparated && ':.-+'.includes(getTokenText(message, markIndex + 1)) ? markIndex + 2 : -1;
+  if (message.getType(markIndex + 1) === 'number') return markIndex + 1;
+  const isSeparated = message.getType(markIndex + 2) === 'number';
+  return isSeparated && ':.-+'.includes(message.getText(markIndex + 1)) ? markIndex + 2 : -1;
 }
 
 /** In "1234 AED 50.00" the mark belongs to the second number; in "500 р 1234", to the first. */
@@ -55,17 +49,17 @@ function ownsFollowingMark(message: Message, index: number): boolean {
   const [number, mark, rival] = [index, index + 1, rivalIndex].map((at) => message.tokens[at]);
   if (!number || !mark || !rival || number.end === mark.start) return true;
   if (mark.end === rival.start && message.text[mark.end - 1] !== '.') return false;
-  if (isFormatted(getTokenText(message, index))) return true;
-  if (isFormatted(getTokenText(message, rivalIndex))) return false;
+  if (isFormatted(message.getText(index))) return true;
+  if (isFormatted(message.getText(rivalIndex))) return false;
   return message.text.charCodeAt(mark.start) > 0x7f && !hasIdentifierLabel(message, index);
 }
 
 function findMarkIndex(message: Message, index: number, usedIndex: number): number {
   for (let markIndex = index - 1; markIndex > usedIndex && markIndex >= index - 2; markIndex -= 1) {
-    const isMark = getTokenType(message, markIndex) === 'currency';
+    const isMark = message.getType(markIndex) === 'currency';
     if (isMark && findNumberAfter(message, markIndex) === index) return markIndex;
   }
-  const isFollowedByMark = getTokenType(message, index + 1) === 'currency';
+  const isFollowedByMark = message.getType(index + 1) === 'currency';
   return isFollowedByMark && ownsFollowingMark(message, index) ? index + 1 : -1;
 }
 
@@ -78,7 +72,7 @@ function isPlausibleMark(
 ): boolean {
   const mark = message.tokens[markIndex];
   if (!mark) return false;
-  const isLoneLetter = /^[A-Z]\.?$/.test(getTokenText(message, markIndex));
+  const isLoneLetter = /^[A-Z]\.?$/.test(message.getText(markIndex));
   return !isLoneLetter || isFormatted(digits) || mark.currencies.includes(home);
 }
 
@@ -104,7 +98,7 @@ function readFigure(
   if (!hasMark && !isFormatted(digits) && hasIdentifierLabel(message, index)) return null;
   const markIndex = hasMark ? foundIndex : index;
   // "USD .28" and ".28 USD" omit the zero.
-  const followsPoint = getTokenText(message, index - 1) === '.' && text[number.start - 1] === '.';
+  const followsPoint = message.getText(index - 1) === '.' && text[number.start - 1] === '.';
   const isFraction = followsPoint && (markIndex === index - 2 || text[number.start - 2] === ' ');
   if (isFraction && /^\d\d?$/.test(digits)) {
     digits = `0.${digits}`;
@@ -128,7 +122,7 @@ function readFigure(
 
 /** The label that still waits for its number once a token of `type` has been read. */
 function advanceLabel(label: FigureLabel | null, type: TokenType): FigureLabel | null {
-  if (type === 'limit' || type === 'fee') return type;
+  if (type === 'limit' || type === 'fee' || type === 'total') return type;
   if (type === 'balance') return label === 'limit' ? label : type;
   if (type === 'amount') return label ?? type;
   if (label === null || type === 'sentenceEnd' || COMPLETION_TYPES.has(type)) return null;
@@ -145,12 +139,12 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
       if (!isTerm && label === null) return;
       // A label reaches into the next line only when it ends its own.
       const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
-      const startsField = type === 'amount' && getTokenType(message, index - 1) === 'newline';
+      const startsField = type === 'amount' && message.getType(index - 1) === 'newline';
       label = isStale ? null : advanceLabel(startsField ? null : label, type);
       return;
     }
     // What follows a rate, as in "levy 1% 81.97", is a fee.
-    if (getTokenText(message, index + 1) === '%') label ??= 'fee';
+    if (message.getPunctuation(index + 1) === '%') label ??= 'fee';
     const figure = readFigure(message, index, usedIndex, homeCurrency);
     if (!figure) return;
     figure.label = label;
@@ -163,6 +157,6 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
 }
 
 function endsWithLabel(message: Message, index: number): boolean {
-  const type = getTokenType(message, findPreviousIndex(message, index));
+  const type = message.getType(message.findPreviousIndex(index));
   return type === 'amount' || type === 'balance' || type === 'limit' || type === 'fee';
 }

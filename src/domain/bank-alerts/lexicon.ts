@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@/domain/money';
 
-import { continuesWord, foldCode, isSpacedLetter } from './characters';
-import { NO_NODE, ROOT_NODE, Trie } from './trie';
+import { continuesWord, isSpacedLetter } from './characters';
+import { Trie } from './trie';
 import { type Role, splitPhrases, VOCABULARIES } from './vocabulary';
 import { CURRENCY_MARKS } from './vocabulary/currency-marks';
 
@@ -21,6 +21,29 @@ export interface TermMatch {
 }
 
 const SPACE = 0x20;
+
+/** Letters that Unicode does not decompose, or that Arabic and Persian keyboards type differently. */
+const LETTER_VARIANTS: Readonly<Record<string, string>> = {
+  ı: 'i',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+};
+
+const foldedCodes = new Uint16Array(0x700);
+
+/** The lower-case, unaccented form of a UTF-16 code unit. */
+function foldCode(code: number): number {
+  if (code < 0x80) return isUpperCaseAscii(code) ? code | 0x20 : code;
+  if (code >= foldedCodes.length) return code;
+  const cachedCode = foldedCodes[code];
+  if (cachedCode) return cachedCode;
+  const base = String.fromCharCode(code).toLowerCase().normalize('NFD').charAt(0);
+  const foldedCode = (LETTER_VARIANTS[base] ?? base).charCodeAt(0);
+  foldedCodes[code] = foldedCode;
+  return foldedCode;
+}
 
 function buildTrie(): Trie<Term> {
   const terms = new Trie<Term>();
@@ -65,14 +88,16 @@ function isWordEnd(text: string, index: number): boolean {
 /** Finds the longest phrase that starts at `start` and ends at a word boundary. */
 export function matchTerm(text: string, start: number): TermMatch | null {
   const terms = (trie ??= buildTrie());
-  let node = ROOT_NODE;
+  let node = terms.root;
   let longestTerm: Term | null = null;
   let end = start;
+  let previousCode = 0;
   for (let index = start; index < text.length; index += 1) {
     const code = text.charCodeAt(index);
-    if (code === SPACE && text.charCodeAt(index - 1) === SPACE) continue;
+    if (code === SPACE && previousCode === SPACE) continue;
+    previousCode = code;
     node = terms.getChild(node, foldCode(code));
-    if (node === NO_NODE) break;
+    if (node === terms.root) break;
     const term = terms.getValue(node);
     if (!term || (term.requiresUpperCase && !isUpperCaseAscii(code))) continue;
     if (term.isStem || isWordEnd(text, index)) {

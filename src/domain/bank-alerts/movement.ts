@@ -1,11 +1,24 @@
 import type { Figure } from './figures';
-import type { NameMatch } from './name-span';
-import { getTokenType, type Message, type TokenType } from './tokenize';
+import type { NameSpan } from './name-span';
+import { findParty } from './parties';
+import type { Message, TokenType } from './message';
 
 export type Direction = 'debit' | 'credit';
 
 export type AlertKind =
   'payment' | 'refund' | 'deposit' | 'withdrawal' | 'cardBill' | 'ownTransfer';
+
+/** Roles that settle who pays in a transfer to an account. */
+const PAYER_ROLE_TYPES = [
+  'from',
+  'fromUser',
+  'toUser',
+  'incoming',
+  'outgoing',
+  'success',
+  'fee',
+  'card',
+] as const;
 
 /** The roles of the terms in a part of a message, and where each first occurs. */
 export class TypeIndex {
@@ -42,27 +55,59 @@ export function findFooterIndex({ tokens }: Message, amount: Figure): number {
   return tokens.length;
 }
 
+/** The "Credit" of the headings "Harbor Credit:" and "Credit Harbor:". */
+function isInBankName(message: Message, index: number): boolean {
+  if (index === 0) return message.getType(1) === 'word' && message.getPunctuation(2) === ':';
+  return (
+    index <= 2 && message.getType(index - 1) === 'word' && message.getPunctuation(index + 1) === ':'
+  );
+}
+
+/** False for the "Cr" of "Bal 500.00 Cr" and of "Cr Crd", and for the "at" of "at 10:15". */
+function describesTransaction(
+  message: Message,
+  index: number,
+  balance: Figure | undefined,
+): boolean {
+  const type = message.getType(index);
+  const nextType = message.getType(index + 1);
+  if (type === 'incoming') {
+    return nextType !== 'card' && index - 1 !== balance?.lastIndex && !isInBankName(message, index);
+  }
+  if (type !== 'at') return true;
+  return message.getType(index + (nextType === 'punctuation' ? 2 : 1)) !== 'date';
+}
+
 /** Indexes the terms before the footer, except those of `name`. */
 export function indexTokenTypes(
-  { tokens }: Message,
+  message: Message,
   balance: Figure | undefined,
   footerIndex: number,
-  name: NameMatch | null,
+  name: NameSpan | null,
 ): TypeIndex {
   const types = new TypeIndex();
-  // The "Cr" of "Bal 500.00 Cr" describes the balance.
-  const balanceSuffixIndex = (balance?.lastIndex ?? -2) + 1;
   for (let index = footerIndex - 1; index >= 0; index -= 1) {
-    const token = tokens[index];
+    const token = message.tokens[index];
     if (!token?.isTerm || (name && index >= name.startIndex && index < name.endIndex)) continue;
-    if (index !== balanceSuffixIndex || token.type !== 'incoming') types.add(token.type, index);
+    if (describesTransaction(message, index, balance)) types.add(token.type, index);
   }
   return types;
 }
 
+/** "Cancelled, and the amount is credited to your card". */
+export function isReturnedAfterFailure(types: TypeIndex): boolean {
+  return (
+    types.precedes('failure', 'credited') &&
+    types.has('toUser') &&
+    types.precedes('credited', 'toUser')
+  );
+}
+
 function isRefund(types: TypeIndex): boolean {
   // In "debited $20. No refund after 30 days" the noun comes too late to count.
-  return types.has('refunded') || types.precedes('refund', 'debited');
+  return (
+    types.has('refunded') || types.precedes('refund', 'debited') || isReturnedAfterFailure(types)
+  );
 }
 
 /** Reads a sign, or a two-letter mark as in "50.00 DR" and "CR Amt: 50.00". */
@@ -77,51 +122,78 @@ function readMarkedDirection(message: Message, amount: Figure): Direction | null
   return null;
 }
 
+/** "to your account" names the recipient, unless another one or "from your account" came first. */
+function isAddressedToUser(types: TypeIndex): boolean {
+  return types.precedes('toUser', 'fromUser') && types.precedes('toUser', 'to');
+}
+
 function readVerbDirection(types: TypeIndex): Direction | null {
-  const isToUser = types.precedes('toUser', 'fromUser');
   if (types.precedes('debited', 'credited')) return 'debit';
-  // "Rs 900 from your account is credited to JANE".
-  if (types.has('credited') && types.precedes('fromUser', 'credited') && !types.has('toUser'))
-    return 'debit';
-  return types.precedes('credited', 'sent') || (types.has('credited') && isToUser)
-    ? 'credit'
-    : null;
+  if (!types.has('credited')) return null;
+  // "Rs 900 from your account is credited to JANE", "JANE has received Rs 900 from your account".
+  const isFromUserAccount =
+    types.precedes('fromUser', 'credited') ||
+    (types.has('fromUser') && types.findFirst('account') === types.findFirst('fromUser') + 1);
+  if (isFromUserAccount && !types.has('toUser')) return 'debit';
+  return types.precedes('credited', 'sent') || isAddressedToUser(types) ? 'credit' : null;
+}
+
+/** A message gives the user's side as an account and the other side by name. */
+function isFromNamedPayer(message: Message, types: TypeIndex, footerIndex: number): boolean {
+  if (!types.has('from') || types.has('fromUser') || types.has('at')) return false;
+  if (findParty(message, 'from', footerIndex) !== 'name') return false;
+  const recipient = types.has('toUser') ? 'account' : findParty(message, 'to', footerIndex);
+  const isNeutral = !types.has('sent') && !types.has('outgoing') && !types.has('card');
+  return recipient === 'account' || (recipient === null && isNeutral && !types.has('cash'));
+}
+
+/** "Rs 500 transferred to A/c XX7001" does not say whose account that is. */
+function isToUnknownAccount(message: Message, types: TypeIndex, footerIndex: number): boolean {
+  if (!types.has('to') || PAYER_ROLE_TYPES.some((type) => types.has(type))) return false;
+  return (
+    types.precedes('to', 'account') &&
+    types.has('account') &&
+    findParty(message, 'to', footerIndex) === 'account'
+  );
+}
+
+/** "Your payment to your Lotus card", which names no shop and no paying account. */
+function isCardRepayment(types: TypeIndex): boolean {
+  const cardDistance = types.findFirst('card') - types.findFirst('toUser');
+  const namesOtherParty = types.has('at') || types.has('from') || types.has('fromUser');
+  return cardDistance > 0 && cardDistance <= 3 && !namesOtherParty;
 }
 
 function readNounDirection(types: TypeIndex): Direction | null {
-  const isToUser = types.precedes('toUser', 'fromUser');
-  if (types.has('sent')) return isToUser ? 'credit' : 'debit';
+  if (types.has('sent')) {
+    const isIncome =
+      types.precedes('incoming', 'sent') && !types.has('fromUser') && !types.has('from');
+    return isIncome || isAddressedToUser(types) ? 'credit' : 'debit';
+  }
   if (types.precedes('incoming', 'outgoing')) return 'credit';
-  if (types.has('outgoing')) return 'debit';
-  if (types.has('movement')) return isToUser ? 'credit' : 'debit';
-  if (types.has('cardBill')) return 'debit';
+  if (types.has('outgoing')) return isCardRepayment(types) ? 'credit' : 'debit';
+  if (types.has('movement')) return isAddressedToUser(types) ? 'credit' : 'debit';
+  if (types.has('cardBill') || types.has('cash') || types.has('ownTransfer')) return 'debit';
   const namesAccount = types.has('card') || types.has('account');
-  const namesPlace = types.has('at') || types.has('merchantLabel');
-  return types.has('cash') || types.has('ownTransfer') || (namesAccount && namesPlace)
-    ? 'debit'
-    : null;
+  return namesAccount && (types.has('at') || types.has('merchantLabel')) ? 'debit' : null;
 }
 
-/** Null when nothing in the message says that money moved. */
+/** Null when the message does not say that money moved, or which way. */
 export function findDirection(
   message: Message,
   amount: Figure,
   types: TypeIndex,
+  footerIndex: number,
 ): Direction | null {
   if (isRefund(types)) return 'credit';
-  return (
-    readVerbDirection(types) ?? readMarkedDirection(message, amount) ?? readNounDirection(types)
-  );
-}
-
-/** "Transfer from JANE" names only a payer, although no word in it gives a direction. */
-export function isTransferFromPayer(message: Message, types: TypeIndex, name: NameMatch): boolean {
-  if (!types.has('movement')) return false;
-  const hasDirection =
-    types.has('debited') || types.has('outgoing') || types.has('sent') || types.has('cash');
-  const leadDistance = name.startIndex - types.findFirst('from');
-  const isTransfer = !types.has('card') && getTokenType(message, name.endIndex) !== 'account';
-  return !hasDirection && isTransfer && !types.has('to') && leadDistance > 0 && leadDistance <= 2;
+  const statedDirection = readVerbDirection(types) ?? readMarkedDirection(message, amount);
+  if (statedDirection) return statedDirection;
+  const isMovement = types.has('movement') || types.has('sent') || types.has('outgoing');
+  if (isMovement && isFromNamedPayer(message, types, footerIndex)) return 'credit';
+  if (isToUnknownAccount(message, types, footerIndex)) return null;
+  // App notifications can be as short as "£4.50 at KITE".
+  const isBarePurchase = amount.firstIndex === 0 && types.findFirst('at') === amount.lastIndex + 1;
+  return readNounDirection(types) ?? (isBarePurchase ? 'debit' : null);
 }
 
 export interface KindEvidence {

@@ -1,7 +1,5 @@
 import { isUnspacedLetter } from './characters';
-import { getTokenText, getTokenType, type Message, type TokenType } from './tokenize';
-
-export const UNKNOWN_WORD_TYPES = new Set<TokenType | null>(['word', 'identifier', 'address']);
+import type { Message, TokenType } from './message';
 
 const LAYOUT_TYPES = new Set<TokenType>(['newline', 'sentenceEnd', 'url', 'warning']);
 /** Labels, which shops also use as words: "VALUE MART", "NEW BALANCE". */
@@ -9,6 +7,7 @@ const LABEL_TYPES = new Set<TokenType | null>([
   'balance',
   'limit',
   'amount',
+  'total',
   'account',
   'card',
   'reference',
@@ -25,8 +24,17 @@ const CLAUSE_TYPES = new Set<TokenType>([
   'toUser',
   'fromUser',
   'oneTimeCode',
+  'postposition',
+  'auxiliary',
+  'possessive',
 ]);
-const LINK_TYPES = new Set<TokenType | null>(['punctuation', 'filler', 'copula', 'of']);
+const LINK_TYPES = new Set<TokenType | null>([
+  'punctuation',
+  'filler',
+  'auxiliary',
+  'copula',
+  'of',
+]);
 const VALUE_TYPES = new Set<TokenType | null>([
   'number',
   'masked',
@@ -37,6 +45,10 @@ const VALUE_TYPES = new Set<TokenType | null>([
 ]);
 const JOINING_CHARACTERS = '.*/-_#&';
 const MAX_LABEL_TOKEN_COUNT = 5;
+
+export function isUnknownWord(type: TokenType | null): boolean {
+  return type === 'word' || type === 'identifier' || type === 'address';
+}
 
 /** True when no space separates the tokens at `index - 1` and `index`. */
 function isAttached({ tokens }: Message, index: number): boolean {
@@ -51,30 +63,31 @@ export function isCapitalized({ text, tokens }: Message, index: number): boolean
 /** Whether the label at `index` leads to a value, as in "Avl Bal is Rs 20" or "Ref AB12". */
 function leadsToValue(message: Message, index: number): boolean {
   for (let next = index + 1; next <= index + MAX_LABEL_TOKEN_COUNT; next += 1) {
-    const type = getTokenType(message, next);
+    const type = message.getType(next);
     if (LABEL_TYPES.has(type) || LINK_TYPES.has(type)) continue;
-    return VALUE_TYPES.has(type) || (type === 'word' && /\d/.test(getTokenText(message, next)));
+    return VALUE_TYPES.has(type) || (type === 'word' && /\d/.test(message.getText(next)));
   }
   return true;
 }
 
 /** A term that runs into a word is part of it, as in "승인테크상점" or "대한택배". */
 function isInsideUnspacedWord(message: Message, index: number): boolean {
-  if (isAttached(message, index + 1) && getTokenType(message, index + 1) === 'word') return true;
-  const isSuffix = isAttached(message, index) && getTokenType(message, index - 1) === 'word';
-  return isSuffix && getTokenType(message, index) === 'promotion';
+  if (isAttached(message, index + 1) && message.getType(index + 1) === 'word') return true;
+  const isSuffix = isAttached(message, index) && message.getType(index - 1) === 'word';
+  return isSuffix && message.getType(index) === 'promotion';
 }
 
 /** `isExplicit` says that a lead such as "at" promises a name, so labels may be part of it. */
 export function continuesName(message: Message, index: number, isExplicit: boolean): boolean {
   const token = message.tokens[index];
-  if (!token || LAYOUT_TYPES.has(token.type)) return false;
+  if (!token) return false;
   const { text } = message;
   const { type, start, end } = token;
   if (type === 'punctuation') return !';|[]"'.includes(text.charAt(start));
   // The label of the next field.
   if (text[end] === ':') return false;
-  if (UNKNOWN_WORD_TYPES.has(type) || type === 'number') return true;
+  if (isUnknownWord(type) || type === 'number') return true;
+  if (LAYOUT_TYPES.has(type)) return false;
   if (isUnspacedLetter(text.charCodeAt(start))) return isInsideUnspacedWord(message, index);
 
   const joiner = isAttached(message, index) ? text.charAt(start - 1) : ' ';

@@ -1,14 +1,11 @@
-import { cleanMerchantName } from './merchant-name';
-import { continuesName, isCapitalized, UNKNOWN_WORD_TYPES } from './name-boundaries';
-import { getTokenText, getTokenType, type Message, type TokenType } from './tokenize';
+import type { Figure } from './figures';
+import { continuesName, isCapitalized, isUnknownWord } from './name-boundaries';
+import type { Message, TokenType } from './message';
 
-/** A name and the token range that it was read from, `endIndex` exclusive. */
-export interface NameMatch {
-  name: string;
+/** A token range that could be a name, `endIndex` exclusive. */
+export interface NameSpan {
   startIndex: number;
   endIndex: number;
-  /** It starts with a domain or a payment handle, which are written in lower case. */
-  isAddress: boolean;
   /** Some of its words are also in the vocabulary. */
   hasTerms: boolean;
   hasUnknownWord: boolean;
@@ -17,70 +14,82 @@ export interface NameMatch {
 const MAX_NAME_TOKEN_COUNT = 24;
 
 /** Tokens that can stand inside a name but not at its end. */
-const TRAILER_TYPES = new Set<TokenType | null>([
+const TRAILER_TYPES = new Set<TokenType>([
   'punctuation',
   'sentenceEnd',
   'filler',
+  'auxiliary',
   'contact',
   'at',
   'to',
+  'ambiguousTo',
   'from',
   'by',
   'for',
   'of',
+  'via',
 ]);
-const FIELD_BREAK_TYPES = new Set<TokenType | null>(['date', 'masked', 'url']);
+const FIELD_BREAK_TYPES = new Set<TokenType>(['date', 'masked', 'url']);
 
-function createMatch(
-  { text, tokens }: Message,
-  startIndex: number,
-  stopIndex: number,
-): NameMatch | null {
+function isMoney(message: Message, index: number, sums: readonly Figure[]): boolean {
+  const type = message.getType(index);
+  return (
+    (type === 'number' || type === 'currency') &&
+    sums.some(({ firstIndex, lastIndex }) => index === firstIndex || index === lastIndex)
+  );
+}
+
+function createSpan({ tokens }: Message, startIndex: number, stopIndex: number): NameSpan | null {
   let endIndex = startIndex;
   let hasUnknownWord = false;
   let hasTerms = false;
   for (let index = startIndex; index < stopIndex; index += 1) {
     const token = tokens[index];
     if (!token) break;
-    hasUnknownWord ||= UNKNOWN_WORD_TYPES.has(token.type);
+    const isUnknown = isUnknownWord(token.type);
+    hasUnknownWord ||= isUnknown;
     hasTerms ||= token.isTerm;
-    if (!TRAILER_TYPES.has(token.type)) endIndex = index + 1;
+    if (isUnknown || !TRAILER_TYPES.has(token.type)) endIndex = index + 1;
   }
-  if (endIndex === startIndex) return null;
-  const name = cleanMerchantName(text.slice(tokens[startIndex]?.start, tokens[endIndex - 1]?.end));
-  const isAddress = tokens[startIndex]?.type === 'address';
-  return name === null ? null : { name, startIndex, endIndex, isAddress, hasTerms, hasUnknownWord };
+  return endIndex === startIndex ? null : { startIndex, endIndex, hasTerms, hasUnknownWord };
 }
 
 /** Reads the name that starts at `startIndex`, as far as it looks like one. */
-export function readName(
+export function readNameSpan(
   message: Message,
   startIndex: number,
-  moneyIndexes: ReadonlySet<number>,
-  isExplicit = false,
-): NameMatch | null {
+  sums: readonly Figure[],
+  isExplicit: boolean,
+): NameSpan | null {
   let index = startIndex;
+  let hasUnknownWord = false;
   for (; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    if (moneyIndexes.has(index) || !continuesName(message, index, isExplicit)) break;
-    // After a comma, anything but a capitalized word starts the next clause.
-    const isAfterComma = index > startIndex && getTokenText(message, index - 1) === ',';
-    if (isAfterComma && !(getTokenType(message, index) === 'word' && isCapitalized(message, index)))
-      break;
+    if (isMoney(message, index, sums) || !continuesName(message, index, isExplicit)) break;
+    const type = message.getType(index);
+    hasUnknownWord ||= isUnknownWord(type);
+    if (message.getPunctuation(index) !== ',') continue;
+    // A comma continues only "KITE, DUBAI": a name, then a capitalized word.
+    const isBeforeWord = message.getType(index + 1) === 'word' && isCapitalized(message, index + 1);
+    if (!isBeforeWord || !hasUnknownWord || !isExplicit) break;
   }
-  return createMatch(message, startIndex, index);
+  return createSpan(message, startIndex, index);
 }
 
 /** Reads the rest of a line such as "At: Cafe on the go". Null if the line holds more than a name. */
-export function readFieldName(
+export function readFieldSpan(
   message: Message,
   startIndex: number,
-  moneyIndexes: ReadonlySet<number>,
-): NameMatch | null {
+  sums: readonly Figure[],
+): NameSpan | null {
   for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    const type = getTokenType(message, index);
-    if (type === null || type === 'newline') return createMatch(message, startIndex, index);
-    const isSeparator = type === 'punctuation' && ':;|'.includes(getTokenText(message, index));
-    if (isSeparator || moneyIndexes.has(index) || FIELD_BREAK_TYPES.has(type)) break;
+    const type = message.getType(index);
+    if (type === null || type === 'newline') return createSpan(message, startIndex, index);
+    const isSeparator = type === 'punctuation' && ':;|'.includes(message.getText(index));
+    if (isSeparator || isMoney(message, index, sums) || FIELD_BREAK_TYPES.has(type)) break;
   }
   return null;
+}
+
+export function getSpanText({ text, tokens }: Message, span: NameSpan): string {
+  return text.slice(tokens[span.startIndex]?.start, tokens[span.endIndex - 1]?.end);
 }

@@ -2,13 +2,13 @@ import countryToCurrency from 'country-to-currency';
 
 import type { Amount } from '@/domain/money';
 
-import { findAmountFigure, readAmount, resolveCurrency } from './amount';
+import { findAmountFigure, findTotalFigure, readAmount, resolveCurrency } from './amount';
 import { normalizeText } from './characters';
 import { isCodeMessage } from './codes';
+import { describeTransaction } from './description';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
 import { findMerchant } from './merchant';
-import { findPurpose, nameCashMachine } from './merchant-name';
 import {
   type AlertKind,
   type Direction,
@@ -16,7 +16,6 @@ import {
   findFooterIndex,
   findKind,
   indexTokenTypes,
-  isTransferFromPayer,
 } from './movement';
 import { reportsCompletedTransaction } from './screening';
 import { tokenize } from './tokenize';
@@ -75,11 +74,11 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
 
   const footerIndex = findFooterIndex(message, amount);
   const allTypes = indexTokenTypes(message, balance, footerIndex, null);
-  const likelyDirection = findDirection(message, amount, allTypes);
+  const likelyDirection = findDirection(message, amount, allTypes, footerIndex);
   if (!likelyDirection) return null;
 
   const merchant = findMerchant(
-    { message, amount, footerIndex, direction: likelyDirection },
+    { message, sender, amount, footerIndex, direction: likelyDirection },
     figures,
   );
   const accountLast4 = findAccountLast4(message, amount);
@@ -88,22 +87,19 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const hasTime = TIME_PATTERN.test(message.text);
   // A shop called "Discount Mart" makes no promotion, and "Refund Services" no refund.
   const hidesTerms =
-    merchant?.match.hasTerms &&
-    (merchant.isIntroduced || (hasTime && merchant.match.hasUnknownWord));
+    merchant?.span.hasTerms && (merchant.isIntroduced || (hasTime && merchant.span.hasUnknownWord));
   const types = hidesTerms
-    ? indexTokenTypes(message, balance, footerIndex, merchant.match)
+    ? indexTokenTypes(message, balance, footerIndex, merchant.span)
     : allTypes;
-  const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender };
+  const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender, footerIndex };
   if (!reportsCompletedTransaction(message, evidence)) return null;
 
   const currency = chooseCurrency(amount, balance, homeCurrency);
-  const value = readAmount(amount.digits, currency);
+  const value = readAmount((findTotalFigure(figures, amount) ?? amount).digits, currency);
   if (value === null) return null;
   const direction =
-    merchant && isTransferFromPayer(message, types, merchant.match)
-      ? 'credit'
-      : (findDirection(message, amount, types) ?? likelyDirection);
-  const name = merchant?.match.name ?? null;
+    (hidesTerms ? findDirection(message, amount, types, footerIndex) : null) ?? likelyDirection;
+  const name = merchant?.name ?? null;
   const kind = findKind({
     direction,
     types,
@@ -115,10 +111,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
     currency,
     direction,
     kind,
-    merchant:
-      kind === 'withdrawal' && /\bATM\b/i.test(body)
-        ? nameCashMachine(name)
-        : (name ?? findPurpose(message.text)),
+    merchant: describeTransaction({ text: message.text, name, direction, kind }),
     accountLast4,
     balance: readBalance(balance, currency),
     reference,

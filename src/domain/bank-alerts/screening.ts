@@ -1,7 +1,7 @@
 import type { Figure } from './figures';
 import type { Merchant } from './merchant';
-import type { TypeIndex } from './movement';
-import { getTokenText, type Message } from './tokenize';
+import { isReturnedAfterFailure, type TypeIndex } from './movement';
+import type { Message } from './message';
 
 export interface Evidence {
   amount: Figure;
@@ -12,11 +12,15 @@ export interface Evidence {
   /** It states a time of day, as notices and bills do not. */
   hasTime: boolean;
   sender: string;
+  footerIndex: number;
 }
 
 const NOUN_TYPES = ['outgoing', 'incoming', 'refund', 'movement', 'cash', 'cardBill'] as const;
 /** In tokens. */
 const MAX_NOUN_DISTANCE = 6;
+const MAX_PROSE_WORD_COUNT = 1;
+/** Lower-case Latin and Cyrillic, and Arabic, which has no case. */
+const PROSE_LETTER_PATTERN = /[a-zà-ÿа-я\u0620-\u06d3]/;
 const PERSONAL_NUMBER_PATTERN = /^\+?(?:[ ()-]{0,2}\d){10,15}$/;
 
 function findVerbIndex(types: TypeIndex): number {
@@ -31,19 +35,39 @@ function findVerbIndex(types: TypeIndex): number {
 function isInLaterSentence({ tokens }: Message, amount: Figure, index: number): boolean {
   return tokens
     .slice(amount.index, index)
-    .some(({ type }) => type === 'sentenceEnd' || type === 'newline');
+    .some(({ type }) => type === 'sentenceEnd' || type === 'newline' || type === 'limit');
 }
 
-function isFailure({ types }: Evidence): boolean {
+/** "has been debited" in the amount's sentence, which "due" or "scheduled" does not undo. */
+function isDefiniteDebit(message: Message, { amount, types }: Evidence): boolean {
+  // Statements and requests are also "sent" and "received", so only a debit is beyond doubt.
+  const verbIndex = types.findFirst('debited');
+  if (verbIndex === Infinity) return false;
+  const hasAdverb = message.getType(verbIndex - 1) === 'success';
+  const hasAuxiliary = message.getType(verbIndex - 1 - Number(hasAdverb)) === 'auxiliary';
+  return hasAuxiliary && !isInLaterSentence(message, amount, verbIndex);
+}
+
+function isFailure(message: Message, evidence: Evidence): boolean {
+  const { amount, types } = evidence;
+  if (!types.has('failure')) return false;
+  const isAboutOtherPayment =
+    isDefiniteDebit(message, evidence) &&
+    isInLaterSentence(message, amount, types.findFirst('failure'));
+  if (isAboutOtherPayment) return false;
   // Money returned for a failed payment did move.
   const isReturned =
-    types.has('refunded') || (types.has('credited') && types.precedes('refund', 'failure'));
-  return types.has('failure') && (!isReturned || types.has('future'));
+    types.has('refunded') ||
+    (types.has('credited') && types.precedes('refund', 'failure')) ||
+    isReturnedAfterFailure(types);
+  return !isReturned || types.has('future');
 }
 
-function isFuture(message: Message, { amount, types, hasTime }: Evidence): boolean {
+function isFuture(message: Message, evidence: Evidence): boolean {
+  const { amount, types, hasTime } = evidence;
   const futureIndex = types.findFirst('future');
   if (futureIndex === Infinity || findVerbIndex(types) < futureIndex) return false;
+  if (isDefiniteDebit(message, evidence)) return false;
   // A purchase alert may go on to say when the card's bill is due.
   const isPurchase =
     types.precedes('success', 'future') ||
@@ -66,7 +90,11 @@ function isPromotion(
     return !isCompleted && !isAppended;
   }
   // Banks append advertisements to real payments; advertisers announce credits that never came.
-  return !(isAppended && merchant?.isIntroduced && types.precedes('debited', 'promotion'));
+  const isPayment =
+    types.precedes('debited', 'promotion') ||
+    types.precedes('sent', 'promotion') ||
+    types.precedes('success', 'promotion');
+  return !(isAppended && merchant?.isIntroduced && isPayment);
 }
 
 /** "Withdrawal 500 THB", unlike a notice that mentions withdrawals somewhere. */
@@ -83,6 +111,39 @@ function isTelegraphic({ amount, types }: Evidence): boolean {
   );
 }
 
+function isField(message: Message, amount: Figure): boolean {
+  return amount.label === 'amount' && message.getPunctuation(amount.firstIndex - 1) === ':';
+}
+
+/** Counts the words that are neither in the vocabulary nor capitalized nor part of the name. */
+function countProseWords({ text, tokens }: Message, { merchant, footerIndex }: Evidence): number {
+  const { startIndex = 0, endIndex = 0 } = merchant?.span ?? {};
+  return tokens.filter(
+    ({ type, start }, index) =>
+      type === 'word' &&
+      index < footerIndex &&
+      (index < startIndex || index >= endIndex) &&
+      PROSE_LETTER_PATTERN.test(text.charAt(start)),
+  ).length;
+}
+
+/**
+ * An alert without a verb is terse. Sentences around a mere noun, as in "your purchase needs your
+ * approval", say something that the vocabulary does not cover.
+ */
+function isUnknownNotice(message: Message, evidence: Evidence): boolean {
+  const { amount, types, hasTime } = evidence;
+  const isRecord =
+    hasTime ||
+    amount.sign !== null ||
+    isField(message, amount) ||
+    types.has('success') ||
+    types.has('reference');
+  if (isRecord || findVerbIndex(types) < Infinity || types.has('balance')) return false;
+  const hasNoun = NOUN_TYPES.some((type) => types.has(type));
+  return countProseWords(message, evidence) > (hasNoun ? MAX_PROSE_WORD_COUNT : 0);
+}
+
 function lacksEvidence(message: Message, evidence: Evidence): boolean {
   const { amount, types, hasBankDetail, hasTime, merchant, sender } = evidence;
   const hasVerb = findVerbIndex(types) < Infinity;
@@ -92,8 +153,7 @@ function lacksEvidence(message: Message, evidence: Evidence): boolean {
   if (!merchant?.isIntroduced && message.tokens.some(({ type }) => type === 'url')) return true;
   const namesAccount = types.has('account') || types.has('card');
   if (!namesAccount && PERSONAL_NUMBER_PATTERN.test(sender)) return true;
-  const isField = amount.label === 'amount' && getTokenText(message, amount.firstIndex - 1) === ':';
-  if (isField || types.has('success')) return false;
+  if (isField(message, amount) || types.has('success')) return false;
   if (amount.currencies.length === 0 && !namesAccount) return true;
   // A noun such as "payment" also appears in bills and offers.
   return !hasVerb && !merchant?.isIntroduced && !(hasTime && (namesAccount || merchant !== null));
@@ -103,9 +163,10 @@ function lacksEvidence(message: Message, evidence: Evidence): boolean {
 export function reportsCompletedTransaction(message: Message, evidence: Evidence): boolean {
   return !(
     evidence.types.has('exclusion') ||
-    isFailure(evidence) ||
+    isFailure(message, evidence) ||
     isFuture(message, evidence) ||
     isPromotion(message, evidence) ||
+    isUnknownNotice(message, evidence) ||
     lacksEvidence(message, evidence)
   );
 }

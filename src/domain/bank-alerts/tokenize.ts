@@ -4,49 +4,19 @@ import {
   isSpacedLetter,
   isUnspacedLetter,
   MASK_CHARACTER,
+  skipAlphanumerics,
+  skipDigits,
 } from './characters';
 import { matchTerm } from './lexicon';
-import type { Role } from './vocabulary';
-
-export type TokenType =
-  | Role
-  | 'currency'
-  /** A word outside the vocabulary, which may be part of a name. */
-  | 'word'
-  | 'number'
-  /** A date or a time. */
-  | 'date'
-  /** A partly hidden account or card number, such as "XX1234". */
-  | 'masked'
-  /** Digits mixed with letters or separators, such as a reference. */
-  | 'identifier'
-  /** A domain or a payment handle, such as "kite.com" or "jane@bank". */
-  | 'address'
-  | 'url'
-  | 'newline'
-  | 'sentenceEnd'
-  | 'punctuation';
-
-export interface Token {
-  type: TokenType;
-  start: number;
-  end: number;
-  /** It was found in the vocabulary. */
-  isTerm: boolean;
-  /** For a currency token, the ISO codes that it can stand for. */
-  currencies: readonly string[];
-}
-
-/** A normalized message and its tokens. */
-export interface Message {
-  text: string;
-  tokens: readonly Token[];
-}
+import { Message, type Token, type TokenType } from './message';
 
 const SPACE = 0x20;
+const HASH = 0x23;
+const ASTERISK = 0x2a;
+const LETTER_X = 0x78;
+const BULLET = MASK_CHARACTER.charCodeAt(0);
 const COLON = 0x3a;
 const FULL_STOP = 0x2e;
-const UNDERSCORE = 0x5f;
 const NO_CURRENCIES: readonly string[] = [];
 
 // All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
@@ -86,16 +56,6 @@ function matchPattern(pattern: RegExp, type: TokenType, text: string, start: num
   return pattern.test(text) ? createToken(type, start, pattern.lastIndex) : null;
 }
 
-function skipAlphanumerics(text: string, start: number): number {
-  const firstCode = text.charCodeAt(start);
-  let end = start;
-  for (; end < text.length; end += 1) {
-    const code = text.charCodeAt(end);
-    if (!isDigit(code) && !continuesWord(firstCode, code) && code !== UNDERSCORE) break;
-  }
-  return end;
-}
-
 /** Extends `token` when it is only the first part of a URL or an address. */
 function extendToAddress(text: string, token: Token): Token {
   const { start, end } = token;
@@ -103,15 +63,20 @@ function extendToAddress(text: string, token: Token): Token {
   const code = text.charCodeAt(end);
   if (code === SPACE || !ADDRESS_CODES.includes(code) || text.charCodeAt(end + 1) <= SPACE)
     return token;
+  if (code === COLON && text[end + 1] !== '/') return token;
   return code === COLON
     ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)
     : (matchPattern(ADDRESS_PATTERN, 'address', text, start) ?? token);
 }
 
 function readNumeric(text: string, start: number): Token {
+  const digitsEnd = skipDigits(text, start);
+  const digitCount = digitsEnd - start;
+  const canBeDate = digitCount <= 2 || digitCount === 4;
+  const canBeMasked = text[digitsEnd] === '-' || canStartMask(text, digitsEnd);
   const token =
-    matchPattern(DATE_PATTERN, 'date', text, start) ??
-    matchPattern(MASKED_PATTERN, 'masked', text, start);
+    (canBeDate ? matchPattern(DATE_PATTERN, 'date', text, start) : null) ??
+    (canBeMasked ? matchPattern(MASKED_PATTERN, 'masked', text, start) : null);
   if (token) return token;
   const number = matchPattern(NUMBER_PATTERN, 'number', text, start);
   const end = number?.end ?? start;
@@ -168,21 +133,17 @@ function readPunctuation(text: string, start: number): Token {
   return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
 }
 
-function canStartMask(character: string | undefined): boolean {
-  return (
-    character === 'X' ||
-    character === 'x' ||
-    character === '*' ||
-    character === '#' ||
-    character === '.' ||
-    character === MASK_CHARACTER
-  );
+function canStartMask(text: string, index: number): boolean {
+  if (index + 1 >= text.length) return false;
+  const code = text.charCodeAt(index);
+  if (code === FULL_STOP) return text.charCodeAt(index + 1) === FULL_STOP;
+  return (code | 0x20) === LETTER_X || code === ASTERISK || code === HASH || code === BULLET;
 }
 
 function readToken(text: string, start: number): Token {
   const code = text.charCodeAt(start);
   if (isDigit(code)) return readNumeric(text, start);
-  const masked = canStartMask(text[start])
+  const masked = canStartMask(text, start)
     ? matchPattern(MASKED_PATTERN, 'masked', text, start)
     : null;
   const token = masked ?? readTerm(text, start);
@@ -204,21 +165,5 @@ export function tokenize(text: string): Message {
       index = token.end;
     }
   }
-  return { text, tokens };
-}
-
-export function getTokenText({ text, tokens }: Message, index: number): string {
-  const token = tokens[index];
-  return token ? text.slice(token.start, token.end) : '';
-}
-
-export function getTokenType({ tokens }: Message, index: number): TokenType | null {
-  return index >= 0 && index < tokens.length ? (tokens[index]?.type ?? null) : null;
-}
-
-/** The index of the nearest token before `index` that is not punctuation, looking back three. */
-export function findPreviousIndex(message: Message, index: number): number {
-  let previous = index - 1;
-  while (previous > index - 4 && getTokenType(message, previous) === 'punctuation') previous -= 1;
-  return previous;
+  return new Message(text, tokens);
 }

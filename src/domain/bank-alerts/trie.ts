@@ -1,6 +1,4 @@
-export const ROOT_NODE = 0;
-/** No edge leads to the root, so its index also means "no child". */
-export const NO_NODE = ROOT_NODE;
+const ROOT_NODE = 0;
 
 const SLOT_BITS = 15;
 const SLOT_COUNT = 2 ** SLOT_BITS;
@@ -13,12 +11,19 @@ const FIBONACCI_HASH_MULTIPLIER = 0x9e3779b1;
  * made lookups a third of the parser's time.
  */
 export class Trie<Value> {
-  private readonly edgeKeys = new Int32Array(SLOT_COUNT);
-  private readonly edgeTargets = new Uint16Array(SLOT_COUNT);
+  /** No edge leads to the root, so its index also means "no child". */
+  readonly root = ROOT_NODE;
+  /** Per node, the edge that leads to it: the parent in the high half, the code unit in the low. */
+  private readonly edgeKeys = new Int32Array(MAX_NODE_COUNT + 1).fill(-1);
+  private readonly slots = new Uint16Array(SLOT_COUNT);
   private readonly values: (Value | null)[] = [null];
 
+  /** The root if `node` has no edge for `code`. */
   getChild(node: number, code: number): number {
-    return this.edgeTargets[this.findSlot((node << 16) | code)] ?? NO_NODE;
+    const key = (node << 16) | code;
+    // The nodes of one insertion are consecutive, so most lookups need no hashing.
+    if (this.edgeKeys[node + 1] === key) return node + 1;
+    return this.slots[this.findSlot(key)] ?? ROOT_NODE;
   }
 
   getValue(node: number): Value | null {
@@ -30,7 +35,7 @@ export class Trie<Value> {
     let node = ROOT_NODE;
     for (const code of codes) {
       const child = this.getChild(node, code);
-      node = child === NO_NODE ? this.addChild(node, code) : child;
+      node = child === ROOT_NODE ? this.addChild(node, code) : child;
     }
     this.values[node] ??= value;
   }
@@ -40,18 +45,18 @@ export class Trie<Value> {
     if (child >= MAX_NODE_COUNT)
       throw new RangeError(`Trie exceeds ${MAX_NODE_COUNT} nodes; raise SLOT_BITS`);
     const key = (node << 16) | code;
-    const slot = this.findSlot(key);
-    this.edgeKeys[slot] = key;
-    this.edgeTargets[slot] = child;
+    this.slots[this.findSlot(key)] = child;
+    this.edgeKeys[child] = key;
     return child;
   }
 
-  /** The slot that holds `key`, or the empty one where it belongs. */
+  /** The slot of the node with the edge `key`, or the empty one where it belongs. */
   private findSlot(key: number): number {
     let slot = Math.imul(key, FIBONACCI_HASH_MULTIPLIER) >>> (32 - SLOT_BITS);
-    while (this.edgeKeys[slot] !== key && this.edgeTargets[slot] !== NO_NODE) {
+    for (;;) {
+      const node = this.slots[slot] ?? ROOT_NODE;
+      if (node === ROOT_NODE || this.edgeKeys[node] === key) return slot;
       slot = (slot + 1) & (SLOT_COUNT - 1);
     }
-    return slot;
   }
 }

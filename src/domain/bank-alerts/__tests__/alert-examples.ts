@@ -146,7 +146,7 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
   [
     'BD',
     'Cash In Tk 2,000.00 from 01700000000 successful. Fee Tk 0.00. Balance Tk 2,340.50. TrxID 9AB12CD34E at 05/01/2027 10:15',
-    '2000.00 BDT credit',
+    '2000.00 BDT credit Cash deposit',
   ],
   [
     'IN',
@@ -334,9 +334,133 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     'Karta *4410: Pokupka 300.00 RUR; SEVER MARKET; 05.01.2027 10:15; Dostupno 700.00 RUR',
     '300.00 RUB debit SEVER MARKET',
   ],
+  // Direction, from the parties
+  [
+    'IN',
+    'Dear Customer, MOHAN LAL has received Rs 2000.00 from your A/c XX1234 via NEFT on 05-01-2027. Ref no. is N005271234',
+    '2000.00 INR debit MOHAN LAL',
+  ],
+  [
+    'IN',
+    'Rs 150 has been received by RAJ STORES from your account XX1234',
+    '150 INR debit RAJ STORES',
+  ],
+  [
+    'SA',
+    'Internal transfer\nAmount:150.00SAR\nFrom:NOURA AHMED\nAcc:1234*\nAt:05/01/27 10:15',
+    '150.00 SAR credit NOURA AHMED',
+  ],
+  [
+    'SA',
+    'Internal transfer\nAmount:150.00SAR\nTo:NOURA AHMED\nAcc:1234*\nAt:05/01/27 10:15',
+    '150.00 SAR debit NOURA AHMED',
+  ],
+  [
+    'SA',
+    'حوالة محلية\nعبر:SNB\nمبلغ:SAR 900\nالى:1234\nمن:سارة احمد\nفي:27-1-5 10:15',
+    '900 SAR credit سارة احمد',
+  ],
+  ['GB', "You've just been paid £1,800.00 by ACME LTD", '1800.00 GBP credit ACME LTD'],
+  [
+    'AE',
+    'Your salary AED 15,000.00 has been transferred to account XXX1234. Available balance AED 16,000',
+    '15000.00 AED credit Salary',
+  ],
+  [
+    'US',
+    'Your payment of $500.00 to your Harbor card ending 4410 posted on Jan 5',
+    '500.00 USD credit',
+  ],
+  [
+    'FR',
+    'Un virement de 120,00 EUR en votre faveur a été effectué par M DUPONT',
+    '120.00 EUR credit M DUPONT',
+  ],
+  ['DE', 'Anna Weber hat dir 12,00 € gesendet', '12.00 EUR credit Anna Weber'],
+  [
+    'TR',
+    '1234 nolu hesabiniza AHMET YILMAZ tarafindan 1.500,00 TL FAST gonderilmistir.',
+    '1500.00 TRY credit AHMET YILMAZ',
+  ],
+  [
+    'US',
+    'Harbor Federal Credit: $30.00 transaction at SHELL with card 4410',
+    '30.00 USD debit SHELL',
+  ],
+  [
+    'IN',
+    'Your txn of Rs.500 at KITE on card 4410 has been cancelled and the amount is credited to your card',
+    '500 INR credit KITE',
+  ],
+  [
+    'IN',
+    'Dear Customer, EMI of Rs 4,500 due on 05-Jan has been debited from A/c XX1234 towards Loan 88123',
+    '4500 INR debit Loan 88123',
+  ],
+  ['GB', '£4.50 at Pret A Manger', '4.50 GBP debit Pret A Manger'],
+  // The other party, by its position
+  [
+    'KE',
+    'Dear JOHN, MARY WANJIKU has transferred KES 3,000.00 to your M-PESA. Ref TA12BC34DE',
+    '3000.00 KES credit MARY WANJIKU',
+  ],
+  ['KR', '[별빛페이] 쿠팡에서 15,900원 결제가 완료되었습니다.', '15900 KRW debit 쿠팡'],
+  [
+    'TR',
+    'Hesabinizdan AYSE KAYA adli aliciya 300,00 TL para transferi yapildi.',
+    '300.00 TRY debit AYSE KAYA',
+  ],
+  [
+    'ZA',
+    'Karoo: Money In +R1500.00 into SAVINGS ACCOUNT; Ref: J DLAMINI; Avail R2000.00; 05-Jan. Info 0860102043',
+    '1500.00 ZAR credit J DLAMINI',
+  ],
+  [
+    'NG',
+    'Acct:123****456\nDT:05/01/2027 10:15:00 AM\nNIP/GTB/ADA EZE/Rent\nCR Amt:50,000.00\nBal:60,000.00\nDial *966#',
+    '50000.00 NGN credit ADA EZE',
+  ],
+  [
+    'NP',
+    'Dear RAM, Your 012##34567 has been Debited by NPR 1,250.00 on 05/01/2027 10:15:00, Remarks: QR Pay/BHATBHATENI STORE/98123456\nDownload App: http://ex.np/a',
+    '1250.00 NPR debit BHATBHATENI STORE',
+  ],
+  ['PE', 'Yape! Luis Paz te envió un pago por S/ 25.00', '25.00 PEN credit Luis Paz'],
+  ['RU', 'Возврат 300р OZON Карта*4410 Баланс 900р', '300 RUB credit OZON'],
+  [
+    'BR',
+    'Compra aprovada no seu cartao final 4410 - PADARIA REAL valor RS 23,50 em 05/01, as 10h15.',
+    '23.50 BRL debit PADARIA REAL',
+  ],
+  [
+    'US',
+    'An ACH for $120.00 was debited from account ending 1234. Description: GEICO PREM COLL',
+    '120.00 USD debit GEICO PREM COLL',
+  ],
+  [
+    'KR',
+    '[Web발신]\n맥도날드 강남점\n7,900원 승인\n김*수 별빛1*2*\n일시불 01/05 10:15\n누적90,000원',
+    '7900 KRW debit 맥도날드 강남점',
+  ],
+  [
+    'IN',
+    'Interest of Rs 123.00 for the quarter is credited to your A/c XX1234. Bal Rs 9,000',
+    '123.00 INR credit Interest',
+  ],
+  [
+    'IN',
+    'Lotus Bank: Rs. 1,20,000.00 debited from a/c **1234 on 05/01/27 to a/c **9876. RTGS UTR: LOTSR520270105',
+    '120000.00 INR debit',
+  ],
+  // Fees
+  [
+    'ET',
+    'You sent ETB 500.00 to Hana Tesfaye. Fee ETB 5.00, a total of ETB 505.00',
+    '505.00 ETB debit Hana Tesfaye',
+  ],
 ];
 
-/** Invented messages that mention money but report no completed transaction. */
+/** Invented messages that mention money but report no completed transaction, or not its direction. */
 export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
   ['US', '482913 is your code for a payment of $54.00 at KITE'],
   ['US', 'Your card ending 4410 was declined for $54.00 at KITE.'],
@@ -378,4 +502,31 @@ export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
   ['FR', 'Un prélèvement de 45,00 € sera effectué le 09/01 sur votre compte'],
   ['DE', 'Ihre TAN für die Überweisung von 100,00 EUR lautet 482913'],
   ['RU', 'Списание 500р в KITE. Код: 4829. Никому не сообщайте'],
+  ['US', 'Harbor Fraud: We blocked a $900.00 charge at BEST BUY on card 4410. Reply 1 if yours'],
+  ['US', 'Your AutoPay payment of $85.00 will process on 01/09 from account 1234'],
+  [
+    'US',
+    'Your balance on account 1234 as of 01/05 at 9:00 AM is $1,203.44. Last transaction $20.00',
+  ],
+  ['IN', 'Transaction of Rs 900 at KITE on card XX4410 needs your approval in the app'],
+  ['IN', 'Save Rs 1,500 on flights with your Lotus Credit Card XX4410 at MakeMyTrip. Book today'],
+  [
+    'IN',
+    'Your fixed deposit no. XX5566 for Rs 50,000 has been opened at 7.1% p.a. Maturity amount Rs 53,650',
+  ],
+  ['IN', 'UPI AutoPay for Rs 649 to NETFLIX from A/c XX1234 has been paused'],
+  [
+    'IN',
+    'Cheque no 000123 of Rs 10,000 deposited in A/c XX1234 is returned due to signature mismatch',
+  ],
+  [
+    'IN',
+    'Statement for card XX4410 has been sent to your email. Total of Rs 5,400 or minimum of Rs 270 is due by 20-Jan-27.',
+  ],
+  ['IN', 'Payment request of Rs 500 has been received from shop@upi. Approve in app before 10:30'],
+  ['IN', 'Rs 649 is to be auto-debited from your A/c XX1234 on 09-Jan for NETFLIX'],
+  ['ES', 'Para autorizar tu compra de 40,00 EUR en KITE con tarjeta 4410 accede a la app'],
+  ['SA', 'قسط تمويلك بمبلغ 1500 ريال يستحق بتاريخ 27/01 من حساب 1234'],
+  ['RU', 'Минимальный платеж по карте *4410 1500р до 25.01'],
+  ['IN', 'Rs 500 transferred to A/c XX7001'],
 ];

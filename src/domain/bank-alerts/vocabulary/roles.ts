@@ -22,6 +22,8 @@ export type Role =
   | 'balance'
   | 'limit'
   | 'fee'
+  /** The amount with its fees. */
+  | 'total'
   | 'account'
   | 'card'
   | 'reference'
@@ -40,12 +42,23 @@ export type Role =
   | 'merchantLabel'
   | 'at'
   | 'to'
+  /** "a" and "an", which are also English articles. */
+  | 'ambiguousTo'
   | 'from'
   | 'by'
   | 'for'
   | 'of'
   | 'toUser'
   | 'fromUser'
+  /** Words that follow the other party's name, in Korean and Turkish. */
+  | 'postposition'
+  /** Words next to the name of the user, of their bank or of a channel: "Dear", "your", "via". */
+  | 'greeting'
+  | 'honorific'
+  | 'possessive'
+  | 'via'
+  /** "has been" and "was", which put the next verb beyond doubt. */
+  | 'auxiliary'
   /** "is", which links a label to its value. */
   | 'copula'
   /** Words such as "online", which can be part of a name but do not make one. */

@@ -2,9 +2,10 @@ import type { Vocabulary } from './roles';
 
 /** East African banks and wallets alternate between English and Swahili. */
 export const swahili: Vocabulary = {
-  debited: `umetuma, umelipa, umetoa, umenunua, imetolewa, kimetolewa, imetumwa, kimetumwa, zimetumwa,
-    imelipwa, imekatwa, umehamisha`,
-  credited: `umepokea, imewekwa, kimewekwa, umeweka, imeingia, kimeingia, umewekewa`,
+  debited: `umetuma, umelipa, umetoa, umenunua, imetolewa, kimetolewa, imetumwa, kimetumwa,
+    zimetumwa, imelipwa, imekatwa, umehamisha, zimetolewa, zimekatwa`,
+  credited: `umepokea, imewekwa, kimewekwa, umeweka, imeingia, kimeingia, umewekewa, zimewekwa,
+    zimeingia`,
   outgoing: `malipo`,
   movement: `muamala`,
   success: `umefanikiwa, imethibitishwa, umekamilika, yamekamilika`,
@@ -19,5 +20,6 @@ export const swahili: Vocabulary = {
   contact: `piga, kwa msaada`,
   to: `kwenda, kwa`,
   from: `kutoka, kutoka kwa`,
-  filler: `tarehe, saa, ndugu, yako, lako`,
+  greeting: `ndugu, mpendwa`,
+  filler: `tarehe, saa, yako, lako`,
 };

@@ -1,0 +1,142 @@
+import { isUnspacedLetter, startsWithLowerCase } from './characters';
+import type { Figure } from './figures';
+import type { Direction } from './movement';
+import { isCapitalized } from './name-boundaries';
+import { type NameSpan, readFieldSpan, readNameSpan } from './name-span';
+import type { Message, Token, TokenType } from './message';
+
+export interface NameSearch {
+  message: Message;
+  sender: string;
+  amount: Figure;
+  direction: Direction;
+  footerIndex: number;
+  /** Index of the first date or time; `footerIndex` without one. */
+  dateIndex: number;
+  /** Index of the balance or limit after the amount. Prose after it is the bank's own. */
+  summaryIndex: number;
+  /** The figures that are sums of money, and so end a name. */
+  sums: readonly Figure[];
+}
+
+export interface NameCandidate {
+  span: NameSpan;
+  /** Index of the word that introduces the name, such as "at"; -1 without one. */
+  leadIndex: number;
+  /** How strongly that word promises the other party; 0 without one. */
+  leadScore: number;
+  /** It is the value of a field, as in "Merchant KITE" or "To: JANE". */
+  isLabelled: boolean;
+}
+
+const LEAD_SCORES: Record<Direction, ReadonlyMap<TokenType, number>> = {
+  debit: new Map<TokenType, number>([
+    ['at', 18],
+    ['to', 16],
+    ['merchantLabel', 14],
+    ['ambiguousTo', 13],
+    ['from', 10],
+    ['for', 9],
+    ['reference', 7],
+    ['by', 5],
+    ['of', 3],
+  ]),
+  credit: new Map<TokenType, number>([
+    ['from', 18],
+    ['at', 15],
+    ['merchantLabel', 14],
+    ['by', 12],
+    ['of', 9],
+    ['for', 9],
+    ['reference', 7],
+    ['to', 2],
+  ]),
+};
+/** From this score on, a lead promises a name, so vocabulary words may be part of it. */
+export const MIN_EXPLICIT_SCORE = 14;
+const UPPER_CASE_PATTERN = /^[A-Z]{2}/;
+const MAX_SKIPPED_TOKEN_COUNT = 5;
+
+/** A label is a name's first word in "STORE 24" and "Business Supplies", but not in "Agent - JANE". */
+function startsName(message: Message, index: number): boolean {
+  const nextText = message.getText(index + 1);
+  if (!isCapitalized(message, index) || nextText === ':' || nextText === '-') return false;
+  return UPPER_CASE_PATTERN.test(message.getText(index)) || !UPPER_CASE_PATTERN.test(nextText);
+}
+
+/** Skips the colon after a lead, and what precedes the name, as in "to agent 0712345678 - JANE". */
+function findNameStart(message: Message, leadIndex: number): number {
+  let index = leadIndex + 1;
+  for (; index <= leadIndex + MAX_SKIPPED_TOKEN_COUNT; index += 1) {
+    const type = message.getType(index);
+    if (type === 'word') break;
+    const text = message.getText(index);
+    const isSkipped =
+      type === 'punctuation' ||
+      type === 'masked' ||
+      (type === 'number' && text.length > 5) ||
+      (type === 'of' && startsWithLowerCase(text, 0)) ||
+      (type === 'merchantLabel' && !startsName(message, index));
+    if (!isSkipped) break;
+  }
+  return index;
+}
+
+function readIntroducedCandidate(
+  { message, sums }: NameSearch,
+  leadIndex: number,
+  leadScore: number,
+): NameCandidate | null {
+  const leadType = message.getType(leadIndex);
+  // In "linked to VPA jane@bank" the label is the better lead.
+  if (leadScore < MIN_EXPLICIT_SCORE && message.getType(leadIndex + 1) === 'merchantLabel')
+    return null;
+  const startIndex = findNameStart(message, leadIndex);
+  // A reference that is words, as in "Ref: J SMITH", names the other party.
+  const isReference = leadType === 'reference';
+  if (isReference && (startIndex > leadIndex + 2 || /\d/.test(message.getText(startIndex))))
+    return null;
+  const isLabelled =
+    leadType === 'merchantLabel' || (!isReference && message.getPunctuation(leadIndex + 1) === ':');
+  const isField = isLabelled && message.getType(leadIndex - 1) === 'newline';
+  const span =
+    (isField ? readFieldSpan(message, startIndex, sums) : null) ??
+    readNameSpan(message, startIndex, sums, leadScore >= MIN_EXPLICIT_SCORE);
+  return span && { span, leadIndex, leadScore, isLabelled };
+}
+
+function canStartName(message: Message, index: number, { type, start, end }: Token): boolean {
+  const { text } = message;
+  if (type === 'word' || type === 'identifier') return !startsWithLowerCase(text, start);
+  if (type === 'address') return true;
+  // "UPI/DR/…/NAME", and the Korean mark of a company.
+  if (type === 'movement' && text[end] === '/') return true;
+  if (type === 'punctuation') return text.startsWith('(주)', start);
+  // Without spaces, a name can start with a digit or a term: "11번가", "승인테크".
+  return isUnspacedLetter(text.charCodeAt(end)) && message.getType(index + 1) === 'word';
+}
+
+function readBareCandidate({ message, sums }: NameSearch, index: number): NameCandidate | null {
+  const span = readNameSpan(message, index, sums, false);
+  return span && { span, leadIndex: -1, leadScore: 0, isLabelled: false };
+}
+
+/** Lists, in order and without overlaps, what follows each lead and each run of unknown words. */
+export function listNameCandidates(search: NameSearch): NameCandidate[] {
+  const { message, direction, footerIndex } = search;
+  const leadScores = LEAD_SCORES[direction];
+  const candidates: NameCandidate[] = [];
+  for (let index = 0; index < footerIndex; index += 1) {
+    const token = message.tokens[index];
+    if (!token) break;
+    const leadScore = token.isTerm ? leadScores.get(token.type) : undefined;
+    let candidate = leadScore ? readIntroducedCandidate(search, index, leadScore) : null;
+    if (!candidate && canStartName(message, index, token)) {
+      candidate = readBareCandidate(search, index);
+    }
+    if (!candidate) continue;
+    candidates.push(candidate);
+    index = candidate.span.endIndex - 1;
+  }
+  return candidates;
+}
