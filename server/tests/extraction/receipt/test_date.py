@@ -119,6 +119,7 @@ def test_the_bounding_box_is_the_dates_own_cell():
         "03/14126 14:15",
         "03/14 2026 14:15",
         "0314/26 14:15",
+        "03,/14/2026",
         "447103/14/26 14:15",
         "14,03,2026 14:15",
         "DATE 031426",
@@ -129,3 +130,9 @@ def test_the_bounding_box_is_the_dates_own_cell():
 )
 def test_reads_a_date_with_misread_or_missing_separators_and_letters(printed):
     assert parse_text(f"Total|10.80 / {printed}", "US").date.value == "2026-03-14"
+
+
+def test_a_date_without_a_year_is_the_latest_such_day_and_flagged():
+    field = parse_text("Total|10.80 / Date 12/17 11:46", "US").date
+
+    assert (field.value, field.confidence < REVIEW_THRESHOLD) == ("2025-12-17", True)

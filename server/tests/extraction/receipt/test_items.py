@@ -22,6 +22,7 @@ LAYOUTS = {
     "barcode": ("LAGER 007874235186 F|9.00 N", ("LAGER", 1, "9.00")),
     "wrapped onto the price": ("Burger with / cheese|9.00", ("Burger with cheese", 1, "9.00")),
     "wrapped below": ("Noodles with|9.00 / Chicken", ("Noodles with Chicken", 1, "9.00")),
+    "currency sign read as a letter": ("Burger|E9.00", ("Burger", 1, "9.00")),
     "option below": ("Burger|9.00 /   No onions", ("Burger", 1, "9.00")),
     "free option below": ("Burger|9.00 / Mustard|0.00", ("Burger", 1, "9.00")),
     "former price below": ("Shirt|9.00 / Regular price|19.00", ("Shirt", 1, "9.00")),
@@ -75,3 +76,9 @@ def test_a_service_charge_is_an_alternative():
     items = parse_text("Soup|10.00 / Subtotal|10.00 / Service charge|1.00 / Total|11.00").items
 
     assert [(item.name, item.amount) for item in items.alternatives] == [("Service charge", "1.00")]
+
+
+def test_unit_prices_are_multiplied_when_no_line_total_is_printed():
+    fields = parse_text("Ticket|2|6.00 / Guide|1|3.00 / Total|15.00")
+
+    assert list_items(fields) == [("Ticket", 2, "12.00"), ("Guide", 1, "3.00")]

@@ -7,6 +7,9 @@ BODY = "12 Mill Street / Tel 555-0100 / Tea|3.00 / Total|3.00"
 
 HEADERS = {
     "first line": ("Kestrel / Fresh every morning", "Kestrel"),
+    "spaced letters": ("K E S T R E L", "KESTREL"),
+    "company named like a website": ("Kestrel.com Ltd", "Kestrel.com Ltd"),
+    "above a registration number": ("Kestrel / Company Reg. No.: 001234567X", "Kestrel"),
     "below a title": ("TAX INVOICE / Customer copy / Kestrel", "Kestrel"),
     "below an order number": ("^4417 / Kestrel", "Kestrel"),
     "large below small": ("good things take time / ^Kestrel", "Kestrel"),

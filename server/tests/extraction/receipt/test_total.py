@@ -96,3 +96,9 @@ def test_the_bounding_box_is_the_amount_beside_the_total_label():
     text = "Tea|6.00 / Total|6.00 / Visa|6.00"
 
     assert parse_text(text).total.bounding_box == print_boxes(text)[3].bounding_box
+
+
+def test_a_postal_code_on_a_fuel_slip_is_not_a_price():
+    text = "Ridge Fuel / Reno, NV 89501 / Gallons|11.966 / Price/gal|3.499 / Total|$41.87"
+
+    assert parse_text(text, "US").total.alternatives == []

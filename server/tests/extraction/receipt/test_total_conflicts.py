@@ -24,6 +24,7 @@ CONFLICTS = {
 NO_CONFLICTS = {
     "tax at a rate that the total contains": f"{ITEMS} / Total|14.00 / VAT|2.33",
     "tax labelled as included": f"{ITEMS} / Total|14.00 / VAT included|1.19",
+    "tax table below": f"{ITEMS} / Total|14.00 / Tax summary / GST|0.77",
     "banknote with no change printed": f"{ITEMS} / Total|14.00 / Cash|20.00",
     "discount restated after the payment": f"{ITEMS} / Total|14.00 / Cash|20.00 / Discount|1.00",
     "tip rates on rows of their own": (

@@ -28,6 +28,7 @@ class PrintedDate:
     separator: str
     is_well_formed: bool
     start: int
+    has_year: bool = True
 
 
 _YEAR = r"(?P<y>(?:19|20)\d\d(?!:)|\d\d(?![\d:])|\d\d(?=\d\d:\d\d))"
@@ -73,6 +74,9 @@ _UNSEPARATED = re.compile(
     """,
     re.VERBOSE,
 )
+_YEARLESS = re.compile(r"(?<![\d/])(\d\d?)/(\d\d?) (?=\d\d?:\d\d)")
+# "02,/22/2014"
+_STRAY_MARK = re.compile(r"(?<=\d)(?:[.,]/|/[.,])(?=\d)")
 _MISREAD_DIGIT = re.compile(r"(?<=[\d/.-])[OoIl](?=[\d/])|(?<![A-Za-z])[Oo](?=\d[/.-])")
 _WEEKDAY = re.compile(r"^(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?")
 _MISREAD_M = re.compile(r"^[hn](?=a[ry])")
@@ -84,10 +88,26 @@ def find_printed_dates(text: str, language_codes: Iterable[str]) -> list[Printed
     if sum(map(str.isdigit, text)) < 3:
         return []
     text = _MISREAD_DIGIT.sub(lambda match: match[0].translate(_DIGIT_LOOKALIKES), text)
+    text = _STRAY_MARK.sub("/", text)
     dates = [*_find_numeric_dates(text), *_find_worded_dates(text, language_codes)]
     return [found for found in dates if found.readings] or [
         found for found in _find_unseparated_dates(text) if found.readings
     ]
+
+
+def find_yearless_dates(text: str, latest: date) -> list[PrintedDate]:
+    """Read "10/17 11:46" as the last such day up to `latest`."""
+    dates = []
+    for match in _YEARLESS.finditer(text):
+        readings = {
+            order: day
+            for year in (latest.year - 1, latest.year)
+            for order, day in _list_readings(match[1], match[2], str(year)).items()
+            if day <= latest
+        }
+        if readings:
+            dates.append(PrintedDate(readings, "/", False, match.start(), has_year=False))
+    return dates
 
 
 def _find_numeric_dates(text: str) -> Iterator[PrintedDate]:

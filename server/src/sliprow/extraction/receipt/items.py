@@ -33,6 +33,7 @@ def choose_items(
     if all(purchase.value < 0 for purchase in purchases):
         # A refund: its total is reported without the sign, so its items are too.
         purchases = [replace(purchase, value=-purchase.value) for purchase in purchases]
+    purchases = _multiply_unit_prices(purchases, expected_sums)
     full_sum = sum(purchase.value for purchase in purchases)
     excluded = next(
         (
@@ -73,6 +74,16 @@ def list_expected_sums(
     if any(entry.role is Role.SUBTOTAL and entry.value == item_sum for entry in entries):
         sums.add(item_sum)
     return sums | {total, total - tax}
+
+
+def _multiply_unit_prices(
+    purchases: Sequence[Purchase], expected_sums: Collection[Decimal]
+) -> Sequence[Purchase]:
+    """Return line totals if the table prints only quantities and unit prices."""
+    multiplied = [replace(item, value=item.value * item.quantity) for item in purchases]
+    if sum(item.value for item in purchases) in expected_sums:
+        return purchases
+    return multiplied if sum(item.value for item in multiplied) in expected_sums else purchases
 
 
 def _list_exclusions(count: int) -> Iterator[Sequence[int]]:

@@ -22,6 +22,7 @@ _TRAILING_NUMBER = re.compile(
     r"\s*(?:[(（][^)]*\d{4}.*|#\s*\d.*|(?:[ ,-]+[A-Za-z.]{2,6} ?: ?|\s)[A-Z]{0,2}\d{4}[\w ()./-]*)$"
 )
 _DECORATION = " *-=_~#:,;|·•®©™@!<>"
+_SPACED_LETTERS = re.compile(r"(?:[^\W\d] ){2,}[^\W\d]")
 _WEB_ADDRESS = re.compile(r"(?i)www\.|https?:|\w@[\w-]+\.|\.com\b")
 
 
@@ -51,9 +52,10 @@ def list_names(rows: Sequence[Row], vocabulary: Vocabulary) -> list[Name]:
         text, is_greeted = _remove_greeting(text, name_rows[0].label)
         is_greeted |= index > 0 and _ends_with_greeting(rows[index - 1])
         text = _remove_numbers(text).strip(_DECORATION)[:MAX_NAME_LENGTH]
-        is_text = count_letters(text) >= MIN_NAME_LETTERS and not _WEB_ADDRESS.search(text)
-        if is_text:
-            label = vocabulary.read_label(text)
+        text = text.replace(" ", "") if _SPACED_LETTERS.fullmatch(text) else text
+        label = vocabulary.read_label(text)
+        is_web_address = _WEB_ADDRESS.search(text) and not label.has(Concept.LEGAL_FORM)
+        if count_letters(text) >= MIN_NAME_LETTERS and not is_web_address:
             names.append(Name(restore_greek(text), build_key(text), label, name_rows, is_greeted))
         index += len(name_rows)
     return names

@@ -20,8 +20,8 @@ _MISREAD_AMOUNT = re.compile(
     r"(?:(?<![A-Za-z])|(?<=RM))(?=[\w.,]{0,6}\d)"
     r"[\dOoDIlB][\dOoDIlBS]{0,3}[.,][\dOoDCQUIlBS]{2}(?![a-z\d])"
 )
-# "S12.00"
-_MISREAD_DOLLAR = re.compile(r"^S(?=\d+\.\d\d$)")
+# "S12.00" for dollars, "E5.99" and "f5.99" for pounds. The currency is read from the raw text.
+_MISREAD_SIGN = re.compile(r"(?<!\S)[SEf](?=\d+\.\d\d$)")
 # "75,-" and "450/-" for whole amounts
 _DASH_DECIMALS = re.compile(r"(?<=\d)[.,:] ?-{1,2}(?!\d)|(?<=\d)/[-=]")
 # "24. 75"
@@ -68,7 +68,7 @@ def detect_number_format(
         decimal_count = 3
     elif counts[1] > max(counts[2], counts[3], 1):
         decimal_count = 1
-    elif counts[2] > thousands_count and counts[2] * MAX_INTEGERS_PER_PRICE >= counts[0]:
+    elif counts[2] >= max(thousands_count, 1) and counts[2] * MAX_INTEGERS_PER_PRICE >= counts[0]:
         decimal_count = 2
     else:
         decimal_count = 0
@@ -102,6 +102,6 @@ def _repair_digits(text: str) -> str:
     text = text.translate(_TYPOGRAPHIC_VARIANTS)
     if not any(map(str.isdigit, text)):
         return text
-    text = _MISREAD_DOLLAR.sub("$", _DASH_DECIMALS.sub(".00", text))
+    text = _MISREAD_SIGN.sub("$", _DASH_DECIMALS.sub(".00", text))
     text = _MISREAD_AMOUNT.sub(lambda match: match[0].translate(_DIGIT_LOOKALIKES), text)
     return _SPACED_DECIMALS.sub(r"\1\2\3", text)

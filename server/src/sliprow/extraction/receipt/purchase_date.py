@@ -8,7 +8,11 @@ from datetime import date, timedelta
 
 from sliprow.extraction.fields import TextField
 from sliprow.extraction.receipt.country import CountryGuess
-from sliprow.extraction.receipt.date_formats import PrintedDate, find_printed_dates
+from sliprow.extraction.receipt.date_formats import (
+    PrintedDate,
+    find_printed_dates,
+    find_yearless_dates,
+)
 from sliprow.extraction.receipt.date_order import rank_readings
 from sliprow.extraction.receipt.rows import Row
 from sliprow.extraction.receipt.text import CJK_PATTERN
@@ -76,13 +80,15 @@ def _list_mentions(
     # The phone's time zone may be a day ahead of the server's.
     latest = today + timedelta(days=1)
     vocabulary = build_vocabulary(frozenset(language_codes))
+    found = [(row, item) for row in rows for item in find_printed_dates(row.text, language_codes)]
+    if not found:
+        found = [(row, item) for row in rows for item in find_yearless_dates(row.text, latest)]
     mentions = []
-    for row in rows:
-        for printed in find_printed_dates(row.text, language_codes):
-            if min(printed.readings.values()) <= latest:
-                days, is_order_certain = rank_readings(printed, row.text, country, latest)
-                score = _score_context(printed, row, rows, vocabulary)
-                mentions.append(Mention(days, is_order_certain, score, row))
+    for row, printed in found:
+        if min(printed.readings.values()) <= latest:
+            days, is_order_certain = rank_readings(printed, row.text, country, latest)
+            score = _score_context(printed, row, rows, vocabulary)
+            mentions.append(Mention(days, is_order_certain and printed.has_year, score, row))
     return mentions
 
 

@@ -15,6 +15,7 @@ LEADING_QUANTITY = re.compile(
     r"^(\d{1,2}(?:[.,]\d{1,3})?)(?: ?(?:[xX*]|QTY) |[xX*](?=[A-Z])| (?=\S))"
 )
 TRAILING_QUANTITY = re.compile(r" \(?[xX] ?(\d{1,2})\)?(?= |$)")
+_QUANTITY_CELL = re.compile(r"[1-9](?:,00)?")
 _QUANTITY_IN_TEXT = re.compile(rf"(?<![\d.,]){QUANTITY}(?!\d)")
 
 
@@ -29,8 +30,8 @@ def read_quantity(row: Row, adjacent_rows: Sequence[Row]) -> Decimal:
     match = LEADING_QUANTITY.match(before_total) or TRAILING_QUANTITY.search(before_total)
     if match:
         return _parse_quantity(match[1]) or Decimal(1)
-    column = [cell.text for cell in row.line.cells[1:-1] if re.fullmatch(r"[1-9]", cell.text)]
-    return Decimal(column[0] if column else 1)
+    column = [cell.text for cell in row.line.cells[1:-1] if _QUANTITY_CELL.fullmatch(cell.text)]
+    return _parse_quantity(column[0]) if column else Decimal(1)
 
 
 def _parse_quantity(text: str) -> Decimal:

@@ -158,7 +158,7 @@ def _is_later_total_unread(best: Candidate, summary: Sequence[Row]) -> bool:
 
 
 def _list_rows_below(best: Candidate, summary: Sequence[Row]) -> list[Row]:
-    """Return the rows between the last print of `best` as a total or subtotal and a payment."""
+    """Return the rows that may still change `best`, below its last print as a (sub)total."""
     indexes = [
         entry.row_index
         for entry in list_entries(summary)
@@ -166,4 +166,9 @@ def _list_rows_below(best: Candidate, summary: Sequence[Row]) -> list[Row]:
     ]
     last_index = max([best.entry.row_index, *indexes])
     rows = (row for row in summary if 0 < row.index - last_index <= ADJUSTMENT_ROW_COUNT)
-    return list(takewhile(lambda row: all(e.role is not Role.PAYMENT for e in row.entries), rows))
+    return list(takewhile(lambda row: not _starts_payment_or_tax_table(row), rows))
+
+
+def _starts_payment_or_tax_table(row: Row) -> bool:
+    is_tax_heading = not row.numbers and row.label.has(Concept.TAX)
+    return is_tax_heading or any(entry.role is Role.PAYMENT for entry in row.entries)
