@@ -43,6 +43,10 @@ def has_legal_form(text: str) -> bool:
     return is_prefixed or has_short_form or LEGAL_FORMS.occurs_in(text)
 
 
+def get_initials(text: str) -> str:
+    return "".join(word[0] for word in CONNECTORS.remove_from(text).split())
+
+
 def _match_domain(text: str, domain_name: str) -> float:
     words = LEGAL_FORMS.remove_from(text)
     spelling = squash_text(words)
@@ -50,9 +54,8 @@ def _match_domain(text: str, domain_name: str) -> float:
         return 0
     if max(fuzz.ratio(spelling, domain_name), fuzz.ratio(squash_text(text), domain_name)) >= 90:
         return 1
-    initials = "".join(word[0] for word in CONNECTORS.remove_from(words).split())
     shorter, longer = sorted((spelling, domain_name), key=len)
-    if initials == domain_name or (len(shorter) >= 3 and longer.startswith(shorter)):
+    if get_initials(words) == domain_name or (len(shorter) >= 3 and longer.startswith(shorter)):
         return 0.7
     if len(shorter) >= 4 and shorter in longer:
         return 0.6

@@ -9,6 +9,7 @@ from rapidfuzz.distance import Levenshtein
 from sliprow.extraction.card.candidates import Candidate
 from sliprow.extraction.card.segments import Segment, is_label, split_segment
 from sliprow.extraction.card.vocabulary import (
+    BUSINESS_WORDS,
     MAIL_PROVIDERS,
     ROLE_MAILBOXES,
     SOCIAL_NETWORKS,
@@ -75,8 +76,9 @@ def has_own_domain(address: str) -> bool:
 
 
 def list_personal_mailboxes(emails: Iterable[Candidate]) -> list[str]:
-    local_parts = (re.sub(r"\d", "", squash_text(e.value.partition("@")[0])) for e in emails)
-    return [local for local in local_parts if local and local not in ROLE_MAILBOXES]
+    local_parts = (re.sub(r"\d", "", email.value.partition("@")[0]) for email in emails)
+    mailboxes = (squash_text(part) for part in local_parts if not BUSINESS_WORDS.occurs_in(part))
+    return [mailbox for mailbox in mailboxes if mailbox and mailbox not in ROLE_MAILBOXES]
 
 
 def flag_misread_domains(

@@ -25,7 +25,8 @@ from sliprow.extraction.card.internet import (
 )
 from sliprow.extraction.card.person import find_names
 from sliprow.extraction.card.phones import find_phones
-from sliprow.extraction.card.segments import Segment, build_segments, is_label
+from sliprow.extraction.card.segments import Segment, build_phrases, is_label
+from sliprow.extraction.card.splitting import split_off_companies, split_phrases
 from sliprow.extraction.card.title import find_titles, is_job_title
 from sliprow.extraction.card.vocabulary import squash_text
 from sliprow.extraction.fields import CardFields, TextField
@@ -42,7 +43,7 @@ DOMAIN_COMPANY_SCORE = 0.8
 
 def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardFields:
     """Return the fields of one card. `region` applies where the card names no country."""
-    all_segments = build_segments(boxes[:MAX_BOX_COUNT])
+    all_segments = split_phrases(build_phrases(boxes[:MAX_BOX_COUNT]))
     if not all_segments:
         return CardFields()
     emails, segments = find_emails(all_segments)
@@ -63,6 +64,7 @@ def parse_card(boxes: Sequence[TextBox], region: str | None = None) -> CardField
         body_text_height=median_low(segment.text_height for segment in body_text),
         address=addresses[0].area if addresses else None,
     )
+    segments = split_off_companies(segments, evidence)
     full_name, title, company = _choose_identity(segments, evidence, own_domains)
     return CardFields(
         full_name=full_name,
@@ -110,6 +112,7 @@ def _choose_identity(
     domain_companies = (
         Candidate(get_domain_name(address.value).title(), DOMAIN_COMPANY_SCORE, address.segments)
         for address in own_domains
+        if not name or squash_text(get_domain_name(address.value)) != squash_text(name.value)
     )
     companies = rank_candidates([*printed_companies, *domain_companies])
     return (

@@ -34,6 +34,9 @@ MIN_SCORE = 1.1
 SCORE_BY_WORD_COUNT = {1: -1.0, 2: 1.0, 3: 0.8, 4: 0.3, 5: -0.5}
 NAME_WORD = re.compile(r"[(\"“]?[^\W\d_]+(?:[-'’.][^\W\d_]+)*[.,)\"”]?")
 
+PARENTHESIZED_AFFIX = re.compile(r" *\((?:[DM]rs?|Ms|s?he ?/.*|they ?/.*)\.?\)", re.IGNORECASE)
+ABBREVIATION = re.compile(r"(?:[A-Z][a-z]{0,3}[.-]?){2,5},?")
+
 
 def find_names(segments: Sequence[Segment], evidence: CardEvidence) -> list[Candidate]:
     """Return the possible names, the likeliest first."""
@@ -57,7 +60,7 @@ def _list_arrangements(segments: Sequence[Segment]) -> Iterator[tuple[Segment, .
     for segment in segments:
         yield (segment,)
         beside = next((other for other in segments if is_right_of(other, segment, 1.5)), None)
-        for other in (beside, find_next_line(segment, segments, max_gap=0.6)):
+        for other in (beside, find_next_line(segment, segments, max_gap=0.8)):
             if other is None or measure_height_ratio(segment, other) < 0.6:
                 continue
             word_counts = sorted(len(part.text.split()) for part in (segment, other))
@@ -68,8 +71,12 @@ def _list_arrangements(segments: Sequence[Segment]) -> Iterator[tuple[Segment, .
 
 def _remove_affixes(text: str) -> str:
     """Remove honorifics before the name and credentials after it."""
+    text = PARENTHESIZED_AFFIX.sub("", text)
     name, _, suffix = text.partition(",")
-    has_credentials = bool(suffix.split()) and squash_text(suffix.split()[0]) in CREDENTIALS
+    first_suffix = suffix.strip().partition(" ")[0]
+    has_credentials = squash_text(first_suffix) in CREDENTIALS or (
+        " " in name and ABBREVIATION.fullmatch(first_suffix)
+    )
     words = re.sub(r"(?<=[a-z]\.)(?=[A-Z])", " ", name if has_credentials else text).split()
     while len(words) > 1 and squash_text(words[0]) in HONORIFICS:
         words.pop(0)

@@ -1,18 +1,10 @@
-"""Cuts a card's text into segments that each hold one piece of information."""
+"""Pieces of a card's text, and their positions relative to each other."""
 
 import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 
-from sliprow.extraction.card.vocabulary import (
-    CONTACT_LABELS,
-    DEPARTMENTS,
-    FAX_LABELS,
-    JOB_TITLES,
-    LEGAL_FORMS,
-    PHONE_LABELS,
-    starts_with_family_name,
-)
+from sliprow.extraction.card.vocabulary import CONTACT_LABELS, FAX_LABELS, PHONE_LABELS
 from sliprow.extraction.layout import Cell, build_lines
 from sliprow.extraction.text_box import TextBox
 
@@ -22,15 +14,9 @@ MAX_LABEL_GAP = 5.0
 MAX_LINE_GAP = 0.9
 
 FULL_WIDTH_TO_ASCII = {0x3000: 0x20} | {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
-SEPARATOR = re.compile(r"\s*[|•·●▪■◆]\s*|\s+//\s+")
 LETTER_SPACING = re.compile(r"(?<!\S)(?:[A-Za-z] ){2,}[A-Za-z](?!\S)")
 MISREAD_NUMBER = re.compile(r"\b(?=O*\d)(?:[\dO]{3,}\b|[\dO]{2}(?=[ ).-]+\d))")
 """A number in which OCR may have read a zero as the letter O."""
-CJK_NAME = re.compile(
-    r"(?<!\S)[\u3400-\u9fff]{1,3}(?: ?[\u3040-\u30ff\u3400-\u9fff]{1,2}$|[\u3400-\u9fff](?= ))"
-)
-TRANSLATION = re.compile(r"[\u3040-\u9fff ]{2,}?(?P<gap> ?)[A-Za-z][A-Za-z.-]* [A-Za-z .&-]+")
-TITLE_SEPARATOR = re.compile(r"\s*,\s*|\s+(?:[-–—/@]|at)\s+")
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,12 +50,9 @@ class Segment:
         )
 
 
-def build_segments(boxes: Iterable[TextBox]) -> list[Segment]:
-    """Return the segments in reading order."""
-    segments = [phrase for line in build_lines(boxes) for phrase in _join_cells(line.cells)]
-    for split in (_split_at_separators, _split_translation, _split_off_title, _split_off_cjk_name):
-        segments = [part for segment in segments for part in split(segment)]
-    return segments
+def build_phrases(boxes: Iterable[TextBox]) -> list[Segment]:
+    """Return each run of neighbouring words, in reading order."""
+    return [phrase for line in build_lines(boxes) for phrase in _join_cells(line.cells)]
 
 
 def split_segment(segment: Segment, removed_spans: Sequence[tuple[int, int]]) -> list[Segment]:
@@ -158,36 +141,3 @@ def _continues_phrase(segment: Segment, phrase: Segment) -> bool:
         if is_number or len(phrase.text) == 1:
             return is_number and gap < MAX_LABEL_GAP
     return gap < MAX_WORD_GAP and measure_height_ratio(segment, phrase) > 0.65
-
-
-def _split_at_separators(segment: Segment) -> list[Segment]:
-    return split_segment(segment, [match.span() for match in SEPARATOR.finditer(segment.text)])
-
-
-def _split_translation(segment: Segment) -> list[Segment]:
-    """Split a name or a title in Chinese or Japanese from the English one beside it."""
-    match = TRANSLATION.fullmatch(segment.text)
-    return split_segment(segment, [match.span("gap")]) if match else [segment]
-
-
-def _split_off_title(segment: Segment) -> list[Segment]:
-    """Split "Ana Ruiz, Director" and "Director at Ruiz Ltd", but not "Director, Sales"."""
-    for match in TITLE_SEPARATOR.finditer(segment.text):
-        before, after = segment.text[: match.start()], segment.text[match.end() :]
-        if JOB_TITLES.occurs_in(before):
-            is_boundary = LEGAL_FORMS.occurs_in(after) or match.group().strip() in ("at", "@")
-            is_boundary = is_boundary and not re.search(r"\.[a-z]{2}", after)
-        else:
-            is_boundary = JOB_TITLES.occurs_in(after) and not DEPARTMENTS.occurs_in(before)
-        if is_boundary:
-            return split_segment(segment, [match.span()])
-    return [segment]
-
-
-def _split_off_cjk_name(segment: Segment) -> list[Segment]:
-    """Chinese and Japanese cards put only a space between a title and a name."""
-    if JOB_TITLES.occurs_in(segment.text):
-        for match in CJK_NAME.finditer(segment.text):
-            if starts_with_family_name(match.group()) and not JOB_TITLES.occurs_in(match.group()):
-                return split_segment(segment, [(match.start(),) * 2, (match.end(),) * 2])
-    return [segment]

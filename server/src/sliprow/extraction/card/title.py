@@ -20,6 +20,7 @@ from sliprow.extraction.card.vocabulary import (
     LEGAL_FORMS,
     SLOGAN_WORDS,
     fold_text,
+    is_credentials,
 )
 
 MIN_SCORE = 1.0
@@ -34,14 +35,21 @@ def is_job_title(text: str) -> bool:
 
 def find_titles(segments: Sequence[Segment], name: Candidate | None) -> list[Candidate]:
     """Return the possible titles, the likeliest first. `segments` must not hold the name."""
+    segments = [
+        segment
+        for segment in segments
+        if is_job_title(segment.text) or not is_credentials(segment.text)
+    ]
     candidates = []
     for segment in segments:
         is_other_text = re.search(r"\d\d", segment.text) or LEGAL_FORMS.occurs_in(segment.text)
         if is_other_text and not is_job_title(segment.text):
             continue
         lines = _extend_title(segment, segments)
-        score = _score_text(segment.text) + _score_position(segment, name, segments)
-        candidates.append(Candidate(_join_lines(lines), score, lines))
+        text = _join_lines(lines)
+        text_score = max(_score_text(segment.text), _score_text(text))
+        score = text_score + _score_position(segment, name, segments)
+        candidates.append(Candidate(text, score, lines))
     return rank_candidates(candidates, MIN_SCORE)
 
 
@@ -63,9 +71,12 @@ def _score_position(segment: Segment, name: Candidate | None, segments: Sequence
         return -0.5
     if segment == find_next_line(name.area, segments, max_gap=1.2):
         return 2
+    is_beside = is_right_of(segment, name.area, 1) or is_right_of(name.area, segment, 1)
+    if is_beside or segment == find_next_line(name.area, segments, max_gap=3):
+        return 1.5
     if is_right_of(segment, name.area) or is_right_of(name.area, segment):
         return 1.2
-    return 1 if is_below(name.area, segment, 1.2) or is_below(segment, name.area, 3) else 0
+    return 1 if is_below(name.area, segment, 1.2) or is_below(segment, name.area, 3) else -0.6
 
 
 def _extend_title(first: Segment, segments: Sequence[Segment]) -> tuple[Segment, ...]:
@@ -81,12 +92,24 @@ def _extend_title(first: Segment, segments: Sequence[Segment]) -> tuple[Segment,
     second = find_next_line(first, segments, max_gap=0.6)
     if second is None or measure_height_ratio(first, second) < 0.7:
         return (first,)
-    is_unfinished = first.text.endswith(("&", ",", "/", "-")) or CONNECTORS.ends(first.text)
-    is_continued = second.text.startswith("&") or CONNECTORS.covers(second.text.split()[0])
-    is_one_word = " " not in fold_text(first.text) and first.text.isascii()
-    if is_unfinished or is_continued or (is_one_word and is_job_title(second.text)):
-        return (first, second)
-    return (first,)
+    return (first, second) if _continues_title(second.text, first.text) else (first,)
+
+
+def _continues_title(second: str, first: str) -> bool:
+    if first.endswith(("&", ",", "/", "-")) or CONNECTORS.ends(first):
+        return True
+    if second.startswith("&") or CONNECTORS.covers(second.split()[0]):
+        return True
+    if CJK_CHARACTER.search(first + second):
+        return False
+    if is_job_title(second):
+        # "Senior / Sales Manager" and "Sales and Marketing / Manager".
+        is_function = is_job_title(first) or DEPARTMENTS.occurs_in(first)
+        if " " not in fold_text(first):
+            return is_function and first.isascii()
+        return is_function and " " not in fold_text(second) and not JOB_TITLES.ends(first)
+    # "Director of Business / Development".
+    return CONNECTORS.occurs_in(first) and " " not in second and DEPARTMENTS.covers(second)
 
 
 def _join_lines(lines: Sequence[Segment]) -> str:

@@ -75,6 +75,7 @@ CONTACT_LABELS = TermList("contact_labels")
 DEPARTMENTS = TermList("departments")
 FAX_LABELS = TermList("fax_labels")
 IDENTIFIER_LABELS = TermList("identifier_labels")
+IDENTITY_LABELS = TermList("identity_labels")
 JOB_TITLES = TermList("job_titles")
 LEGAL_FORMS = TermList("legal_forms")
 PHONE_LABELS = TermList("phone_labels")
@@ -95,3 +96,9 @@ TOP_LEVEL_DOMAINS = _read_words("top_level_domains")
 
 def starts_with_family_name(cjk_text: str) -> bool:
     return any(cjk_text[:length] in FAMILY_NAMES for length in (1, 2, 3))
+
+
+def is_credentials(text: str) -> bool:
+    """Tell whether `text` only lists qualifications, as "BA LLB (Wits)" does."""
+    words = [squash_text(word) for word in re.split(r"[\s,/|]+", re.sub(r"\(.*?\)", "", text))]
+    return any(words) and all(word in CREDENTIALS for word in words if word)
