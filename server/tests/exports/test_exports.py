@@ -100,6 +100,12 @@ def test_text_that_excel_would_run_is_escaped(sheet, merchant):
     assert download_rows(sheet)[0]["Merchant"] == f"'{merchant}"
 
 
+def test_text_does_not_run_in_an_excel_that_splits_at_the_other_separator(sheet):
+    sheet.append({"a": create_receipt(merchant="Café;=SUM(A1:A9)")})
+
+    assert download_rows(sheet)[0]["Merchant"] == "Café;'=SUM(A1:A9)"
+
+
 def test_the_csv_starts_with_a_byte_order_mark(sheet):
     assert download_archive(sheet).read("receipts.csv").startswith(b"\xef\xbb\xbfDate,")
 

@@ -6,7 +6,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from sliprow.sheets.list_text import format_items, join_list, parse_items, split_list
-from sliprow.sheets.retyped_values import parse_amount, parse_datetime, resolve_locale
+from sliprow.sheets.locales import resolve_locale
+from sliprow.sheets.retyped_amounts import parse_amount
+from sliprow.sheets.retyped_dates import parse_datetime
 from sliprow.sheets.values import ReceiptItem
 
 seeded = settings(derandomize=True, deadline=None)
@@ -39,8 +41,9 @@ def test_a_retyped_list_splits_at_commas_and_line_breaks():
     ]
 
 
-def test_an_item_without_an_amount_keeps_its_text():
-    assert parse_items("oat milk", "USD", ".") == [ReceiptItem(name="oat milk", qty=1, amount="0")]
+@pytest.mark.parametrize("text", ["oat milk", "Cola 330ml", "Vitamin B12"])
+def test_an_item_without_an_amount_keeps_its_text(text):
+    assert parse_items(text, "USD", ".") == [ReceiptItem(name=text, qty=1, amount="0")]
 
 
 @pytest.mark.parametrize(
@@ -57,10 +60,38 @@ def test_an_item_without_an_amount_keeps_its_text():
         ("Rs. 1,23,456", "INR", "123456.00"),
         ("-4,20", "EUR", "-4.20"),
         ("1'234.50", "CHF", "1234.50"),
+        ("Fr. 12.–", "CHF", "12.00"),
+        ("12,- Kč", "CZK", "12.00"),
+        ("12.50 usd", "USD", "12.50"),
+        ("R$ 12,50", "BRL", "12.50"),
+        ("USD .50", "USD", "0.50"),
     ],
 )
 def test_retyped_amounts(text, currency, expected):
     assert parse_amount(text, currency, ".") == expected
+
+
+@pytest.mark.parametrize("text", ["–4.20", "−$4.20", "$-4.20", "(4.20)", "4.20-", "▲4.20"])
+def test_negative_forms(text):
+    assert parse_amount(text, "USD", ".") == "-4.20"
+
+
+@pytest.mark.parametrize("text", ["2 lakh", "5万", "1.5bn", "50¢", "99p", "5k€", "<5", "4.20 CR"])
+def test_an_amount_with_a_word_that_may_change_its_value_is_refused(text):
+    with pytest.raises(ValueError, match="amount"):
+        parse_amount(text, "USD", ".")
+
+
+@pytest.mark.parametrize("text", ["12 50", "12 13.50"])
+def test_a_space_that_separates_no_digit_group_is_refused(text):
+    with pytest.raises(ValueError, match="digit groups"):
+        parse_amount(text, "USD", ".")
+
+
+@pytest.mark.parametrize("text", ["EUR 12.50", "12,50 €"])
+def test_an_amount_in_another_currency_than_its_row_is_refused(text):
+    with pytest.raises(ValueError, match="USD"):
+        parse_amount(text, "USD", ".")
 
 
 @pytest.mark.parametrize("text", ["", "n/a", "12 or 13", "1.2.3", "04.09.2026", "15%", "2k"])
@@ -82,10 +113,17 @@ def test_text_that_is_not_an_amount_is_refused(text):
         ("4 de septiembre de 2026", "es_ES"),
         ("2026. 9. 4.", "ko_KR"),
         ("2026年9月4日", "ja_JP"),
+        ("26/9/4", "ja_JP"),
+        ("26.09.04", "ko_KR"),
     ],
 )
 def test_retyped_dates(text, locale):
     assert parse_datetime(text, resolve_locale(locale)).date() == date(2026, 9, 4)
+
+
+def test_a_day_and_a_month_whose_order_the_locale_does_not_give_are_refused():
+    with pytest.raises(ValueError, match="order"):
+        parse_datetime("01/02/2024", resolve_locale("sv_SE"))
 
 
 @pytest.mark.parametrize("text", ["Sep 4", "September 2026"])

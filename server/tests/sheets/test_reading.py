@@ -81,7 +81,7 @@ def test_a_title_blank_rows_and_notes_are_not_records(sheet):
 
 @pytest.mark.parametrize(
     ("column_index", "value"),
-    [(1, "last week"), (1, 12), (1, 1e300), (3, "ask Tom"), (3, ""), (4, "$")],
+    [(1, "last week"), (1, 12), (1, 260904), (1, 1e300), (3, "ask Tom"), (3, ""), (4, "$")],
 )
 def test_an_unreadable_row_is_reported_by_its_number(sheet, column_index, value):
     sheet.append_totals(a=1, b=2)
@@ -90,6 +90,36 @@ def test_an_unreadable_row_is_reported_by_its_number(sheet, column_index, value)
     page = sheet.read()
 
     assert (page["unreadableRows"], page["unreadableIds"], read_ids(sheet)) == ([2], ["a"], ["b"])
+
+
+def test_a_renamed_column_keeps_its_values(sheet):
+    sheet.append({"a": create_receipt()})
+    sheet.set_cell(0, 2, "Shop")
+
+    assert sheet.read()["records"][0]["values"] == create_receipt()
+
+
+def test_a_renamed_column_keeps_its_values_after_a_write(sheet):
+    sheet.append({"a": create_receipt()})
+    sheet.set_cell(0, 2, "Shop")
+
+    sheet.append_totals(b=2)
+
+    assert sheet.read()["records"][0]["values"] == create_receipt()
+
+
+def test_a_deleted_column_is_not_read_from_its_neighbour(sheet):
+    sheet.append({"a": create_receipt()})
+    sheet.edit("delete_column", column_index=2)
+
+    assert sheet.read()["records"][0]["values"]["merchant"] == ""
+
+
+def test_rows_are_read_without_the_saved_at_column(sheet):
+    sheet.append_totals(a=1)
+    sheet.edit("delete_column", column_index=9)
+
+    assert read_ids(sheet) == ["a"]
 
 
 def test_a_row_without_an_id_is_unreadable(sheet):

@@ -109,6 +109,16 @@ def repeat_cell(spreadsheet: Spreadsheet, request: Json) -> None:
             write_cell(tab, row_index, column_index, request["cell"], paths)
 
 
+def copy_column(spreadsheet: Spreadsheet, request: Json) -> None:
+    tab = spreadsheet.get_tab(request["source"]["sheetId"])
+    rows, [source_index] = tab.resolve_range(request["source"])
+    _, destination_columns = tab.resolve_range(request["destination"])
+    require_unprotected(tab, rows, destination_columns)
+    for row_index in rows:
+        cell = get_cell(tab.rows[row_index], source_index)
+        tab.set_cell(row_index, destination_columns.start, cell)
+
+
 def insert_dimension(spreadsheet: Spreadsheet, request: Json) -> None:
     dimension_range = request["range"]
     tab = spreadsheet.get_tab(dimension_range["sheetId"])
@@ -204,6 +214,7 @@ HANDLERS: dict[str, Callable[[Spreadsheet, Json], None]] = {
     "addChart": add_chart,
     "addSheet": add_sheet,
     "appendDimension": append_dimension,
+    "copyPaste": copy_column,
     "createDeveloperMetadata": create_metadata,
     "deleteDeveloperMetadata": delete_metadata,
     "deleteDimension": delete_rows,

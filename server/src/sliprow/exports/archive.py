@@ -19,14 +19,15 @@ CSV_HEADERS = (
 MAX_MERCHANT_NAME_LENGTH = 50
 # Excel's limit for one cell.
 MAX_FIELD_LENGTH = 32_767
-FORMULA_PATTERN = re.compile(r"\s*[=+\-@＝＋－＠]")
+# Where a formula can start. An Excel that expects the other separator ignores a field's quotes.
+FORMULA_START_PATTERN = re.compile(r"^(?=\s*[=+\-@＝＋－＠])|(?<=[,;\r\n])(?=[=+\-@]+[\w(])")
 # What Windows, macOS or a ZIP path cannot hold in a file name.
 UNSAFE_NAME_PATTERN = re.compile(r'[\x00-\x1f\x7f<>:"/\\|?*;\s]+')
 
 
 def escape_text(text: str) -> str:
     """A leading apostrophe keeps Excel from running text as a formula."""
-    return (f"'{text}" if FORMULA_PATTERN.match(text) else text)[:MAX_FIELD_LENGTH]
+    return FORMULA_START_PATTERN.sub("'", text)[:MAX_FIELD_LENGTH]
 
 
 def build_image_stem(values: ReceiptValues) -> str:

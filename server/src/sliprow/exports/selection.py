@@ -8,9 +8,9 @@ from sliprow.context import AppContext
 from sliprow.exports.models import Export
 from sliprow.sheets.access import create_trashed_error, get_spreadsheet_state
 from sliprow.sheets.client import GoogleClient
+from sliprow.sheets.locales import resolve_locale
 from sliprow.sheets.lock import lock_spreadsheet
 from sliprow.sheets.reading import DecodedPage, read_pages
-from sliprow.sheets.retyped_values import resolve_locale
 from sliprow.sheets.values import ReceiptValues, Target, TransactionValues
 
 

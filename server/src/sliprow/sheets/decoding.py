@@ -10,11 +10,12 @@ from babel.numbers import get_decimal_symbol
 
 from sliprow.schemas import ApiModel
 from sliprow.sheets.cells import CellValue, convert_to_text
-from sliprow.sheets.columns import COLUMNS, Kind
+from sliprow.sheets.columns import COLUMNS, SAVED_AT, Kind
 from sliprow.sheets.encoding import RowValues
 from sliprow.sheets.list_text import parse_items, split_list
-from sliprow.sheets.retyped_values import format_amount, parse_amount, parse_datetime
-from sliprow.sheets.serial_dates import decode_serial
+from sliprow.sheets.retyped_amounts import format_amount, parse_amount
+from sliprow.sheets.retyped_dates import parse_datetime
+from sliprow.sheets.serial_dates import decode_serial, encode_timestamp
 from sliprow.sheets.values import (
     CardValues,
     ContactValues,
@@ -33,6 +34,8 @@ VALUES_MODELS: dict[Target, type[ApiModel]] = {
 }
 # `$` and `¥` are absent because each names several currencies.
 CURRENCIES_BY_SYMBOL = {"€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "฿": "THB", "₽": "RUB"}
+# In the year 2173. A larger number is a date typed without separators, such as 260904.
+MAX_DATE_SERIAL = 100_000
 BOOLEANS_BY_TEXT = {
     **dict.fromkeys(["true", "yes", "y", "x", "1", "business"], True),
     **dict.fromkeys(["false", "no", "n", "", "0", "personal"], False),
@@ -54,6 +57,9 @@ class RowDecoder:
     def decode_row(self, cells: RowValues) -> ApiModel | None:
         """Return None if a cell is unreadable or a required one is empty."""
         currency = decode_currency(cells.get("currency", ""))
+        if cells.get(SAVED_AT.field, "") == "":
+            # The time only orders History, so a row is still usable without it.
+            cells = cells | {SAVED_AT.field: encode_timestamp(datetime.now(UTC), self.time_zone)}
         try:
             values = {
                 column.field: self._decode_cell(column.kind, cells.get(column.field, ""), currency)
@@ -100,6 +106,8 @@ class RowDecoder:
     def _decode_datetime(self, value: CellValue) -> datetime:
         if isinstance(value, str):
             return parse_datetime(value.strip(), self.locale)
+        if value > MAX_DATE_SERIAL:
+            raise ValueError("number is not a date")
         return decode_serial(value)
 
     def _decode_timestamp(self, value: CellValue) -> datetime:

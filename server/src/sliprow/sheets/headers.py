@@ -96,8 +96,25 @@ def load_layout(spreadsheet: LockedSpreadsheet, target: Target) -> Layout:
     return layout
 
 
+def build_column_copy_request(layout: Layout, source_index: int, destination_index: int) -> Json:
+    source, destination = (
+        {
+            "sheetId": layout.sheet_id,
+            "startRowIndex": layout.header.row_index,
+            "startColumnIndex": index,
+            "endColumnIndex": index + 1,
+        }
+        for index in (source_index, destination_index)
+    )
+    return {"copyPaste": {"source": source, "destination": destination}}
+
+
 def add_missing_columns(spreadsheet: LockedSpreadsheet, layout: Layout) -> Layout:
-    """Add each column that was deleted or renamed after the last one, so that no value is lost."""
+    """Add each deleted or renamed column after the last one, so that no value is lost.
+
+    A renamed column becomes the user's own. Its cells are copied, because the next refresh would
+    take empty ones as the records' values.
+    """
     header = layout.header
     fields = [
         column.field
@@ -108,9 +125,14 @@ def add_missing_columns(spreadsheet: LockedSpreadsheet, layout: Layout) -> Layou
         return layout
     indexes = range(len(header.labels), len(header.labels) + len(fields))
     column_indexes = dict(zip(fields, indexes, strict=True))
+    last_indexes = spreadsheet.state.tabs[layout.target].column_indexes
     spreadsheet.send_batch(
         [
             build_insertion_request(layout.sheet_id, "COLUMNS", indexes),
+            *(
+                build_column_copy_request(layout, source_index, column_indexes[field])
+                for field, source_index in header.find_renamed_columns(last_indexes).items()
+            ),
             *build_header_requests(
                 layout.target, layout.sheet_id, header.row_index, column_indexes
             ),

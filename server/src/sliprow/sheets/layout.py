@@ -1,6 +1,6 @@
 """Finds a tab's header row, columns and rows, wherever the user has moved them."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import zip_longest
@@ -33,6 +33,20 @@ class Header:
             normalize_label(get_value(row, index)) == self.labels[index]
             for index in self.column_indexes.values()
         )
+
+    def find_renamed_columns(self, last_indexes: Mapping[str, int]) -> dict[str, int]:
+        """Return the absent fields whose column is still there, under another label.
+
+        `last_indexes` is where each field was last seen. Once a column has moved, positions no
+        longer tell a renamed column from the user's own.
+        """
+        if any(last_indexes[field] != index for field, index in self.column_indexes.items()):
+            return {}
+        return {
+            field: index
+            for field, index in last_indexes.items()
+            if field not in self.column_indexes and get_value(self.labels, index)
+        }
 
     def get_values(self, row: Row) -> RowValues:
         return {field: get_value(row, index) for field, index in self.column_indexes.items()}

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 
-from sliprow.sheets.retyped_values import parse_amount
+from sliprow.sheets.retyped_amounts import parse_amount
 from sliprow.sheets.values import ReceiptItem
 
 # Users also separate entries with line breaks, and phones and emails with commas.

@@ -1,7 +1,7 @@
 """Reads a tab back in pages, for restore, refresh and export. It never writes to Sheets."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import partial
 
 from pydantic import TypeAdapter
@@ -31,8 +31,8 @@ from sliprow.sheets.layout import (
     read_layout,
     transpose_columns,
 )
+from sliprow.sheets.locales import resolve_locale
 from sliprow.sheets.models import SpreadsheetState
-from sliprow.sheets.retyped_values import resolve_locale
 from sliprow.sheets.schemas import MAX_ID_LENGTH, ReadRequest, ReadResponse
 from sliprow.sheets.serial_dates import resolve_time_zone
 from sliprow.sheets.tab_lookup import list_sheets
@@ -118,6 +118,9 @@ def read_page(
     )
     header = find_header(target, transpose_columns(top_columns))
     header = header or locate_header(read_ranges, state, target, sheet.id)
+    if tab := state.tabs.get(target):
+        renamed_indexes = header.find_renamed_columns(tab.column_indexes)
+        header = replace(header, column_indexes=header.column_indexes | renamed_indexes)
     properties = metadata["properties"]
     decoder = RowDecoder(
         target, resolve_locale(properties["locale"]), resolve_time_zone(properties["timeZone"])
