@@ -116,6 +116,27 @@ def test_a_recreated_tab_is_reported_after_a_failed_attempt(sheet):
     assert sheet.append_totals(a=1).json()["recreatedTargets"] == ["Receipts"]
 
 
+def test_a_recreated_tab_is_reported_again_to_a_repeated_request(sheet):
+    sheet.edit("delete_tab")
+    sheet.append_totals(a=1)
+
+    assert sheet.append_totals(a=1).json()["recreatedTargets"] == ["Receipts"]
+
+
+def test_a_recreated_tab_is_not_reported_to_the_next_request(sheet):
+    sheet.edit("delete_tab")
+    sheet.append_totals(a=1)
+
+    assert sheet.append_totals(b=2).json()["recreatedTargets"] == []
+
+
+def test_a_recreated_tab_that_a_write_reported_is_not_reported_by_a_check(sheet):
+    sheet.edit("delete_tab")
+    sheet.append_totals(a=1)
+
+    assert sheet.post("check").json()["recreatedTargets"] == []
+
+
 def test_a_recreated_tab_leaves_the_users_tab_of_that_name_alone(sheet):
     sheet.edit("delete_tab")
     sheet.edit("add_tab", rows=[["Mine"]])
@@ -149,6 +170,18 @@ def test_a_deleted_column_is_added_again_at_the_right(sheet):
     sheet.append_totals(a=5)
 
     assert [row[-1] for row in sheet.get_rows()] == ["Total", 5]
+
+
+def test_the_users_own_column_with_one_of_our_headers_is_left_alone(sheet):
+    sheet.append_totals(a=1)
+    sheet.edit("insert_column", column_index=1)
+    sheet.set_cell(0, 1, "Total")
+    sheet.set_cell(1, 1, "mine")
+
+    sheet.update({"a": {"total": "9"}})
+
+    row = sheet.get_rows()[1]
+    assert (row[1], row[TOTAL_INDEX + 1]) == ("mine", 9)
 
 
 def test_a_renamed_id_header_is_a_conflict(sheet):

@@ -103,16 +103,24 @@ def normalize_label(label: CellValue) -> str:
     return "".join(str(label).split()).casefold()
 
 
+def find_columns(target: Target, labels: list[str]) -> dict[str, int]:
+    """Of several columns with one header, ours is the first that follows our previous column."""
+    column_indexes = {}
+    previous_index = -1
+    for column in COLUMNS[target]:
+        header = normalize_label(column.header)
+        if indexes := [index for index, label in enumerate(labels) if label == header]:
+            later_indexes = [index for index in indexes if index > previous_index]
+            column_indexes[column.field] = previous_index = (later_indexes or indexes)[0]
+    return column_indexes
+
+
 def find_header(target: Target, rows: Sequence[Row], first_row_index: int = 0) -> Header | None:
     """Return the row with the most of the target's headers, if one has at least two."""
     headers = []
     for row_index, row in enumerate(rows, first_row_index):
         labels = [normalize_label(value) for value in row]
-        column_indexes = {
-            column.field: labels.index(normalize_label(column.header))
-            for column in COLUMNS[target]
-            if normalize_label(column.header) in labels
-        }
+        column_indexes = find_columns(target, labels)
         if len(column_indexes) >= 2:
             headers.append(Header(row_index, labels, column_indexes))
     return max(headers, key=lambda header: len(header.column_indexes), default=None)

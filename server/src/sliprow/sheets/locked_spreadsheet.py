@@ -102,6 +102,7 @@ class LockedSpreadsheet:
     def report_recreated_tab(self, target: Target) -> None:
         for link in self._get_links():
             link.recreated_targets = sorted({*link.recreated_targets, target})
+            link.reported_request_hash = None
 
     def report_displaced_rows(self, row_ids: Iterable[str]) -> None:
         if new_ids := set(row_ids):

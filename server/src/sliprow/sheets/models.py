@@ -59,23 +59,26 @@ class SpreadsheetLink(Base):
     )
     recreated_targets: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     displaced_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
-    # Identifies the request whose response last carried `displaced_ids`.
+    # Identifies the write whose response last carried the two lists.
     reported_request_hash: Mapped[str | None]
 
     def take_recreated_targets(self) -> list[Target]:
+        """Return the targets that no write has reported, and forget them."""
+        if self.reported_request_hash is not None:
+            return []
         targets, self.recreated_targets = self.recreated_targets, []
         return [Target(target) for target in targets]
 
-    def acknowledge_displaced_ids(self, request_hash: str) -> None:
+    def acknowledge_reports(self, request_hash: str) -> None:
         """A different request shows that the response arrived; a repeated one, that it was lost."""
         if self.reported_request_hash not in (None, request_hash):
+            self.recreated_targets = []
             self.displaced_ids = []
             self.reported_request_hash = None
 
-    def report_displaced_ids(self, request_hash: str) -> list[str]:
-        if self.displaced_ids:
+    def mark_reported(self, request_hash: str) -> None:
+        if self.recreated_targets or self.displaced_ids:
             self.reported_request_hash = request_hash
-        return self.displaced_ids
 
 
 class RowOwner(Base):

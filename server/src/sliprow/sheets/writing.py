@@ -160,7 +160,7 @@ def run_write(
             if state.is_trashed:
                 raise create_trashed_error()
             link = session.get_one(SpreadsheetLink, (account.id, spreadsheet_id))
-            link.acknowledge_displaced_ids(request_hash)
+            link.acknowledge_reports(request_hash)
             marker_id = state.marker_id
             results = write(LockedSpreadsheet(client, session, state))
             if state.marker_id != marker_id:
@@ -168,12 +168,13 @@ def run_write(
             if any(result.error is None for result in results):
                 event = RowsChangedEvent(target=target)
                 publish_event(session, account.id, event, excluded_session_id=user_session.id)
+            link.mark_reported(request_hash)
             return WriteResponse(
                 row=results[0].row,
                 sheet_id=state.tabs[target].sheet_id if target in state.tabs else None,
                 results=results,
-                recreated_targets=link.take_recreated_targets(),
-                displaced_ids=link.report_displaced_ids(request_hash),
+                recreated_targets=[Target(name) for name in link.recreated_targets],
+                displaced_ids=link.displaced_ids,
             )
 
     require_linked(user_session.account, spreadsheet_id)
