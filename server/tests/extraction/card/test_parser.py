@@ -32,6 +32,18 @@ def test_flags_a_company_that_only_the_domain_names():
     assert company.confidence < REVIEW_THRESHOLD
 
 
+def test_trusts_a_logo_that_nothing_competes_with():
+    company = parse_drawing("##KESTREL\n\nHelen Brooks\nArchitect\n(503) 555-0119").company
+
+    assert company.confidence >= REVIEW_THRESHOLD
+
+
+def test_flags_one_of_two_equally_likely_logos():
+    drawing = "##KESTREL\n\nHelen Brooks\nArchitect\n(503) 555-0119\n\n##ZENTRIX"
+
+    assert parse_drawing(drawing).company.confidence < REVIEW_THRESHOLD
+
+
 def test_flags_text_that_was_hard_to_read():
     boxes = build_boxes("#Helen Brooks\nArchitect", confidence=0.7)
 

@@ -1,14 +1,16 @@
 """Turns scored readings into fields with a confidence."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from sliprow.extraction.card.segments import Segment, join_segments
+from sliprow.extraction.card.vocabulary import squash_text
 from sliprow.extraction.fields import TextField, TextListField
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 MAX_ALTERNATIVE_COUNT = 3
 MAX_CONFIDENCE = 0.97
+MAX_MARGIN_BONUS = 1.0
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,6 +39,16 @@ class Candidate:
 def rank_candidates(candidates: Iterable[Candidate], min_score: float = 0) -> list[Candidate]:
     kept = (candidate for candidate in candidates if candidate.score >= min_score)
     return sorted(kept, key=lambda candidate: -candidate.score)
+
+
+def add_margin_bonus(ranked: Sequence[Candidate]) -> Candidate | None:
+    """Return the first candidate, with its lead over the next value added to its score."""
+    if not ranked:
+        return None
+    best = ranked[0]
+    rivals = (other for other in ranked if squash_text(other.value) != squash_text(best.value))
+    margin = best.score - max((rival.score for rival in rivals), default=0)
+    return replace(best, score=best.score + min(margin, MAX_MARGIN_BONUS))
 
 
 def build_text_field(best: Candidate | None, others: Iterable[Candidate] = ()) -> TextField:

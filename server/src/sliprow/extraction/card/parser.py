@@ -6,6 +6,7 @@ from statistics import median_low
 from sliprow.extraction.card.address import find_addresses
 from sliprow.extraction.card.candidates import (
     Candidate,
+    add_margin_bonus,
     build_list_field,
     build_text_field,
     rank_candidates,
@@ -115,10 +116,14 @@ def _choose_identity(
         if not name or squash_text(get_domain_name(address.value)) != squash_text(name.value)
     )
     companies = rank_candidates([*printed_companies, *domain_companies])
+    company = _get_first(companies)
+    if name and name.score >= MIN_PERSON_SCORE:
+        # Only on a page that is clearly a card is the lack of a rival evidence.
+        title, company = add_margin_bonus(titles), add_margin_bonus(companies)
     return (
         build_text_field(name, names),
         build_text_field(title, titles),
-        build_text_field(_get_first(companies), companies),
+        build_text_field(company, companies),
     )
 
 
