@@ -10,19 +10,30 @@ const MAX_UNFORMATTED_DIGIT_COUNT = 8;
 
 const PLAIN_AMOUNT_PATTERN = /^[1-9]\d{0,11}(?:\.\d\d?)?$/;
 
-const AMOUNT_LEAD_TYPES = new Set<TokenType | null>([
+const AMOUNT_LEAD_TYPES = new Set<TokenType>([
   'amount',
   'debited',
+  'withdrawn',
   'credited',
   'refunded',
   'sent',
   'outgoing',
   'incoming',
 ]);
-const LINK_TYPES = new Set<TokenType | null>(['by', 'for', 'of']);
+const LINK_TYPES = new Set<TokenType>(['by', 'for', 'of']);
 
 export function resolveCurrency(figure: Figure, homeCurrency: string): string | null {
   return figure.currencies.includes(homeCurrency) ? homeCurrency : (figure.currencies[0] ?? null);
+}
+
+/** Whether three digits after `head` and `separator` are a fraction rather than a group. */
+function hasThreeDecimals(head: string, separator: string, currency: string | null): boolean {
+  return (
+    head === '0' ||
+    head.includes(separator === '.' ? ',' : '.') ||
+    (separator === '.' && !head.includes('.') && getDecimalCount(currency ?? '') === 3) ||
+    (head.length > 3 && /^\d+$/.test(head))
+  );
 }
 
 /** Reads "1,234.56", "1.234,56", "1,23,456" and "1 234,5". Null when it is too long for money. */
@@ -32,12 +43,8 @@ export function readAmount(digits: string, currency: string | null): Amount | nu
   const separator = digits.charAt(separatorIndex);
   const head = digits.slice(0, Math.max(separatorIndex, 0));
   const tail = digits.slice(separatorIndex + 1);
-  const isFractionOfThree =
-    head === '0' ||
-    head.includes(separator === '.' ? ',' : '.') ||
-    (separator === '.' && !head.includes('.') && getDecimalCount(currency ?? '') === 3) ||
-    (head.length > 3 && /^\d+$/.test(head));
-  const hasFraction = separatorIndex >= 0 && (tail.length !== 3 || isFractionOfThree);
+  const hasFraction =
+    separatorIndex >= 0 && (tail.length !== 3 || hasThreeDecimals(head, separator, currency));
   const integer = (hasFraction ? head : digits).replace(/\D/g, '').replace(/^0+(?=\d)/, '');
   if (integer.length > MAX_INTEGER_DIGIT_COUNT) return null;
   return hasFraction ? `${integer}.${tail}` : integer;

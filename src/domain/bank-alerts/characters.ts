@@ -11,7 +11,10 @@ const INVISIBLE_PATTERN =
   /[\r\u061c\u0640\u064b-\u0652\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
 const VARIANT_PATTERN =
   /[\t\u00a0\u060c\u0660-\u066c\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\u2009\u2013\u2019\u202f\u2212\u3000\uff01-\uff5e]/;
-const IRREGULAR_PATTERN = new RegExp(`${INVISIBLE_PATTERN.source}|${VARIANT_PATTERN.source}`, 'g');
+const IRREGULAR_PATTERN = new RegExp(
+  `[${INVISIBLE_PATTERN.source.slice(1, -1)}${VARIANT_PATTERN.source.slice(1, -1)}]`,
+  'g',
+);
 
 const PUNCTUATION_VARIANTS: Readonly<Record<string, string>> = {
   '،': ',',

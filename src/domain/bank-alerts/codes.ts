@@ -11,7 +11,7 @@ export interface Span {
 const NUMERIC_CODE_PATTERN = /(?:[\d•]{3}[- ][\d•]{3}|[\d•]{4}-[\d•]{4}|[\d•]{4,10})(?![\d•])/y;
 const ALPHANUMERIC_CODE_PATTERN = /^(?=.*\d)[A-Z\d]{4,10}$/;
 
-export function isCodeTerm(type: TokenType | null): boolean {
+export function isCodeTerm(type: TokenType): boolean {
   return type === 'oneTimeCode' || type === 'possibleCode';
 }
 

@@ -36,6 +36,7 @@ export function describeTransaction({
 }: DescriptionSource): string | null {
   const isCash = kind === 'withdrawal' || kind === 'ownTransfer';
   if (isCash && CASH_MACHINE_PATTERN.test(text)) return describeCashMachine(name, direction);
+  if (kind === 'withdrawal' && name === null) return 'Cash withdrawal';
   return (
     name ?? PURPOSES_BY_PHRASE.get(PURPOSE_PATTERN.exec(text)?.[0].toLowerCase() ?? '') ?? null
   );

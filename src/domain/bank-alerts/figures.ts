@@ -16,9 +16,10 @@ export interface Figure {
   sign: '+' | '-' | null;
 }
 
-const IDENTIFIER_LABELS = new Set<TokenType | null>(['account', 'card', 'reference', 'contact']);
+const IDENTIFIER_LABELS = new Set<TokenType>(['account', 'card', 'reference', 'contact']);
 export const COMPLETION_TYPES = new Set<TokenType>([
   'debited',
+  'withdrawn',
   'credited',
   'refunded',
   'sent',
@@ -46,7 +47,9 @@ function findNumberAfter(message: Message, markIndex: number): number {
 function ownsFollowingMark(message: Message, index: number): boolean {
   const rivalIndex = findNumberAfter(message, index + 1);
   if (rivalIndex < 0) return true;
-  const [number, mark, rival] = [index, index + 1, rivalIndex].map((at) => message.tokens[at]);
+  const number = message.getToken(index);
+  const mark = message.getToken(index + 1);
+  const rival = message.getToken(rivalIndex);
   if (!number || !mark || !rival || number.end === mark.start) return true;
   if (mark.end === rival.start && message.text[mark.end - 1] !== '.') return false;
   if (isFormatted(message.getText(index))) return true;
@@ -72,7 +75,7 @@ function isPlausibleMark(
 ): boolean {
   const mark = message.tokens[markIndex];
   if (!mark) return false;
-  const isLoneLetter = /^[A-Z]\.?$/.test(message.getText(markIndex));
+  const isLoneLetter = mark.end - mark.start <= 2 && /^[A-Z]\.?$/.test(message.getText(markIndex));
   return !isLoneLetter || isFormatted(digits) || mark.currencies.includes(home);
 }
 

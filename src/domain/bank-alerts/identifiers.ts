@@ -29,7 +29,7 @@ export function findAccountLast4(message: Message, amount: Figure): string | nul
 export function findReference(message: Message): string | null {
   const { tokens } = message;
   for (let index = 0; index < tokens.length; index += 1) {
-    if (tokens[index]?.type !== 'reference') continue;
+    if (message.getType(index) !== 'reference') continue;
     for (let valueIndex = index + 1; valueIndex <= index + 4; valueIndex += 1) {
       const type = message.getType(valueIndex);
       if (type === 'punctuation' || type === 'filler' || type === 'copula') continue;

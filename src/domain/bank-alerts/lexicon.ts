@@ -21,6 +21,7 @@ export interface TermMatch {
 }
 
 const SPACE = 0x20;
+const LETTER_X = 0x58;
 
 /** Letters that Unicode does not decompose, or that Arabic and Persian keyboards type differently. */
 const LETTER_VARIANTS: Readonly<Record<string, string>> = {
@@ -31,14 +32,15 @@ const LETTER_VARIANTS: Readonly<Record<string, string>> = {
   ک: 'ك',
 };
 
-const foldedCodes = new Uint16Array(0x700);
+const CASED_CODE_COUNT = 0x700;
+const foldedCodes = new Uint16Array(CASED_CODE_COUNT);
 
 /** The lower-case, unaccented form of a UTF-16 code unit. */
 function foldCode(code: number): number {
-  if (code < 0x80) return isUpperCaseAscii(code) ? code | 0x20 : code;
-  if (code >= foldedCodes.length) return code;
-  const cachedCode = foldedCodes[code];
-  if (cachedCode) return cachedCode;
+  return code < CASED_CODE_COUNT ? foldedCodes[code] || cacheFoldedCode(code) : code;
+}
+
+function cacheFoldedCode(code: number): number {
   const base = String.fromCharCode(code).toLowerCase().normalize('NFD').charAt(0);
   const foldedCode = (LETTER_VARIANTS[base] ?? base).charCodeAt(0);
   foldedCodes[code] = foldedCode;
@@ -82,7 +84,10 @@ function isWordEnd(text: string, index: number): boolean {
   const code = text.charCodeAt(index);
   if (index + 1 === text.length || !isSpacedLetter(code)) return true;
   // "A/cXX7001" runs a label into a masked number.
-  return !continuesWord(code, text.charCodeAt(index + 1)) || text.startsWith('XX', index + 1);
+  return (
+    !continuesWord(code, text.charCodeAt(index + 1)) ||
+    (text.charCodeAt(index + 1) === LETTER_X && text[index + 2] === 'X')
+  );
 }
 
 /** Finds the longest phrase that starts at `start` and ends at a word boundary. */
@@ -91,13 +96,15 @@ export function matchTerm(text: string, start: number): TermMatch | null {
   let node = terms.root;
   let longestTerm: Term | null = null;
   let end = start;
-  let previousCode = 0;
   for (let index = start; index < text.length; index += 1) {
     const code = text.charCodeAt(index);
-    if (code === SPACE && previousCode === SPACE) continue;
-    previousCode = code;
-    node = terms.getChild(node, foldCode(code));
-    if (node === terms.root) break;
+    const child = terms.getChild(node, foldCode(code));
+    if (child === terms.root) {
+      // A run of spaces inside a phrase counts as one.
+      if (code === SPACE && index > start && text.charCodeAt(index - 1) === SPACE) continue;
+      break;
+    }
+    node = child;
     const term = terms.getValue(node);
     if (!term || (term.requiresUpperCase && !isUpperCaseAscii(code))) continue;
     if (term.isStem || isWordEnd(text, index)) {
@@ -106,6 +113,6 @@ export function matchTerm(text: string, start: number): TermMatch | null {
     }
   }
   if (!longestTerm) return null;
-  while (longestTerm.isStem && isSpacedLetter(text.charCodeAt(end))) end += 1;
+  while (longestTerm.isStem && end < text.length && isSpacedLetter(text.charCodeAt(end))) end += 1;
   return { term: longestTerm, end };
 }

@@ -3,19 +3,20 @@ const MAX_NAME_LENGTH = 80;
 /** Payment networks and codes that banks put around the name in "UPI/DR/123456/NAME/HDFC". */
 const NETWORK_CODES =
   'upi|imps|neft|rtgs|ach|nach|ecs|pos|ecom|mmt|p2[amp]|[cd]r|credit|debit|inb|inf|inft|mob|bil|vps|vin|ips|nip|cip|trf|tpt|qr|qr pay|fip|ussd|web';
+/** Some acquirers put their country's ISO 3166 code before the name. */
+const COUNTRY_CODES = 'blr|rus|kaz|ukr|ltu|nld|irl|gbr';
 const ROUTING_SEGMENT_PATTERN = new RegExp(
-  `^(?:(?:(?:${NETWORK_CODES})(?: |$)){1,3}|\\W*|[a-z]{4}0[a-z\\d]{6})$|\\d{5}`,
+  `^(?:(?:(?:${NETWORK_CODES}|${COUNTRY_CODES})(?: |$)){1,3}|\\W*|[a-z]{4}0[a-z\\d]{6})$|\\d{5}`,
   'i',
 );
 const ROUTING_PREFIX_PATTERN = new RegExp(
-  `^(?:(?:info)?(?:${NETWORK_CODES})(?: [cd]r?)? ?[_*-] ?|(?:vpa|pos|upi|neft|imps|purchase) (?!transaction|txn|transfer|payment)|(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ *-] ?)+`,
+  `^(?:(?:info)?(?:${NETWORK_CODES})(?: [cd]r?)? ?[_*-] ?|(?:vpa|pos|upi|neft|imps|purchase|${COUNTRY_CODES}) (?!transaction|txn|transfer|payment)|(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ *-] ?)+`,
   'i',
 );
-/** Card networks put an ISO 3166 code before the name in these countries. */
-const COUNTRY_PREFIX_PATTERN = /^(?:BLR|RUS|KAZ|UKR|POL|LTU|NLD|IRL|GBR)[ /]/;
 /** A payment handle's provider, a remark in brackets, or a phone number. */
 const SUFFIX_PATTERN = /@.*| \(.*| \+?\d{9}.*/;
-const PLAIN_NAME_PATTERN = /^[A-Za-z]{2,20}(?: [A-Za-z]{1,14}){0,4}$/;
+const PLAIN_NAME_PATTERN =
+  /^[A-Za-z\u00c0-\ud7a3]{2,20}(?:[ .&'][A-Za-z\u00c0-\ud7a3]{1,14}){0,4}$/;
 const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]/;
 const BANK_CODE_PATTERN = /^[A-Z]{3,4}$/;
 
@@ -34,10 +35,8 @@ function selectPathSegment(path: string): string {
 
 /** Strips routing codes, payment handles and phone numbers. Null when no name remains. */
 export function cleanMerchantName(rawName: string): string | null {
-  const clippedName = rawName.slice(0, MAX_NAME_LENGTH).replace(COUNTRY_PREFIX_PATTERN, '');
-  if (PLAIN_NAME_PATTERN.test(clippedName) && !ROUTING_PREFIX_PATTERN.test(clippedName)) {
-    return clippedName;
-  }
+  if (PLAIN_NAME_PATTERN.test(rawName) && !ROUTING_PREFIX_PATTERN.test(rawName)) return rawName;
+  const clippedName = rawName.slice(0, MAX_NAME_LENGTH);
   const name = (clippedName.includes('/') ? selectPathSegment(clippedName) : clippedName)
     .replace(ROUTING_PREFIX_PATTERN, '')
     .replace(SUFFIX_PATTERN, '')

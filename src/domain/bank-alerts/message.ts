@@ -17,7 +17,9 @@ export type TokenType =
   | 'url'
   | 'newline'
   | 'sentenceEnd'
-  | 'punctuation';
+  | 'punctuation'
+  /** The type at an index that is out of range. */
+  | 'none';
 
 export interface Token {
   type: TokenType;
@@ -44,13 +46,20 @@ export class Message {
     return index >= 0 && index < this.tokens.length ? this.tokens[index] : undefined;
   }
 
-  getType(index: number): TokenType | null {
-    return this.getToken(index)?.type ?? null;
+  getType(index: number): TokenType {
+    return this.getToken(index)?.type ?? 'none';
   }
 
   getText(index: number): string {
     const token = this.getToken(index);
     return token ? this.text.slice(token.start, token.end) : '';
+  }
+
+  /** The first index from `startIndex` that has `type`, or the token count if none has. */
+  findIndex(type: TokenType, startIndex: number): number {
+    let index = startIndex;
+    while (index < this.tokens.length && this.getType(index) !== type) index += 1;
+    return index;
   }
 
   /** The punctuation mark at `index`, or a space for any other token. */

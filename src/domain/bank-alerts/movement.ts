@@ -1,7 +1,7 @@
 import type { Figure } from './figures';
-import type { NameSpan } from './name-span';
+import type { Message } from './message';
 import { findParty } from './parties';
-import type { Message, TokenType } from './message';
+import type { TypeIndex } from './type-index';
 
 export type Direction = 'debit' | 'credit';
 
@@ -20,80 +20,6 @@ const PAYER_ROLE_TYPES = [
   'card',
 ] as const;
 
-/** The roles of the terms in a part of a message, and where each first occurs. */
-export class TypeIndex {
-  private readonly firstIndexes = new Map<TokenType, number>();
-
-  /** Call in descending order of `index`. */
-  add(type: TokenType, index: number): void {
-    this.firstIndexes.set(type, index);
-  }
-
-  has(type: TokenType): boolean {
-    return this.firstIndexes.has(type);
-  }
-
-  /** Infinity when there is none, so that an absent type compares as last. */
-  findFirst(type: TokenType): number {
-    return this.firstIndexes.get(type) ?? Infinity;
-  }
-
-  precedes(type: TokenType, otherType: TokenType): boolean {
-    return this.findFirst(type) < this.findFirst(otherType);
-  }
-}
-
-/** Where advice such as "not you? call…" starts. Nothing after it describes the transaction. */
-export function findFooterIndex({ tokens }: Message, amount: Figure): number {
-  for (let index = amount.lastIndex + 1; index < tokens.length; index += 1) {
-    const type = tokens[index]?.type;
-    if (type !== 'warning' && type !== 'contact') continue;
-    // "at CALL CENTER SUPPLIES" is a name.
-    const previousType = tokens[index - 1]?.type;
-    if (type === 'warning' || (previousType !== 'at' && previousType !== 'to')) return index;
-  }
-  return tokens.length;
-}
-
-/** The "Credit" of the headings "Harbor Credit:" and "Credit Harbor:". */
-function isInBankName(message: Message, index: number): boolean {
-  if (index === 0) return message.getType(1) === 'word' && message.getPunctuation(2) === ':';
-  return (
-    index <= 2 && message.getType(index - 1) === 'word' && message.getPunctuation(index + 1) === ':'
-  );
-}
-
-/** False for the "Cr" of "Bal 500.00 Cr" and of "Cr Crd", and for the "at" of "at 10:15". */
-function describesTransaction(
-  message: Message,
-  index: number,
-  balance: Figure | undefined,
-): boolean {
-  const type = message.getType(index);
-  const nextType = message.getType(index + 1);
-  if (type === 'incoming') {
-    return nextType !== 'card' && index - 1 !== balance?.lastIndex && !isInBankName(message, index);
-  }
-  if (type !== 'at') return true;
-  return message.getType(index + (nextType === 'punctuation' ? 2 : 1)) !== 'date';
-}
-
-/** Indexes the terms before the footer, except those of `name`. */
-export function indexTokenTypes(
-  message: Message,
-  balance: Figure | undefined,
-  footerIndex: number,
-  name: NameSpan | null,
-): TypeIndex {
-  const types = new TypeIndex();
-  for (let index = footerIndex - 1; index >= 0; index -= 1) {
-    const token = message.tokens[index];
-    if (!token?.isTerm || (name && index >= name.startIndex && index < name.endIndex)) continue;
-    if (describesTransaction(message, index, balance)) types.add(token.type, index);
-  }
-  return types;
-}
-
 /** "Cancelled, and the amount is credited to your card". */
 export function isReturnedAfterFailure(types: TypeIndex): boolean {
   return (
@@ -110,16 +36,29 @@ function isRefund(types: TypeIndex): boolean {
   );
 }
 
-/** Reads a sign, or a two-letter mark as in "50.00 DR" and "CR Amt: 50.00". */
+function readNoun(message: Message, index: number): Direction | null {
+  const type = message.getType(index);
+  if (type === 'outgoing') return 'debit';
+  return type === 'incoming' ? 'credit' : null;
+}
+
+function readAbbreviation(message: Message, index: number): Direction | null {
+  const token = message.getToken(index);
+  return token && token.end - token.start === 2 ? readNoun(message, index) : null;
+}
+
+/** Reads a sign, a two-letter mark as in "50.00 DR" and "CR Amt: 50.00", or a one-word line above. */
 function readMarkedDirection(message: Message, amount: Figure): Direction | null {
   if (amount.sign) return amount.sign === '-' ? 'debit' : 'credit';
-  for (const index of [amount.lastIndex + 1, amount.firstIndex - 1, amount.firstIndex - 3]) {
-    const token = index >= 0 ? message.tokens[index] : undefined;
-    if (!token || token.end - token.start !== 2) continue;
-    if (token.type === 'outgoing') return 'debit';
-    if (token.type === 'incoming') return 'credit';
-  }
-  return null;
+  const { firstIndex, lastIndex } = amount;
+  const isBelowWord =
+    message.getType(firstIndex - 1) === 'newline' && message.getType(firstIndex - 3) === 'newline';
+  return (
+    readAbbreviation(message, lastIndex + 1) ??
+    readAbbreviation(message, firstIndex - 1) ??
+    readAbbreviation(message, firstIndex - 3) ??
+    (isBelowWord ? readNoun(message, firstIndex - 2) : null)
+  );
 }
 
 /** "to your account" names the recipient, unless another one or "from your account" came first. */
@@ -208,7 +147,8 @@ export function findKind({ direction, types, hasMerchant, mentionsCash }: KindEv
   if (isRefund(types)) return 'refund';
   if (types.has('ownTransfer')) return 'ownTransfer';
   if (direction === 'debit') {
-    if (mentionsCash) return 'withdrawal';
+    // Purchases are "spent" or "debited" on a card; only cash is "withdrawn" with one.
+    if (mentionsCash || (types.has('withdrawn') && types.has('card'))) return 'withdrawal';
     // "Credit card payment at KITE" is a purchase.
     return types.has('cardBill') && !(hasMerchant && types.has('at')) ? 'cardBill' : 'payment';
   }

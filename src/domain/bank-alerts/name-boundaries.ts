@@ -3,7 +3,7 @@ import type { Message, TokenType } from './message';
 
 const LAYOUT_TYPES = new Set<TokenType>(['newline', 'sentenceEnd', 'url', 'warning']);
 /** Labels, which shops also use as words: "VALUE MART", "NEW BALANCE". */
-const LABEL_TYPES = new Set<TokenType | null>([
+const LABEL_TYPES = new Set<TokenType>([
   'balance',
   'limit',
   'amount',
@@ -17,6 +17,7 @@ const CLAUSE_TYPES = new Set<TokenType>([
   'date',
   'masked',
   'debited',
+  'withdrawn',
   'credited',
   'refunded',
   'success',
@@ -28,14 +29,8 @@ const CLAUSE_TYPES = new Set<TokenType>([
   'auxiliary',
   'possessive',
 ]);
-const LINK_TYPES = new Set<TokenType | null>([
-  'punctuation',
-  'filler',
-  'auxiliary',
-  'copula',
-  'of',
-]);
-const VALUE_TYPES = new Set<TokenType | null>([
+const LINK_TYPES = new Set<TokenType>(['punctuation', 'filler', 'auxiliary', 'copula', 'of']);
+const VALUE_TYPES = new Set<TokenType>([
   'number',
   'masked',
   'currency',
@@ -46,7 +41,7 @@ const VALUE_TYPES = new Set<TokenType | null>([
 const JOINING_CHARACTERS = '.*/-_#&';
 const MAX_LABEL_TOKEN_COUNT = 5;
 
-export function isUnknownWord(type: TokenType | null): boolean {
+export function isUnknownWord(type: TokenType): boolean {
   return type === 'word' || type === 'identifier' || type === 'address';
 }
 
@@ -70,8 +65,9 @@ function leadsToValue(message: Message, index: number): boolean {
   return true;
 }
 
-/** A term that runs into a word is part of it, as in "승인테크상점" or "대한택배". */
+/** A one-word term that runs into a word is part of it, as in "승인테크상점" or "대한택배". */
 function isInsideUnspacedWord(message: Message, index: number): boolean {
+  if (message.getText(index).includes(' ')) return false;
   if (isAttached(message, index + 1) && message.getType(index + 1) === 'word') return true;
   const isSuffix = isAttached(message, index) && message.getType(index - 1) === 'word';
   return isSuffix && message.getType(index) === 'promotion';

@@ -1,9 +1,9 @@
 import { isUnspacedLetter, startsWithLowerCase } from './characters';
 import type { Figure } from './figures';
+import type { Message, Token, TokenType } from './message';
 import type { Direction } from './movement';
 import { isCapitalized } from './name-boundaries';
 import { type NameSpan, readFieldSpan, readNameSpan } from './name-span';
-import type { Message, Token, TokenType } from './message';
 
 export interface NameSearch {
   message: Message;
@@ -11,12 +11,14 @@ export interface NameSearch {
   amount: Figure;
   direction: Direction;
   footerIndex: number;
-  /** Index of the first date or time; `footerIndex` without one. */
+  /** Index of the first date or time; the token count without one. */
   dateIndex: number;
+  /** Index of the end of the amount's sentence. */
+  sentenceEndIndex: number;
   /** Index of the balance or limit after the amount. Prose after it is the bank's own. */
   summaryIndex: number;
-  /** The figures that are sums of money, and so end a name. */
-  sums: readonly Figure[];
+  /** Tokens that belong to a sum of money, and so end a name. */
+  moneyIndexes: ReadonlySet<number>;
 }
 
 export interface NameCandidate {
@@ -74,6 +76,10 @@ function findNameStart(message: Message, leadIndex: number): number {
     const isSkipped =
       type === 'punctuation' ||
       type === 'masked' ||
+      // A label can have a line of its own.
+      (type === 'newline' &&
+        index === leadIndex + 1 &&
+        message.getType(leadIndex) === 'merchantLabel') ||
       (type === 'number' && text.length > 5) ||
       (type === 'of' && startsWithLowerCase(text, 0)) ||
       (type === 'merchantLabel' && !startsName(message, index));
@@ -83,7 +89,7 @@ function findNameStart(message: Message, leadIndex: number): number {
 }
 
 function readIntroducedCandidate(
-  { message, sums }: NameSearch,
+  { message, moneyIndexes }: NameSearch,
   leadIndex: number,
   leadScore: number,
 ): NameCandidate | null {
@@ -100,8 +106,8 @@ function readIntroducedCandidate(
     leadType === 'merchantLabel' || (!isReference && message.getPunctuation(leadIndex + 1) === ':');
   const isField = isLabelled && message.getType(leadIndex - 1) === 'newline';
   const span =
-    (isField ? readFieldSpan(message, startIndex, sums) : null) ??
-    readNameSpan(message, startIndex, sums, leadScore >= MIN_EXPLICIT_SCORE);
+    (isField ? readFieldSpan(message, startIndex, moneyIndexes) : null) ??
+    readNameSpan(message, startIndex, moneyIndexes, leadScore >= MIN_EXPLICIT_SCORE);
   return span && { span, leadIndex, leadScore, isLabelled };
 }
 
@@ -113,11 +119,14 @@ function canStartName(message: Message, index: number, { type, start, end }: Tok
   if (type === 'movement' && text[end] === '/') return true;
   if (type === 'punctuation') return text.startsWith('(주)', start);
   // Without spaces, a name can start with a digit or a term: "11번가", "승인테크".
-  return isUnspacedLetter(text.charCodeAt(end)) && message.getType(index + 1) === 'word';
+  return message.getType(index + 1) === 'word' && isUnspacedLetter(text.charCodeAt(end));
 }
 
-function readBareCandidate({ message, sums }: NameSearch, index: number): NameCandidate | null {
-  const span = readNameSpan(message, index, sums, false);
+function readBareCandidate(
+  { message, moneyIndexes }: NameSearch,
+  index: number,
+): NameCandidate | null {
+  const span = readNameSpan(message, index, moneyIndexes, false);
   return span && { span, leadIndex: -1, leadScore: 0, isLabelled: false };
 }
 

@@ -1,5 +1,5 @@
-import { MIN_EXPLICIT_SCORE, type NameCandidate, type NameSearch } from './name-candidates';
 import type { TokenType } from './message';
+import { MIN_EXPLICIT_SCORE, type NameCandidate, type NameSearch } from './name-candidates';
 import type { NameSpan } from './name-span';
 
 /** What each feature adds to the score of a candidate's lead. The unit is arbitrary. */
@@ -17,6 +17,8 @@ const WEIGHTS = {
   inBrackets: -3,
   afterSummary: -5,
   proseAfterSummary: -12,
+  /** A preposition outside the amount's sentence may belong to an advertisement. */
+  inLaterSentence: -3,
   /** A bank's heading or signature. */
   messageEdge: -4,
   /** "Dear JANE", "your Lotus", "via Lotus". */
@@ -25,25 +27,27 @@ const WEIGHTS = {
   namesIssuer: -10,
   lowerCase: -8,
   onlyVocabulary: -7,
+  onlyVocabularyAfterLead: -3,
   /** A reference, a masked name or an abbreviation. */
   codeShape: -9,
 } as const;
 
-const USER_OR_CHANNEL_TYPES = new Set<TokenType | null>([
+const USER_OR_CHANNEL_TYPES = new Set<TokenType>([
   'greeting',
   'possessive',
   'toUser',
   'fromUser',
   'via',
 ]);
-const FIELD_START_TYPES = new Set<TokenType | null>([
+const FIELD_START_TYPES = new Set<TokenType>([
   'date',
   'newline',
   'outgoing',
   'incoming',
   'debited',
+  'withdrawn',
 ]);
-const ISSUER_SUFFIX_TYPES = new Set<TokenType | null>(['card', 'account']);
+const ISSUER_SUFFIX_TYPES = new Set<TokenType>(['card', 'account']);
 
 const ISSUER_PATTERN = /[x*]{2}\d{3}|\bban(?:k|co|que)\b|банк$|^بنك|은행|뱅크/i;
 /** A lower-case first word, or Persian or Indic letters: those alerts print names in Latin. */
@@ -112,10 +116,16 @@ function scorePosition(search: NameSearch, candidate: NameCandidate): number {
   return score;
 }
 
-function scoreLead({ message, summaryIndex }: NameSearch, candidate: NameCandidate): number {
+function scoreLead(
+  { message, sentenceEndIndex, summaryIndex }: NameSearch,
+  candidate: NameCandidate,
+): number {
   const { leadIndex, leadScore, isLabelled } = candidate;
-  const isProse = leadIndex > summaryIndex && !isLabelled && message.getType(leadIndex) !== 'at';
-  return isProse ? leadScore + WEIGHTS.proseAfterSummary : leadScore;
+  const leadType = message.getType(leadIndex);
+  if (isLabelled) return leadScore;
+  if (leadIndex > summaryIndex && leadType !== 'at') return leadScore + WEIGHTS.proseAfterSummary;
+  const isLater = leadType !== 'reference' && leadIndex > sentenceEndIndex;
+  return isLater ? leadScore + WEIGHTS.inLaterSentence : leadScore;
 }
 
 /** Scores where `candidate` stands. `scoreName` can only lower the result. */
@@ -133,7 +143,7 @@ export function scoreName(search: NameSearch, candidate: NameCandidate, name: st
     score += WEIGHTS.namesUserOrChannel;
   const isExplicit =
     leadScore >= MIN_EXPLICIT_SCORE || search.message.getType(span.endIndex) === 'postposition';
-  if (isExplicit) return score;
+  if (isExplicit) return span.hasUnknownWord ? score : score + WEIGHTS.onlyVocabularyAfterLead;
   if (!span.hasUnknownWord) score += WEIGHTS.onlyVocabulary;
   if (CODE_PATTERN.test(name)) score += WEIGHTS.codeShape;
   if (!isLabelled && namesIssuer(search, name, span)) score += WEIGHTS.namesIssuer;

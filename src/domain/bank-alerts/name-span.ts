@@ -1,6 +1,5 @@
-import type { Figure } from './figures';
-import { continuesName, isCapitalized, isUnknownWord } from './name-boundaries';
 import type { Message, TokenType } from './message';
+import { continuesName, isCapitalized, isUnknownWord } from './name-boundaries';
 
 /** A token range that could be a name, `endIndex` exclusive. */
 export interface NameSpan {
@@ -31,12 +30,9 @@ const TRAILER_TYPES = new Set<TokenType>([
 ]);
 const FIELD_BREAK_TYPES = new Set<TokenType>(['date', 'masked', 'url']);
 
-function isMoney(message: Message, index: number, sums: readonly Figure[]): boolean {
+function isMoney(message: Message, index: number, moneyIndexes: ReadonlySet<number>): boolean {
   const type = message.getType(index);
-  return (
-    (type === 'number' || type === 'currency') &&
-    sums.some(({ firstIndex, lastIndex }) => index === firstIndex || index === lastIndex)
-  );
+  return (type === 'number' || type === 'currency') && moneyIndexes.has(index);
 }
 
 function createSpan({ tokens }: Message, startIndex: number, stopIndex: number): NameSpan | null {
@@ -58,13 +54,13 @@ function createSpan({ tokens }: Message, startIndex: number, stopIndex: number):
 export function readNameSpan(
   message: Message,
   startIndex: number,
-  sums: readonly Figure[],
+  moneyIndexes: ReadonlySet<number>,
   isExplicit: boolean,
 ): NameSpan | null {
   let index = startIndex;
   let hasUnknownWord = false;
   for (; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    if (isMoney(message, index, sums) || !continuesName(message, index, isExplicit)) break;
+    if (isMoney(message, index, moneyIndexes) || !continuesName(message, index, isExplicit)) break;
     const type = message.getType(index);
     hasUnknownWord ||= isUnknownWord(type);
     if (message.getPunctuation(index) !== ',') continue;
@@ -79,13 +75,13 @@ export function readNameSpan(
 export function readFieldSpan(
   message: Message,
   startIndex: number,
-  sums: readonly Figure[],
+  moneyIndexes: ReadonlySet<number>,
 ): NameSpan | null {
   for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
     const type = message.getType(index);
-    if (type === null || type === 'newline') return createSpan(message, startIndex, index);
+    if (type === 'none' || type === 'newline') return createSpan(message, startIndex, index);
     const isSeparator = type === 'punctuation' && ':;|'.includes(message.getText(index));
-    if (isSeparator || isMoney(message, index, sums) || FIELD_BREAK_TYPES.has(type)) break;
+    if (isSeparator || isMoney(message, index, moneyIndexes) || FIELD_BREAK_TYPES.has(type)) break;
   }
   return null;
 }

@@ -9,16 +9,10 @@ import { describeTransaction } from './description';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
 import { findMerchant } from './merchant';
-import {
-  type AlertKind,
-  type Direction,
-  findDirection,
-  findFooterIndex,
-  findKind,
-  indexTokenTypes,
-} from './movement';
+import { type AlertKind, type Direction, findDirection, findKind } from './movement';
 import { reportsCompletedTransaction } from './screening';
 import { tokenize } from './tokenize';
+import { findFooterIndex, indexTokenTypes } from './type-index';
 
 export interface BankMessage {
   sender: string;
@@ -91,7 +85,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const types = hidesTerms
     ? indexTokenTypes(message, balance, footerIndex, merchant.span)
     : allTypes;
-  const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender, footerIndex };
+  const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender };
   if (!reportsCompletedTransaction(message, evidence)) return null;
 
   const currency = chooseCurrency(amount, balance, homeCurrency);

@@ -1,7 +1,8 @@
 import type { Figure } from './figures';
 import type { Merchant } from './merchant';
-import { isReturnedAfterFailure, type TypeIndex } from './movement';
 import type { Message } from './message';
+import { isReturnedAfterFailure } from './movement';
+import type { TypeIndex } from './type-index';
 
 export interface Evidence {
   amount: Figure;
@@ -12,7 +13,6 @@ export interface Evidence {
   /** It states a time of day, as notices and bills do not. */
   hasTime: boolean;
   sender: string;
-  footerIndex: number;
 }
 
 const NOUN_TYPES = ['outgoing', 'incoming', 'refund', 'movement', 'cash', 'cardBill'] as const;
@@ -115,16 +115,17 @@ function isField(message: Message, amount: Figure): boolean {
   return amount.label === 'amount' && message.getPunctuation(amount.firstIndex - 1) === ':';
 }
 
-/** Counts the words that are neither in the vocabulary nor capitalized nor part of the name. */
-function countProseWords({ text, tokens }: Message, { merchant, footerIndex }: Evidence): number {
+/** Counts the unknown, uncapitalized words outside the name, to the end of the amount's sentence. */
+function countProseWords({ text, tokens }: Message, { amount, merchant }: Evidence): number {
   const { startIndex = 0, endIndex = 0 } = merchant?.span ?? {};
-  return tokens.filter(
-    ({ type, start }, index) =>
-      type === 'word' &&
-      index < footerIndex &&
-      (index < startIndex || index >= endIndex) &&
-      PROSE_LETTER_PATTERN.test(text.charAt(start)),
-  ).length;
+  let wordCount = 0;
+  for (const [index, { type, start }] of tokens.entries()) {
+    if (type === 'sentenceEnd' && index > amount.index) break;
+    const isInName = index >= startIndex && index < endIndex;
+    if (type === 'word' && !isInName && PROSE_LETTER_PATTERN.test(text.charAt(start)))
+      wordCount += 1;
+  }
+  return wordCount;
 }
 
 /**
@@ -147,7 +148,8 @@ function isUnknownNotice(message: Message, evidence: Evidence): boolean {
 function lacksEvidence(message: Message, evidence: Evidence): boolean {
   const { amount, types, hasBankDetail, hasTime, merchant, sender } = evidence;
   const hasVerb = findVerbIndex(types) < Infinity;
-  if (amount.label === 'fee' && !hasVerb) return true;
+  const isBooked = types.has('outgoing') && types.has('balance') && hasTime;
+  if (amount.label === 'fee' && !hasVerb && !isBooked) return true;
   if (hasBankDetail) return !hasVerb && !hasTime && !merchant && !isTelegraphic(evidence);
   // Shops confirm orders with a link; a bank that adds one also names the account or the payee.
   if (!merchant?.isIntroduced && message.tokens.some(({ type }) => type === 'url')) return true;

@@ -10,13 +10,18 @@ import {
 import { matchTerm } from './lexicon';
 import { Message, type Token, type TokenType } from './message';
 
+const NEWLINE = 0x0a;
 const SPACE = 0x20;
 const HASH = 0x23;
 const ASTERISK = 0x2a;
+const AT_SIGN = 0x40;
 const LETTER_X = 0x78;
 const BULLET = MASK_CHARACTER.charCodeAt(0);
+const COMMA = 0x2c;
+const HYPHEN = 0x2d;
 const COLON = 0x3a;
 const FULL_STOP = 0x2e;
+const MAX_NUMBER_DIGIT_COUNT = 24;
 const NO_CURRENCIES: readonly string[] = [];
 
 // All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
@@ -31,11 +36,9 @@ const MASKED_PATTERN =
 const URL_PATTERN = /https?:\/\/\S{1,300}/iy;
 const ADDRESS_PATTERN =
   /[a-z\d][\w.-]{0,48}@[a-z][a-z\d]{1,24}|(?:www\.)?[a-z\d][a-z\d-]{1,40}\.(?:com|net|org|io|co|ly|in|ae|sa|ru|de|fr)(?:\.[a-z]{2})?\b/iy;
-/** Characters after a word that can continue it into an address or a URL. */
-const ADDRESS_CODES = Array.from('.@:-', (character) => character.charCodeAt(0));
 
 /** A full stop after an initial or a title, as in "M. K. Stores", with four characters before it. */
-const INITIALS_PATTERN = /^(?:.. [A-Z]|. (?:M[RrSs]|Dr|St)| M[Rr/][Ss])\. [A-Z]/;
+const INITIALS_PATTERN = /(?:.. [A-Z]|. (?:M[RrSs]|Dr|St)| M[Rr/][Ss])\. [A-Z]/y;
 
 /** Labels that banks abbreviate, after which a full stop does not end the sentence. */
 const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
@@ -61,8 +64,8 @@ function extendToAddress(text: string, token: Token): Token {
   const { start, end } = token;
   if (end + 1 >= text.length) return token;
   const code = text.charCodeAt(end);
-  if (code === SPACE || !ADDRESS_CODES.includes(code) || text.charCodeAt(end + 1) <= SPACE)
-    return token;
+  const canContinue = code === FULL_STOP || code === AT_SIGN || code === HYPHEN || code === COLON;
+  if (!canContinue || text.charCodeAt(end + 1) <= SPACE) return token;
   if (code === COLON && text[end + 1] !== '/') return token;
   return code === COLON
     ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)
@@ -72,8 +75,12 @@ function extendToAddress(text: string, token: Token): Token {
 function readNumeric(text: string, start: number): Token {
   const digitsEnd = skipDigits(text, start);
   const digitCount = digitsEnd - start;
-  const canBeDate = digitCount <= 2 || digitCount === 4;
-  const canBeMasked = text[digitsEnd] === '-' || canStartMask(text, digitsEnd);
+  const nextCode = digitsEnd < text.length ? text.charCodeAt(digitsEnd) : SPACE;
+  // No date or group continues such a run after a space.
+  if (nextCode <= SPACE && digitCount >= 4 && digitCount <= MAX_NUMBER_DIGIT_COUNT)
+    return createToken('number', start, digitsEnd);
+  const canBeDate = (digitCount <= 2 || digitCount === 4) && nextCode !== COMMA;
+  const canBeMasked = nextCode === HYPHEN || canStartMask(text, digitsEnd);
   const token =
     (canBeDate ? matchPattern(DATE_PATTERN, 'date', text, start) : null) ??
     (canBeMasked ? matchPattern(MASKED_PATTERN, 'masked', text, start) : null);
@@ -81,7 +88,9 @@ function readNumeric(text: string, start: number): Token {
   const number = matchPattern(NUMBER_PATTERN, 'number', text, start);
   const end = number?.end ?? start;
   const hasUnknownSuffix =
-    continuesWord(text.charCodeAt(start), text.charCodeAt(end)) && !hasTermSuffix(text, end);
+    end < text.length &&
+    continuesWord(text.charCodeAt(start), text.charCodeAt(end)) &&
+    !hasTermSuffix(text, end);
   if (number && !hasUnknownSuffix) return number;
   return createToken('identifier', start, skipAlphanumerics(text, end));
 }
@@ -111,25 +120,31 @@ function readTerm(text: string, start: number): Token | null {
 
 function readUnspacedWord(text: string, start: number): Token {
   let end = start + 1;
-  while (isUnspacedLetter(text.charCodeAt(end)) && !readTerm(text, end)) end += 1;
+  while (end < text.length && isUnspacedLetter(text.charCodeAt(end)) && !readTerm(text, end))
+    end += 1;
   return createToken('word', start, end);
 }
 
 function readWord(text: string, start: number): Token {
   const end = skipAlphanumerics(text, start);
-  const isBeforeDigit = end + 1 < text.length && isDigit(text.charCodeAt(end + 1));
+  const isBeforeDigit =
+    end - start >= 3 && end + 1 < text.length && isDigit(text.charCodeAt(end + 1));
   const date = isBeforeDigit ? matchPattern(MONTH_FIRST_DATE_PATTERN, 'date', text, start) : null;
   return date ?? createToken('word', start, end);
 }
 
+function endsInitials(text: string, index: number): boolean {
+  INITIALS_PATTERN.lastIndex = index - 4;
+  return index >= 4 && INITIALS_PATTERN.test(text);
+}
+
 function readPunctuation(text: string, start: number): Token {
-  const character = text[start];
-  if (character === '\n') return createToken('newline', start, start + 1);
+  const character = text.charAt(start);
   const isTerminator = character === '.' || character === '!' || character === '?';
   const isSentenceEnd =
     isTerminator &&
-    !(text.charCodeAt(start + 1) > SPACE) &&
-    !INITIALS_PATTERN.test(text.slice(Math.max(0, start - 4), start + 3));
+    (start + 1 === text.length || text.charCodeAt(start + 1) <= SPACE) &&
+    !endsInitials(text, start);
   return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
 }
 
@@ -143,6 +158,9 @@ function canStartMask(text: string, index: number): boolean {
 function readToken(text: string, start: number): Token {
   const code = text.charCodeAt(start);
   if (isDigit(code)) return readNumeric(text, start);
+  if (code === NEWLINE) return createToken('newline', start, start + 1);
+  if (code === COLON || code === COMMA || code === HYPHEN)
+    return createToken('punctuation', start, start + 1);
   const masked = canStartMask(text, start)
     ? matchPattern(MASKED_PATTERN, 'masked', text, start)
     : null;

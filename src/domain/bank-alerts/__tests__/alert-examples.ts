@@ -452,6 +452,8 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
     'Lotus Bank: Rs. 1,20,000.00 debited from a/c **1234 on 05/01/27 to a/c **9876. RTGS UTR: LOTSR520270105',
     '120000.00 INR debit',
   ],
+  ['KR', '가맹점\n바다서점\n금액\n9,000원\n승인 01/05 10:15', '9000 KRW debit 바다서점'],
+  ['AE', 'Transfer\nAmount: AED 70.00\nTo: Refund Desk LLC', '70.00 AED debit Refund Desk LLC'],
   // Fees
   [
     'ET',
@@ -529,4 +531,6 @@ export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
   ['SA', 'قسط تمويلك بمبلغ 1500 ريال يستحق بتاريخ 27/01 من حساب 1234'],
   ['RU', 'Минимальный платеж по карте *4410 1500р до 25.01'],
   ['IN', 'Rs 500 transferred to A/c XX7001'],
+  ['KR', '별빛은행 01/05 10:15 70,000원 이체가 보류되었습니다'],
+  ['KR', '별빛카드(4410) 01/05 10:15 9,000원 결제가 완료되지 않았어요'],
 ];

@@ -44,6 +44,9 @@ describe('parseBankAlert', () => {
     ['Rs 120 debited to your credit card ending 4410 at KITE', 'payment'],
     ['Credit card payment of $12.00 at KITE on card 4410', 'payment'],
     ['$60.00 withdrawn at ATM HIGH STREET with card 4410', 'withdrawal'],
+    ['$60.00 withdrawn with card 4410 at HIGH STREET', 'withdrawal'],
+    ['$60.00 withdrawn from account 7001 for KITE', 'payment'],
+    ['Your payment of $500.00 to your Harbor card ending 4410 posted on Jan 5', 'cardBill'],
     ['$8.00 has been credited to your credit card 4410 by KITE', 'refund'],
     ['$900.00 deposited to account 7001', 'deposit'],
   ])('classes %j as %s', (body, kind) => {

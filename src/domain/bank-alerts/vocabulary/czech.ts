@@ -12,5 +12,9 @@ export const czech: Vocabulary = {
   account: `ucet, uctu`,
   card: `kartou`,
   failure: `zamitnut*`,
+  merchantLabel: `odesilatele, odesilatel, prijemce`,
+  at: `v obchode, u obchodnika`,
+  to: `na ucet`,
   from: `od`,
+  filler: `nova`,
 };

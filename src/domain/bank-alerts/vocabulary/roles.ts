@@ -4,6 +4,8 @@ export type Role =
   | 'debited'
   | 'credited'
   | 'refunded'
+  /** Like `debited`, and cash if a card was used. */
+  | 'withdrawn'
   /** Completed, and outgoing unless the recipient is the user: "transferred". */
   | 'sent'
   /** Nouns that need more evidence than a verb does: "purchase", "deposit", "refund". */
