@@ -9,6 +9,14 @@ const SEPARATED_DIGITS_PATTERN = /(?:\d\d?(?:[ -]\d\d?){2,7}|\d{3}\.\d{3})(?![.,
 /** A word with both a letter and a digit, such as "a7k9q2" or "Xk29!pq7". */
 const PASSWORD_PATTERN =
   /(?=[^\s.,]{0,31}\d)(?=[^\s.,]{0,31}[a-z])[a-z\d][\w!@#$%&*?+=]{2,30}[a-z\d]/iy;
+/** "482" and "KQZXTP". Only at the end of a clause, unlike in "CODE IS VALID FOR 5 MINUTES". */
+const SHORT_OR_ALPHABETIC_PATTERN = /(?:\d{3}|[A-Z]{5,8})(?=[.,]?(?:\n|$)|[.,] )/y;
+
+const STATED_CODE_PATTERNS = [
+  SEPARATED_DIGITS_PATTERN,
+  PASSWORD_PATTERN,
+  SHORT_OR_ALPHABETIC_PATTERN,
+];
 
 export function findMachineReadableCodeSpans(text: string): Span[] {
   return Array.from(text.matchAll(MACHINE_READABLE_CODE_PATTERN), (match) => {
@@ -29,7 +37,7 @@ export function findStatedCodeSpans(message: Message): Span[] {
   return message.tokens
     .filter((_token, index) => isStatedCode(message, index))
     .flatMap(({ start }) =>
-      [SEPARATED_DIGITS_PATTERN, PASSWORD_PATTERN].flatMap((pattern) => {
+      STATED_CODE_PATTERNS.flatMap((pattern) => {
         pattern.lastIndex = start;
         return pattern.test(message.text) ? [{ start, end: pattern.lastIndex }] : [];
       }),

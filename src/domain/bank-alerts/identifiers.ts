@@ -8,12 +8,13 @@ function isAccountNumber(message: Message, index: number, amount: Figure): boole
   const type = message.getType(index);
   if ((type !== 'number' && type !== 'masked') || index === amount.index) return false;
   const labelType = message.getType(message.findPreviousIndex(index));
-  if (type === 'masked') return labelType !== 'reference';
   const digits = message.getText(index);
+  const hasAccountLabel = labelType === 'account' || labelType === 'card';
+  // Without a label, the "#1234" of "KITE #1234" is a store's number.
+  if (/^#\d+$/.test(digits)) return hasAccountLabel;
+  if (type === 'masked') return labelType !== 'reference';
   const isParenthesized = digits.length === 4 && message.getPunctuation(index - 1) === '(';
-  return (
-    (labelType === 'account' || labelType === 'card' || isParenthesized) && /^\d+$/.test(digits)
-  );
+  return (hasAccountLabel || isParenthesized) && /^\d+$/.test(digits);
 }
 
 /** The last digits, three or four, of the first account or card number. */

@@ -52,6 +52,8 @@ const CODE_TEMPLATES = [
   'Ο κωδικός σας είναι #',
   'Codul tău este #',
   'Seu token: #',
+  'Your token is #. Do not share it',
+  'Use token # to complete your transfer of NGN 5,000',
 ];
 
 describe('one-time codes', () => {
@@ -75,6 +77,8 @@ describe('one-time codes', () => {
     ['Your code is 482 913', 'Your code is ••• •••'],
     ['Your code is 048 913', 'Your code is ••• •••'],
     ['Your code is A7K9Q2', 'Your code is ••••••'],
+    ['Your code is KQZXTP', 'Your code is ••••••'],
+    ['Your verification code is 482.', 'Your verification code is •••.'],
     ['OTP 4829 for Rs 5000', 'OTP •••• for Rs 5000'],
     ['Your code is 48 29 13', 'Your code is •• •• ••'],
     ['Your code is 4 8 2 9 1 3', 'Your code is • • • • • •'],
@@ -119,6 +123,7 @@ describe('other text', () => {
     'See you at 1930, flat 4821',
     'Order #482913 has shipped',
     'Your code is on its way',
+    'YOUR CODE IS VALID FOR 5 MINUTES',
     'Minimum spend with this code is $25.00',
     'Call +4915112345678903',
     ...ALERT_EXAMPLES.map(([, body]) => body),
