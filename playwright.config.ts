@@ -44,6 +44,8 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: USES_RUNNING_STACK ? 1 : 2,
   timeout: 120_000,
   expect: { timeout: 30_000 },

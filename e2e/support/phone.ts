@@ -37,9 +37,13 @@ export class Phone {
     await this.restart();
   }
 
-  /** Kills the app and starts it again. Its storage and the phone's state survive. */
-  async restart(): Promise<void> {
-    await this.page.goto(APP_URL);
+  /** Kills the app and starts it again at `route`. Its storage and the phone's state survive. */
+  async restart(route = '/'): Promise<void> {
+    // The router moves the browser's history some time after Back, which would replace this load.
+    await this.page.evaluate(() => {
+      history.go = () => undefined;
+    });
+    await this.page.goto(`${APP_URL}${route}`);
     await this.page.waitForFunction(() => window.phoneControls);
   }
 

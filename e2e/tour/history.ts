@@ -49,6 +49,6 @@ export async function tourHistory(context: TourContext): Promise<void> {
   await phone.press('Delete');
   await visitState('deleted', 'Undo');
 
-  await phone.page.goto('/captures/unknown');
+  await phone.restart('/captures/unknown');
   await visitState('detail-missing', 'This capture is gone');
 }

@@ -61,7 +61,7 @@ export async function tourFirstRun(context: TourContext): Promise<void> {
   await phone.press(/^Spending/);
   await visitState('spending-empty', 'No spending yet');
 
-  await phone.page.goto('/unknown-link');
+  await phone.restart('/unknown-link');
   await visitState('not-found', 'There is nothing here');
 
   // The stand-ins for the phone's storage read from IndexedDB.

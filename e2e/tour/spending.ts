@@ -49,6 +49,6 @@ export async function tourSpending(context: TourContext): Promise<void> {
   await phone.press(/^Spent in/);
   await visitState('empty-month', 'Nothing in February');
 
-  await phone.page.goto('/transactions/unknown');
+  await phone.restart('/transactions/unknown');
   await visitState('transaction-missing', 'This transaction is gone');
 }
