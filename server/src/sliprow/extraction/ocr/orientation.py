@@ -14,6 +14,8 @@ from sliprow.extraction.ocr.models import Corners, OcrModels, Pixels
 SAMPLE_LINE_COUNT = 7
 CLASSIFIER_ASPECT_RATIO = 4
 RECOGNITION_ASPECT_RATIO = 5
+DECISIVE_SCORE_DIFFERENCE = 12
+"""In characters, weighted by confidence. Above it, the remaining lines are not recognised."""
 
 
 def estimate_quarter_turns(models: OcrModels, image: Pixels, corners: Corners) -> int:
@@ -34,12 +36,16 @@ def _are_upside_down(models: OcrModels, lines: list[Pixels]) -> bool:
     )
     if vote_count * 3 < len(lines):
         return False
-    samples = [line[:, : line.shape[0] * RECOGNITION_ASPECT_RATIO] for line in lines]
-    turned = [turn_image(line, 2) for line in samples]
-    return _score_readings(models, turned) > _score_readings(models, samples)
+    score_difference = 0.0
+    for line in lines:
+        sample = line[:, : line.shape[0] * RECOGNITION_ASPECT_RATIO]
+        score_difference += _score_line(models, turn_image(sample, 2)) - _score_line(models, sample)
+        if abs(score_difference) > DECISIVE_SCORE_DIFFERENCE:
+            break
+    return score_difference > 0
 
 
-def _score_readings(models: OcrModels, lines: list[Pixels]) -> float:
+def _score_line(models: OcrModels, line: Pixels) -> float:
     """Count letters and digits only, since a row of dashes or stars reads well either way up."""
-    readings = (models.recognize_line(scale_line(line)) for line in lines)
-    return sum(confidence * sum(map(str.isalnum, text)) for text, confidence in readings)
+    text, confidence = models.recognize_line(scale_line(line))
+    return confidence * sum(map(str.isalnum, text))
