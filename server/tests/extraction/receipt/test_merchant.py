@@ -47,3 +47,8 @@ def test_the_brand_is_an_alternative_to_its_company():
 
 def test_a_poorly_read_name_is_flagged():
     assert parse_text(f"Kestrel / {BODY}", confidence=0.85).merchant.confidence < REVIEW_THRESHOLD
+
+
+@pytest.mark.parametrize("header", ["^SUPERMARKET", "^UPERMARKET"])
+def test_a_kind_of_business_alone_is_not_a_confident_name(header):
+    assert parse_text(f"{header} / {BODY}").merchant.confidence < REVIEW_THRESHOLD

@@ -16,7 +16,8 @@ from sliprow.extraction.receipt.merchant_features import (
 )
 from sliprow.extraction.receipt.merchant_names import Name, list_names
 from sliprow.extraction.receipt.sections import Sections
-from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Vocabulary
+from sliprow.extraction.receipt.text import split_words
+from sliprow.extraction.receipt.vocabulary import NAME_CONCEPTS, Concept, Vocabulary
 from sliprow.extraction.text_box import merge_bounding_boxes
 
 # A name loses this much for each plausible name above it, and a little for any other row.
@@ -57,6 +58,7 @@ def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
         best.score >= CERTAIN_SCORE
         and best.score - max(rivals, default=MIN_SCORE) >= CERTAIN_LEAD
         and min(box.confidence for box in name.boxes) >= MIN_OCR_CONFIDENCE
+        and not _is_kind_of_business(name, vocabulary)
     )
     others = dict.fromkeys(item.name.text for item in candidates if item.name.text != name.text)
     return TextField(
@@ -65,6 +67,12 @@ def choose_merchant(sections: Sections, vocabulary: Vocabulary) -> TextField:
         bounding_box=merge_bounding_boxes(name.boxes),
         alternatives=list(others)[:MAX_ALTERNATIVES],
     )
+
+
+def _is_kind_of_business(name: Name, vocabulary: Vocabulary) -> bool:
+    """Return whether `name` is one word such as "Supermarket", as printed below a logo."""
+    label = vocabulary.read_label(name.text, allow_misreadings=True)
+    return len(split_words(name.text)) == 1 and label.has(Concept.BUSINESS)
 
 
 def _rank_names(names: Sequence[Name], page: Page) -> list[Candidate]:
