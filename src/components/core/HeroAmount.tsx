@@ -23,7 +23,7 @@ export function HeroAmount({ text, color, maxSize = 72 }: HeroAmountProps): Reac
         variant="hero"
         color={color}
         numberOfLines={1}
-        style={{ fontSize, lineHeight: maxSize * 1.12, letterSpacing: fontSize * -0.03 }}
+        style={{ fontSize, lineHeight: maxSize * 1.12, letterSpacing: fontSize * -0.01 }}
       >
         {text}
       </Text>
