@@ -87,8 +87,11 @@ export class Phone {
     return this.getButton(name).click();
   }
 
-  openTab(name: 'Capture' | 'History' | 'Sync' | 'Settings'): Promise<void> {
-    return this.page.getByRole('tab', { name }).click();
+  /** Resolves once the previous tab is inert, so that a later locator cannot match inside it. */
+  async openTab(name: 'Capture' | 'History' | 'Sync' | 'Settings'): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+    const headings = this.filterOnScreen(this.page.getByRole('heading', { level: 1 }));
+    await expect(headings.first()).toHaveText(name);
   }
 
   /** Presses `button`, which opens the gallery or Files, and picks `filePaths` there. */
