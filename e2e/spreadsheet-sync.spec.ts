@@ -102,6 +102,22 @@ test.describe('edits in the sheet', () => {
     await expect(getCaptureCard(phone, /Juniper Lane Cafe.*21\.90/)).toBeVisible();
   });
 
+  for (const [header, columnIndex] of [
+    ['Merchant', 2],
+    ['Total', TOTAL_COLUMN_INDEX],
+  ] as const) {
+    test(`a deleted ${header} column is refilled from the phone`, async ({ phone, google }) => {
+      await setUpWithRecords(phone, google);
+      const expectedRecords = await google.getRecords('Receipts');
+      await google.editSpreadsheet({ kind: 'delete_column', tab: 'Receipts', columnIndex });
+
+      await reopenLater(phone);
+
+      await expect.poll(() => google.getRecords('Receipts')).toMatchObject(expectedRecords);
+      await expect(getCaptureCard(phone, /Juniper Lane Cafe.*18\.40/)).toBeVisible();
+    });
+  }
+
   test('an unreadable row is reported by its number', async ({ phone, google }) => {
     await setUpWithRecords(phone, google);
     await setTotalCell(google, 3, 'ask Sam');

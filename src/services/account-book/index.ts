@@ -2,6 +2,6 @@ export { confirmMatch, editTransaction, rejectMatch, setAccountBookEnabled } fro
 export { applyMessages, readAlertEntry } from './alerts';
 export { getBookkeeping, type TransactionChanges } from './bookkeeping';
 export { applyReceipt, removeReceipt } from './receipts';
-export { enqueueAllTransactions, enqueueTransaction } from './rows';
+export { enqueueAllTransactions, enqueueTransaction, getTransactionRow } from './rows';
 export * from './selectors';
 export { applySheetRecords } from './sheet-records';

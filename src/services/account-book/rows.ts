@@ -14,7 +14,7 @@ export interface SheetRow {
 }
 
 /** Null when no transaction has that id. */
-function getRow(entries: EntryLookup, id: string): TransactionRow | null {
+export function getTransactionRow(entries: EntryLookup, id: string): TransactionRow | null {
   const transaction = getTransaction(entries, id);
   if (!transaction) return null;
   const { date, merchant, amount, currency, category, account, note } = transaction;
@@ -40,7 +40,7 @@ function setHasRow(writer: RecordWriter, id: string, hasRow: boolean): void {
 
 /** Queues the whole row of one transaction, if the account book is switched on. */
 export function enqueueTransaction(writer: RecordWriter, id: string): void {
-  const row = getRow(writer.getCollection('bookEntries'), id);
+  const row = getTransactionRow(writer.getCollection('bookEntries'), id);
   if (!row || !getSyncSettings(writer).accountBookEnabled) return;
   const enqueueRow = writer.get('bookEntries', id)?.hasRow ? enqueueAppend : enqueueNewRow;
   enqueueRow(writer, 'Transactions', id, row);
@@ -60,8 +60,8 @@ export function enqueueRowChange(
   previousEntries: EntryLookup,
   id: string,
 ): void {
-  const previousRow = getRow(previousEntries, id);
-  const row = getRow(writer.getCollection('bookEntries'), id);
+  const previousRow = getTransactionRow(previousEntries, id);
+  const row = getTransactionRow(writer.getCollection('bookEntries'), id);
   if (isEqual(row, previousRow)) return;
   const hasRow = previousEntries.get(id)?.hasRow ?? false;
   if (!row) {

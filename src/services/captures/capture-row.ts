@@ -10,7 +10,7 @@ export function getCaptureTarget({ kind }: Pick<Capture, 'kind'>): CaptureTarget
   return kind === 'receipt' ? 'Receipts' : 'BusinessCards';
 }
 
-function getRowValues(capture: Capture): RowValues[CaptureTarget] {
+export function getRowValues(capture: Capture): RowValues[CaptureTarget] {
   return { ...capture.data, savedAt: capture.createdAt };
 }
 

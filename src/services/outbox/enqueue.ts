@@ -79,6 +79,16 @@ export function enqueueUpdate<Target extends SheetTarget>(
   }
 }
 
+/** Writes `values` into the row of a record that has no pending job, and keeps its other cells. */
+export function enqueueCells(
+  writer: RecordWriter,
+  target: SheetTarget,
+  recordId: string,
+  values: Record<string, unknown>,
+): void {
+  putJob(writer, { target, recordId, op: 'update', payload: values });
+}
+
 /** Also replaces a pending append, because an attempt whose response was lost may have landed. */
 export function enqueueClear(writer: RecordWriter, target: SheetTarget, recordId: string): void {
   putJob(writer, { target, recordId, op: 'clear', payload: {} });

@@ -6,6 +6,7 @@ import { applySheetRecords } from '../account-book';
 import type { AccountContext } from '../context';
 import { holdOutbox } from '../outbox';
 import { mergeCaptureRows } from './merge-captures';
+import { enqueueMissingCells, fillMissingCells } from './missing-cells';
 import { readAllRows } from './read-rows';
 
 const REFRESH_INTERVAL_MS = 15 * 60_000;
@@ -25,12 +26,16 @@ async function readAndMerge(account: AccountContext): Promise<void> {
   await account.database.write((writer) => {
     // The user linked another spreadsheet during the read.
     if (getAccountState(writer).spreadsheet?.spreadsheetId !== spreadsheet?.spreadsheetId) return;
-    mergeCaptureRows(writer, 'card', cards);
-    const changedReceipts = mergeCaptureRows(writer, 'receipt', receipts);
+    mergeCaptureRows(writer, 'card', fillMissingCells(writer, 'BusinessCards', cards));
+    const filledReceipts = fillMissingCells(writer, 'Receipts', receipts);
+    const changedReceipts = mergeCaptureRows(writer, 'receipt', filledReceipts);
     applySheetRecords(writer, {
-      transactionRows: transactions.records,
+      transactionRows: fillMissingCells(writer, 'Transactions', transactions).records,
       receipts: changedReceipts.filter((capture) => capture.kind === 'receipt'),
     });
+    enqueueMissingCells(writer, 'Receipts', receipts);
+    enqueueMissingCells(writer, 'BusinessCards', cards);
+    enqueueMissingCells(writer, 'Transactions', transactions);
     updateAccountState(writer, {
       lastRefreshAt: Date.now(),
       unreadableRows: [

@@ -12,6 +12,7 @@ from sliprow.sheets.columns import COLUMNS, ID_FIELD, Column, Kind, get_default_
 from sliprow.sheets.google_errors import ConcurrentEditError
 from sliprow.sheets.layout import Layout, read_layout
 from sliprow.sheets.locked_spreadsheet import LockedSpreadsheet
+from sliprow.sheets.missing_cells import add_missing_cells
 from sliprow.sheets.values import Target
 
 RIGHT_ALIGNED_KINDS = (Kind.AMOUNT, Kind.DATE, Kind.TIMESTAMP)
@@ -113,7 +114,7 @@ def add_missing_columns(spreadsheet: LockedSpreadsheet, layout: Layout) -> Layou
     """Add each deleted or renamed column after the last one, so that no value is lost.
 
     A renamed column becomes the user's own. Its cells are copied, because the next refresh would
-    take empty ones as the records' values.
+    take empty ones as the records' values. A deleted column's cells are tracked as missing.
     """
     header = layout.header
     fields = [
@@ -126,12 +127,15 @@ def add_missing_columns(spreadsheet: LockedSpreadsheet, layout: Layout) -> Layou
     indexes = range(len(header.labels), len(header.labels) + len(fields))
     column_indexes = dict(zip(fields, indexes, strict=True))
     last_indexes = spreadsheet.state.tabs[layout.target].column_indexes
+    renamed_indexes = header.find_renamed_columns(last_indexes)
+    deleted_fields = [field for field in fields if field not in renamed_indexes]
+    add_missing_cells(spreadsheet.session, spreadsheet.state.id, layout, deleted_fields)
     spreadsheet.send_batch(
         [
             build_insertion_request(layout.sheet_id, "COLUMNS", indexes),
             *(
                 build_column_copy_request(layout, source_index, column_indexes[field])
-                for field, source_index in header.find_renamed_columns(last_indexes).items()
+                for field, source_index in renamed_indexes.items()
             ),
             *build_header_requests(
                 layout.target, layout.sheet_id, header.row_index, column_indexes

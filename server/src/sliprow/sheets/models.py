@@ -93,3 +93,16 @@ class RowOwner(Base):
     target: Mapped[str] = mapped_column(primary_key=True)
     row_id: Mapped[str] = mapped_column(primary_key=True)
     account_id: Mapped[uuid.UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"))
+
+
+class MissingCell(Base):
+    """A cell of a deleted column that was restored empty, until it is written or filled."""
+
+    __tablename__ = "missing_cells"
+
+    spreadsheet_id: Mapped[str] = mapped_column(
+        ForeignKey(SpreadsheetState.id, ondelete="CASCADE"), primary_key=True
+    )
+    target: Mapped[str] = mapped_column(primary_key=True)
+    row_id: Mapped[str] = mapped_column(primary_key=True)
+    field: Mapped[str] = mapped_column(primary_key=True)

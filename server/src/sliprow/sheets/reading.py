@@ -5,6 +5,8 @@ from dataclasses import dataclass, field, replace
 from functools import partial
 
 from pydantic import TypeAdapter
+from pydantic.alias_generators import to_camel
+from sqlalchemy.orm import Session
 
 from sliprow.accounts.models import Account
 from sliprow.context import AppContext
@@ -21,6 +23,7 @@ from sliprow.sheets.cells import convert_to_text
 from sliprow.sheets.client import GoogleClient
 from sliprow.sheets.columns import ID_FIELD, IMAGE_LINK_FIELD, get_default_column_indexes
 from sliprow.sheets.decoding import RowDecoder
+from sliprow.sheets.encoding import RowValues
 from sliprow.sheets.layout import (
     TOP_ROW_COUNT,
     Header,
@@ -32,8 +35,9 @@ from sliprow.sheets.layout import (
     transpose_columns,
 )
 from sliprow.sheets.locales import resolve_locale
+from sliprow.sheets.missing_cells import delete_missing_cells, load_missing_fields
 from sliprow.sheets.models import SpreadsheetState
-from sliprow.sheets.schemas import MAX_ID_LENGTH, ReadRequest, ReadResponse
+from sliprow.sheets.schemas import MAX_ID_LENGTH, IncompleteRow, ReadRequest, ReadResponse
 from sliprow.sheets.serial_dates import resolve_time_zone
 from sliprow.sheets.tab_lookup import list_sheets
 from sliprow.sheets.tabs import find_target_sheet
@@ -57,6 +61,8 @@ class DecodedPage:
     rows: list[DecodedRow] = field(default_factory=list)
     # By row number. A row without an id has "".
     unreadable_ids: dict[int, str] = field(default_factory=dict)
+    # By row id, unreadable rows included. An absent column has no entry in a row's cells.
+    cells_by_id: dict[str, RowValues] = field(default_factory=dict)
     next_row_index: int | None = None
 
 
@@ -73,6 +79,8 @@ def read_records(context: AppContext, account: Account, request: ReadRequest) ->
         )
     with context.session_factory() as session:
         media_keys = get_media_keys_by_link(session, account, (row.image_link for row in page.rows))
+        incomplete_rows = reconcile_missing_cells(session, spreadsheet_id, request.target, page)
+        session.commit()
     return read_response_adapter.validate_python(
         {
             "target": request.target,
@@ -88,9 +96,29 @@ def read_records(context: AppContext, account: Account, request: ReadRequest) ->
             ],
             "unreadable_rows": list(page.unreadable_ids),
             "unreadable_ids": [row_id for row_id in page.unreadable_ids.values() if row_id],
+            "incomplete_rows": incomplete_rows,
             "next_cursor": None if page.next_row_index is None else str(page.next_row_index),
         }
     )
+
+
+def reconcile_missing_cells(
+    session: Session, spreadsheet_id: str, target: Target, page: DecodedPage
+) -> list[IncompleteRow]:
+    """Return the rows of `page` with missing cells, and untrack the cells that hold a value."""
+    all_fields = get_default_column_indexes(target).keys()
+    tracked_fields_by_id = load_missing_fields(session, spreadsheet_id, target)
+    filled_fields_by_id = {}
+    incomplete_rows = []
+    for row_id, cells in page.cells_by_id.items():
+        tracked_fields = tracked_fields_by_id.get(row_id, set())
+        if filled_fields := {name for name in tracked_fields if cells.get(name, "") != ""}:
+            filled_fields_by_id[row_id] = filled_fields
+        if missing_fields := (all_fields - cells.keys()) | (tracked_fields - filled_fields):
+            fields = sorted(map(to_camel, missing_fields))
+            incomplete_rows.append(IncompleteRow(id=row_id, fields=fields))
+    delete_missing_cells(session, spreadsheet_id, target, filled_fields_by_id)
+    return incomplete_rows
 
 
 def read_pages(
@@ -151,6 +179,8 @@ def decode_page(
             continue
         row_id = convert_to_text(cells.get(ID_FIELD, ""))
         is_usable_id = 0 < len(row_id) <= MAX_ID_LENGTH and row_id not in seen_ids
+        if is_usable_id:
+            page.cells_by_id[row_id] = cells
         values = decoder.decode_row(cells) if is_usable_id else None
         if values is not None:
             seen_ids.add(row_id)

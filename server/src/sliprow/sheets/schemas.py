@@ -174,11 +174,20 @@ class SheetRecord(ApiModel, Generic[ValuesT]):
     media_keys: list[str]
 
 
+class IncompleteRow(ApiModel):
+    id: str
+    fields: list[str] = Field(description="Keys of the row's `values`, or `imageLink`.")
+
+
 class Page(ApiModel, Generic[ValuesT]):
     spreadsheet_id: str
     records: list[SheetRecord[ValuesT]]
     unreadable_rows: list[int]
     unreadable_ids: list[str] = Field(description="The ids in those unreadable rows that have one.")
+    incomplete_rows: list[IncompleteRow] = Field(
+        description="Rows, readable or not, with cells that are empty because their column was "
+        "deleted. The user did not clear these."
+    )
     next_cursor: str | None
 
 

@@ -8,13 +8,14 @@ from sliprow.errors import ApiError, ErrorCode
 from sliprow.sheets.batch import Batch
 from sliprow.sheets.cells import convert_to_text
 from sliprow.sheets.client import RowAddress
-from sliprow.sheets.columns import ID_FIELD
+from sliprow.sheets.columns import COLUMNS, ID_FIELD
 from sliprow.sheets.encoding import RowValues
 from sliprow.sheets.google_errors import ConcurrentEditError, TabMissingError
 from sliprow.sheets.headers import add_missing_columns, load_layout
 from sliprow.sheets.journal import mark_batch_verified, record_batch, recover_interrupted_write
 from sliprow.sheets.layout import Layout, Row, get_value, read_rows
 from sliprow.sheets.locked_spreadsheet import LockedSpreadsheet
+from sliprow.sheets.missing_cells import delete_missing_cells
 from sliprow.sheets.planning import Snapshot, plan_removal, plan_write
 from sliprow.sheets.protection import find_protected_ids
 from sliprow.sheets.tabs import ensure_tabs
@@ -54,11 +55,18 @@ class TabWriter:
 
         for row_ids in split_by_size(records):
             self._apply_with_retries(row_ids, plan, can_create=True)
+        self._untrack_cells({row_id: records[row_id] for row_id in self._outcome.row_numbers})
         return self._outcome
 
     def remove_rows(self, row_ids: Collection[str]) -> WriteOutcome:
         self._apply_with_retries(set(row_ids), plan_removal, can_create=False)
+        fields = [column.field for column in COLUMNS[self._target]]
+        self._untrack_cells(dict.fromkeys(set(row_ids) - self._outcome.protected_ids, fields))
         return self._outcome
+
+    def _untrack_cells(self, fields_by_id: Mapping[str, Collection[str]]) -> None:
+        spreadsheet = self._spreadsheet
+        delete_missing_cells(spreadsheet.session, spreadsheet.state.id, self._target, fields_by_id)
 
     def _apply_with_retries(self, row_ids: set[str], plan: Planner, *, can_create: bool) -> None:
         is_tab_missing = self._target not in self._spreadsheet.state.tabs
