@@ -176,6 +176,28 @@ test('a receipt on one phone matches its alert on another', async ({
   await expect(secondPhone.getButton(/^Spent in \w+ \$18.40/)).toBeVisible();
 });
 
+test('a receipt that awaits a choice is settled on another phone', async ({
+  phone,
+  secondPhone,
+  google,
+}) => {
+  await phone.setUp();
+  await enableMessageSync(phone, 'Bank alerts only');
+  await deliverAlerts(phone, [CAFE_ALERT, 'You spent $18.40 at KITE BOOKS with card ending 4410']);
+  await expect.poll(() => google.getRecords('Transactions')).toHaveLength(2);
+  await enterReceipt(phone, 'Juniper Lane Cafe', '18.40');
+  await expect.poll(() => google.getRecords('Transactions')).toHaveLength(3);
+  await secondPhone.setUp();
+  await openSpending(secondPhone);
+
+  await secondPhone.press(/^1 receipt to match/);
+  await secondPhone.press('Same purchase');
+
+  await expect
+    .poll(() => google.getRecords('Transactions'))
+    .toMatchObject([{ Type: 'expense' }, { Type: 'expense' }]);
+});
+
 test('a month without spending leads to the latest month that has some', async ({
   phone,
   page,

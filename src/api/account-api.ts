@@ -89,7 +89,8 @@ export function createAccountApi(http: AxiosInstance, options: AccountApiOptions
     appendRows: (request) => post('/sheets/append', request),
     updateRows: (request) => post('/sheets/update', request),
     clearRows: (request) => post('/sheets/clear', request),
-    readRows: (target, cursor) => post('/sheets/read', { target, cursor }),
+    readRows: (target, cursor) =>
+      post('/sheets/read', { target, cursor, includeMatchMarkers: true }),
     createExport: (request) => post('/exports', request),
     getExport: (exportId) => send({ method: 'GET', url: `/exports/${exportId}` }),
   };

@@ -2,6 +2,7 @@ export * from './alert-relations';
 export * from './categories';
 export { CATEGORIES, type Category, DEFAULT_CATEGORY } from './category-keywords';
 export * from './entries';
+export * from './match-markers';
 export * from './matching';
 export { getMerchantKey } from './merchant-key';
 export * from './suggestions';

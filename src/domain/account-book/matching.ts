@@ -47,13 +47,17 @@ export function hasEqualMoney({ receipt, alert }: EntryPair): boolean {
   return receipt.currency === alert.currency && areAmountsEqual(receipt.amount, alert.amount);
 }
 
-/** Whether this phone may pair the two without asking. */
+/** Two separate rows in the spreadsheet may be a match that the user split on another phone. */
+export function areBothImported({ receipt, alert }: EntryPair): boolean {
+  return receipt.isImported && alert.isImported;
+}
+
+/** Whether this phone may link the two. An imported pair only keeps the link that its row gave. */
 export function isMatchCandidate(pair: EntryPair): boolean {
   const { receipt, alert } = pair;
   const isConfirmed = receipt.link?.status === 'confirmed' || alert.link?.status === 'confirmed';
-  // Two separate rows in the spreadsheet may be a match that the user split on another phone.
-  const areBothImported = receipt.isImported && alert.isImported;
-  return !isConfirmed && !areBothImported && areCompatible(pair) && hasEqualMoney(pair);
+  const isLinkable = !areBothImported(pair) || receipt.link?.partnerId === alert.id;
+  return !isConfirmed && isLinkable && areCompatible(pair) && hasEqualMoney(pair);
 }
 
 /** Pairs each entry at most once: nearest dates first, then similar names. */
@@ -93,7 +97,10 @@ export function assignLinks(candidates: readonly EntryPair[]): Map<string, Entry
       candidateCounts[alert.id] === 1 &&
       receipt.rejectedIds.length === 0;
     const wasMerged = isMerged(receipt) && receipt.link?.partnerId === alert.id;
-    const status = isSingle || wasMerged ? 'matched' : 'ambiguous';
+    // The phone that made the suggestion may see candidates that this one does not.
+    const isSharedSuggestion =
+      receipt.link?.status === 'ambiguous' && (receipt.isImported || alert.isImported);
+    const status = (isSingle && !isSharedSuggestion) || wasMerged ? 'matched' : 'ambiguous';
     links.set(receipt.id, { partnerId: alert.id, status });
     links.set(alert.id, { partnerId: receipt.id, status });
   }

@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit';
 
+import type { EntryLink } from '@/domain/records';
+
 import type { BookEditor } from './editor';
 
 /** Frees `id` and its partner, if it has one, for matching. */
@@ -10,13 +12,22 @@ export function unlinkEntry(editor: BookEditor, id: string): void {
   editor.update(id, { link: null });
 }
 
-export function confirmPair(editor: BookEditor, receiptId: string, alertId: string): void {
+export function linkPair(
+  editor: BookEditor,
+  receiptId: string,
+  alertId: string,
+  status: EntryLink['status'],
+): void {
   const entries = editor.writer.getCollection('bookEntries');
   if (!entries.has(receiptId) || !entries.has(alertId)) return;
   unlinkEntry(editor, receiptId);
   unlinkEntry(editor, alertId);
-  editor.update(receiptId, { link: { partnerId: alertId, status: 'confirmed' } });
-  editor.update(alertId, { link: { partnerId: receiptId, status: 'confirmed' } });
+  editor.update(receiptId, { link: { partnerId: alertId, status } });
+  editor.update(alertId, { link: { partnerId: receiptId, status } });
+}
+
+export function confirmPair(editor: BookEditor, receiptId: string, alertId: string): void {
+  linkPair(editor, receiptId, alertId, 'confirmed');
 }
 
 /** Separates the two and keeps them from being matched or suggested again. */

@@ -2,7 +2,12 @@ import { isEqual } from 'es-toolkit';
 
 import type { RowValues } from '@/api';
 import { getSyncSettings, type RecordWriter } from '@/data/database';
-import { type EntryLookup, getSourceIds, getTransaction } from '@/domain/account-book';
+import {
+  type EntryLookup,
+  formatMatchMarkers,
+  getSourceIds,
+  getTransaction,
+} from '@/domain/account-book';
 
 import { enqueueAppend, enqueueClear, enqueueNewRow, enqueueUpdate } from '../outbox/enqueue';
 
@@ -29,7 +34,7 @@ export function getTransactionRow(entries: EntryLookup, id: string): Transaction
     account: account ?? '',
     business: transaction.isBusiness,
     note,
-    sourceIds: getSourceIds(transaction),
+    sourceIds: [...getSourceIds(transaction), ...formatMatchMarkers(transaction)],
   };
 }
 

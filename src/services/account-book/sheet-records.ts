@@ -15,7 +15,8 @@ import { enqueueClear } from '../outbox/enqueue';
 import { takeAbsorbedEdits } from './absorbed-edits';
 import { changeTransaction, chooseCategory, getBookkeeping, rememberCategory } from './bookkeeping';
 import { type BookEditor, createBookEditor, editBook } from './editor';
-import { confirmPair, rejectPair } from './links';
+import { confirmPair, rejectPair, unlinkEntry } from './links';
+import { adoptMatchState, markPendingRows, type ParsedRow, parseRow } from './pending-matches';
 import { putReceiptEntry } from './receipts';
 import type { SheetRow, TransactionRow } from './rows';
 
@@ -66,7 +67,7 @@ function importEntry(
 /** Follows a match or a split that another phone made. */
 function adoptLink(
   editor: BookEditor,
-  { id, values }: SheetRow,
+  { id, values, matchState }: ParsedRow,
   alertId: string | undefined,
   listedIds: Set<string>,
 ): void {
@@ -78,6 +79,9 @@ function adoptLink(
     importEntry(editor, alertId, 'alert', values);
     confirmPair(editor, id, alertId);
     editor.update(alertId, { hasRow: false });
+  } else if (partnerId && listedIds.has(partnerId) && matchState.pending) {
+    // A further candidate reopened the match, which the user has not rejected.
+    unlinkEntry(editor, id);
   } else if (partnerId && listedIds.has(partnerId)) {
     // A split gives the alert a row. Without one, the other phone wrote before it knew of the match.
     rejectPair(editor, id, partnerId);
@@ -85,7 +89,7 @@ function adoptLink(
 }
 
 /** `listedIds` are the ids that any row of the tab has, or lists as a source. */
-function adoptRow(editor: BookEditor, row: SheetRow, listedIds: Set<string>): void {
+function adoptRow(editor: BookEditor, row: ParsedRow, listedIds: Set<string>): void {
   const { id, values } = row;
   const origin = editor.writer.get('bookEntries', id)?.origin ?? getOrigin(editor.writer, row);
   importEntry(editor, id, origin, values);
@@ -94,7 +98,7 @@ function adoptRow(editor: BookEditor, row: SheetRow, listedIds: Set<string>): vo
 
   const transaction = getTransaction(editor.writer.getCollection('bookEntries'), id);
   if (!transaction) return;
-  const { alert, isAwaitingMatch } = transaction;
+  const { alert } = transaction;
   const moneyEntryId = alert?.id ?? id;
   const repeatIds = uniq([...(alert?.repeatIds ?? []), ...messageIds.slice(1)]);
   const money = getMoneyValues(values);
@@ -107,14 +111,13 @@ function adoptRow(editor: BookEditor, row: SheetRow, listedIds: Set<string>): vo
   editor.update(moneyEntryId, { ...money, repeatIds });
   editor.update(id, { hasRow: true });
   changeTransaction(editor, id, {
-    ...pick(values, ['merchant', 'category', 'note']),
+    ...pick(values, ['merchant', 'category', 'note', 'type']),
     isBusiness: values.business,
-    type: isAwaitingMatch && values.type === 'excluded' ? transaction.type : values.type,
   });
 }
 
-function fillCategory({ id, values }: SheetRow): SheetRow {
-  return { id, values: { ...values, category: values.category || DEFAULT_CATEGORY } };
+function fillCategory(row: ParsedRow): ParsedRow {
+  return { ...row, values: { ...row.values, category: row.values.category || DEFAULT_CATEGORY } };
 }
 
 /** Rows that this phone has changed since, or has not been sending, are out of date. */
@@ -128,27 +131,30 @@ function isRowCurrent(reader: RecordReader, { id, values }: SheetRow): boolean {
 
 /**
  * Takes over what a read of the spreadsheet found. It queues a write only when the read changed a
- * receipt, or brought the counterpart of a receipt or an alert that was created or edited here.
+ * receipt, or brought the counterpart of a receipt or an alert that was created or edited here,
+ * or found a pending receipt's row without its marker.
  */
 export function applySheetRecords(
   writer: RecordWriter,
   { transactionRows, receipts }: SheetRecords,
 ): void {
+  markPendingRows(writer, transactionRows);
+  const rows = transactionRows.map(parseRow);
   const knownEntries = writer.getCollection('bookEntries');
   const absorbedIds = new Set(
-    transactionRows.flatMap(({ id, values }) =>
-      values.sourceIds.filter((sourceId) => sourceId !== id),
-    ),
+    rows.flatMap(({ id, values }) => values.sourceIds.filter((sourceId) => sourceId !== id)),
   );
-  const listedIds = new Set([...absorbedIds, ...transactionRows.map(({ id }) => id)]);
-  const absorbedEdits = takeAbsorbedEdits(writer, transactionRows);
+  const listedIds = new Set([...absorbedIds, ...rows.map(({ id }) => id)]);
+  const absorbedEdits = takeAbsorbedEdits(writer, rows);
+  const currentRows = rows.filter((row) => isRowCurrent(writer, row));
   const importer = createBookEditor(writer);
-  for (const row of transactionRows.filter((candidate) => isRowCurrent(writer, candidate))) {
+  for (const row of currentRows) {
     if (!absorbedIds.has(row.id)) adoptRow(importer, fillCategory(row), listedIds);
     // Two phones wrote at once: this phone's alert also has a place in its receipt's row.
     else if (knownEntries.get(row.id)?.isImported === false)
       enqueueClear(writer, 'Transactions', row.id);
   }
+  for (const row of currentRows) adoptMatchState(importer, row);
   for (const { id, data } of receipts) {
     if (writer.get('bookEntries', id)) continue;
     const entry = createReceiptEntry(id, data, getBookkeeping(writer, id, data));

@@ -7,6 +7,7 @@ from sliprow.sheets.batch import Batch, RowChange, build_cells
 from sliprow.sheets.columns import ID_FIELD
 from sliprow.sheets.encoding import RowValues, apply_refund_sign
 from sliprow.sheets.layout import Layout, Row
+from sliprow.sheets.match_markers import restore_pending_type
 from sliprow.sheets.values import Target
 
 
@@ -43,7 +44,9 @@ def plan_write(snapshot: Snapshot, records: Mapping[str, RowValues], *, can_inse
 
 
 def adjust_values(target: Target, current_values: RowValues, values: RowValues) -> RowValues:
-    return apply_refund_sign(current_values, values) if target is Target.TRANSACTIONS else values
+    if target is not Target.TRANSACTIONS:
+        return values
+    return apply_refund_sign(current_values, restore_pending_type(current_values, values))
 
 
 def plan_removal(snapshot: Snapshot, row_ids: set[str]) -> Batch:

@@ -35,6 +35,7 @@ from sliprow.sheets.layout import (
     transpose_columns,
 )
 from sliprow.sheets.locales import resolve_locale
+from sliprow.sheets.match_markers import remove_match_markers
 from sliprow.sheets.missing_cells import delete_missing_cells, load_missing_fields
 from sliprow.sheets.models import SpreadsheetState
 from sliprow.sheets.schemas import MAX_ID_LENGTH, IncompleteRow, ReadRequest, ReadResponse
@@ -81,6 +82,9 @@ def read_records(context: AppContext, account: Account, request: ReadRequest) ->
         media_keys = get_media_keys_by_link(session, account, (row.image_link for row in page.rows))
         incomplete_rows = reconcile_missing_cells(session, spreadsheet_id, request.target, page)
         session.commit()
+    rows = page.rows
+    if not request.include_match_markers:
+        rows = [replace(row, values=remove_match_markers(row.values)) for row in rows]
     return read_response_adapter.validate_python(
         {
             "target": request.target,
@@ -92,7 +96,7 @@ def read_records(context: AppContext, account: Account, request: ReadRequest) ->
                     "values": row.values,
                     "media_keys": media_keys[row.image_link],
                 }
-                for row in page.rows
+                for row in rows
             ],
             "unreadable_rows": list(page.unreadable_ids),
             "unreadable_ids": [row_id for row_id in page.unreadable_ids.values() if row_id],

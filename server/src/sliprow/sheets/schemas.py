@@ -165,6 +165,9 @@ class WriteResponse(ApiModel):
 class ReadRequest(ApiModel):
     target: Target
     cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,8}$")
+    include_match_markers: bool = Field(
+        default=False, description="Keep the match markers in a transaction's `sourceIds`."
+    )
 
 
 class SheetRecord(ApiModel, Generic[ValuesT]):

@@ -129,7 +129,10 @@ describe('a receipt with two candidates', () => {
 
     expect(getSpending(testApp.account)).toBe(36.8);
     expect(await syncTransactionRows(testApp)).toContainEqual(
-      expect.objectContaining({ sourceIds: ['receipt'], type: 'excluded' }),
+      expect.objectContaining({
+        sourceIds: ['receipt', `pending:expense:${testApp.cafeId}`],
+        type: 'excluded',
+      }),
     );
   });
 
