@@ -15,6 +15,7 @@ from dev.fake_google.sheets.batch_update import apply_batch
 from dev.fake_google.sheets.discovery import ApiMethod, parse_field_mask, select_fields
 from dev.fake_google.sheets.errors import GoogleError
 from dev.fake_google.sheets.faults import REFUSALS, Operation, take_faults
+from dev.fake_google.sheets.file_search import search_files
 from dev.fake_google.sheets.model import Json, Spreadsheet
 from dev.fake_google.sheets.resources import describe_spreadsheet, read_values
 from dev.fake_google.sheets.state import DelayedCall, SheetsState
@@ -25,7 +26,9 @@ METHOD_IDS: dict[Operation, str] = {
     "read": "sheets.spreadsheets.values.batchGetByDataFilter",
     "write": "sheets.spreadsheets.batchUpdate",
     "drive": "drive.files.get",
+    "search": "drive.files.list",
 }
+DRIVE_OPERATIONS = ("drive", "search")
 DRIVE_FILE_SCOPE = "https://www.googleapis.com/auth/drive.file"
 MAX_BODY_BYTES = 2 * 1024 * 1024
 
@@ -74,7 +77,9 @@ class Gateway:
         if grant is None:
             raise GoogleError(*errors.UNAUTHENTICATED)
         # drive.file covers only files that the app created; the fake simplifies it to Drive.
-        scopes = method.scopes if operation == "drive" else method.scopes - {DRIVE_FILE_SCOPE}
+        scopes = (
+            method.scopes if operation in DRIVE_OPERATIONS else method.scopes - {DRIVE_FILE_SCOPE}
+        )
         if scopes.isdisjoint(grant.scopes):
             raise GoogleError(*errors.SCOPE_MISSING)
         return grant.email
@@ -85,7 +90,7 @@ class Gateway:
         login = self._state.logins[email]
         login.apply_due_calls()
         login.call_counts[operation] += 1
-        if operation != "drive":
+        if operation not in DRIVE_OPERATIONS:
             self._state.consume_quota(email, is_write=operation in ("create", "write"))
         faults = take_faults(login.faults, operation)
         for fault in faults:
@@ -144,6 +149,13 @@ def create_api_router(state: SheetsState, oauth_state: OAuthState) -> APIRouter:
             return apply_batch(spreadsheet, body)
 
         return await gateway.handle(request, "write", write)
+
+    @router.get("/drive/v3/files")
+    async def list_files(request: Request) -> Response:
+        def search(email: str, _body: Json) -> Json:
+            return search_files(state.spreadsheets.values(), email, request.query_params)
+
+        return await gateway.handle(request, "search", search)
 
     @router.get("/drive/v3/files/{spreadsheet_id}")
     async def get_file(request: Request, spreadsheet_id: str) -> Response:

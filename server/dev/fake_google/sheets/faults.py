@@ -8,8 +8,9 @@ from dev.fake_google.sheets import errors
 from dev.fake_google.sheets.user_edits import UserEdit
 from sliprow.schemas import ApiModel
 
-# `get` is spreadsheets.get, `read` a read of values, `write` a batchUpdate, `drive` files.get.
-Operation = Literal["create", "get", "read", "write", "drive"]
+# `get` is spreadsheets.get, `read` a read of values, `write` a batchUpdate, `drive` files.get,
+# `search` files.list.
+Operation = Literal["create", "get", "read", "write", "drive", "search"]
 
 # These faults refuse a call without applying it.
 REFUSALS = {

@@ -25,6 +25,7 @@ SPREADSHEET_FIELD_MASK = (
     "protectedRanges(range,unprotectedRanges,requestingUserCanEdit,warningOnly))"
 )
 BATCH_FIELD_MASK = "spreadsheetId,updatedSpreadsheet.sheets.data.rowData.values.formattedValue"
+SPREADSHEET_MIME_TYPE = "application/vnd.google-apps.spreadsheet"
 DRIVE_REFUSAL_CODES = {
     ErrorCode.SPREADSHEET_NOT_FOUND,
     ErrorCode.SPREADSHEET_ACCESS_DENIED,
@@ -164,14 +165,34 @@ class GoogleClient:
 
     def is_trashed(self, spreadsheet_id: str) -> bool:
         """With the drive.file scope, Drive answers only for files that the app created."""
-        files = get_resource(self.endpoints.drive_url, "drive", "v3", "files")
-        request = files.get(fileId=spreadsheet_id, fields="trashed", supportsAllDrives=True)
+        request = self._get_files_resource().get(
+            fileId=spreadsheet_id, fields="trashed", supportsAllDrives=True
+        )
+        return bool(self._execute_drive_request(request).get("trashed"))
+
+    def find_newest_spreadsheet(self, title: str) -> str | None:
+        """Search the account's own files that the app created. `title` must hold no quote."""
+        query = (
+            f"name = '{title}' and mimeType = '{SPREADSHEET_MIME_TYPE}' "
+            "and 'me' in owners and trashed = false"
+        )
+        request = self._get_files_resource().list(
+            q=query, orderBy="createdTime desc", fields="files(id)"
+        )
+        files = self._execute_drive_request(request).get("files")
+        return str(files[0]["id"]) if files else None
+
+    def _execute_drive_request(self, request: Any) -> Json:
+        """Return an empty response if Drive refuses: the app also works without Drive."""
         try:
-            return bool(execute_request(request, self.transport).get("trashed"))
+            return execute_request(request, self.transport)
         except ApiError as error:
             if error.code in DRIVE_REFUSAL_CODES:
-                return False
+                return {}
             raise
+
+    def _get_files_resource(self) -> Any:
+        return get_resource(self.endpoints.drive_url, "drive", "v3", "files")
 
     def _get_sheets_resource(self, *path: str) -> Any:
         return get_resource(self.endpoints.sheets_url, "sheets", "v4", "spreadsheets", *path)

@@ -21,7 +21,7 @@ from sliprow.sheets.locked_spreadsheet import LockedSpreadsheet, generate_marker
 from sliprow.sheets.models import SpreadsheetLink, SpreadsheetState
 from sliprow.sheets.schemas import SpreadsheetInfo, SpreadsheetTab
 from sliprow.sheets.serial_dates import find_time_zone
-from sliprow.sheets.tab_lookup import generate_sheet_id
+from sliprow.sheets.tab_lookup import generate_sheet_id, list_sheets
 from sliprow.sheets.tabs import build_sheet_properties, ensure_tabs
 from sliprow.sheets.values import Target
 
@@ -43,9 +43,27 @@ def create_and_link_spreadsheet(
         ],
     }
     spreadsheet_id = run_with_client(
-        context, user_session.account, lambda client: client.create_spreadsheet(body)
+        context,
+        user_session.account,
+        lambda client: find_unused_spreadsheet(client) or client.create_spreadsheet(body),
     )
     return link_spreadsheet(context, user_session, spreadsheet_id)
+
+
+def find_unused_spreadsheet(client: GoogleClient) -> str | None:
+    """Return the spreadsheet of an earlier creation whose response was lost, if it is untouched.
+
+    `spreadsheets.create` has no idempotency key, and Drive takes no generated id for a spreadsheet.
+    """
+    spreadsheet_id = client.find_newest_spreadsheet(SPREADSHEET_TITLE)
+    if spreadsheet_id is None:
+        return None
+    sheets = list_sheets(client.get_spreadsheet(spreadsheet_id))
+    # Linking tags the tabs.
+    if any(sheet.tags for sheet in sheets):
+        return None
+    blocks = client.read_ranges(spreadsheet_id, [{"sheetId": sheet.id} for sheet in sheets])
+    return None if any(blocks) else spreadsheet_id
 
 
 def link_spreadsheet(
