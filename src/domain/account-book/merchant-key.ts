@@ -1,3 +1,5 @@
+import { isChannelDescription } from '@/domain/bank-alerts';
+
 /** Card processors put their own name first: "SQ *JUNIPER", "PAYPAL *KITE". */
 const PROCESSOR_PREFIX_PATTERN = /^(?:sq|tst|sp|pp|paypal|sumup|zettle|izettle|pos) ?[*_] ?/;
 const WORD_SEPARATOR_PATTERN = /[^a-z\d\u00df-\u1fff\u3040-\ud7a3]+/;
@@ -6,8 +8,9 @@ const GENERIC_WORDS = new Set(
 );
 const MIN_SHARED_WORD_LENGTH = 4;
 
-/** Lower-case words without accents. Branch numbers are dropped. */
+/** Lower-case words without accents. Branch numbers are dropped, and a channel is no name. */
 function splitWords(text: string): string[] {
+  if (isChannelDescription(text)) return [];
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')

@@ -12,7 +12,7 @@ import {
   MATCH_WINDOW_DAYS,
   selectBestPairs,
 } from './matching';
-import { areMerchantsSimilar } from './merchant-key';
+import { areMerchantsSimilar, getMerchantKey } from './merchant-key';
 
 /** A receipt and an alert that may be one purchase, for the user to settle. */
 export interface Suggestion extends EntryPair {
@@ -29,7 +29,7 @@ function findReason(pair: EntryPair): Suggestion['reason'] | null {
   const isForeign = receipt.currency !== alert.currency;
   if (!isForeign && !(ratio > 1 && ratio <= MAX_TIP_RATIO)) return null;
   const isPlausibleName =
-    alert.merchant === ''
+    getMerchantKey(alert.merchant) === ''
       ? getDayDistance(pair) <= 1
       : areMerchantsSimilar(receipt.merchant, alert.merchant);
   if (!isPlausibleName) return null;

@@ -26,12 +26,19 @@ export function resolveCurrency(figure: Figure, homeCurrency: string): string | 
   return figure.currencies.includes(homeCurrency) ? homeCurrency : (figure.currencies[0] ?? null);
 }
 
+/** Of the currencies with three decimals, only Tunisia's is written with a decimal comma. */
+function getDecimalMark(currency: string | null): string {
+  return currency === 'TND' ? ',' : '.';
+}
+
 /** Whether three digits after `head` and `separator` are a fraction rather than a group. */
 function hasThreeDecimals(head: string, separator: string, currency: string | null): boolean {
   return (
     head === '0' ||
     head.includes(separator === '.' ? ',' : '.') ||
-    (separator === '.' && !head.includes('.') && getDecimalCount(currency ?? '') === 3) ||
+    (separator === getDecimalMark(currency) &&
+      !head.includes(separator) &&
+      getDecimalCount(currency ?? '') === 3) ||
     (head.length > 3 && /^\d+$/.test(head))
   );
 }
@@ -57,14 +64,22 @@ export function followsAmountLead(message: Message, figure: Figure): boolean {
   return AMOUNT_LEAD_TYPES.has(message.getType(previousIndex - Number(isLinked)));
 }
 
+/** "A fee of $2.90 has been refunded for your $200.00 withdrawal". */
+function isSubjectOfVerb(message: Message, { lastIndex }: Figure): boolean {
+  const hasAuxiliary = message.getType(lastIndex + 1) === 'auxiliary';
+  const type = message.getType(lastIndex + 1 + Number(hasAuxiliary));
+  return type === 'debited' || type === 'credited' || type === 'refunded';
+}
+
 /** Ranks the evidence that `figure` is the transaction's amount. Zero rules it out. */
-function rankFigure(message: Message, figure: Figure): number {
+function rankFigure(message: Message, figure: Figure, isFirstCandidate: boolean): number {
   const { label, digits, currencies } = figure;
   if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
   // In "120,000원 중 100,000원" the first figure is the bill and the second what was paid of it.
   if (message.getText(figure.lastIndex + 1) === '중') return 0;
-  // A fee is the amount only when the message reports nothing else.
-  if (label === 'fee') return currencies.length > 0 ? 1 : 0;
+  // A fee is the amount only when the message is about it, or reports nothing else.
+  const isReported = isFirstCandidate && isSubjectOfVerb(message, figure);
+  if (label === 'fee' && !isReported) return currencies.length > 0 ? 1 : 0;
   if (currencies.length > 0) return TOP_RANK;
   const hasLead = followsAmountLead(message, figure);
   if (isFormatted(digits)) return hasLead || figure.sign ? TOP_RANK : 3;
@@ -106,7 +121,7 @@ export function findAmountFigure(
   let bestIndex = -1;
   let bestRank = 0;
   figures.forEach((figure, index) => {
-    const rank = bestRank < TOP_RANK ? rankFigure(message, figure) : 0;
+    const rank = bestRank < TOP_RANK ? rankFigure(message, figure, bestRank === 0) : 0;
     if (rank <= bestRank) return;
     bestIndex = index;
     bestRank = rank;

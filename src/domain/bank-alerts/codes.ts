@@ -95,7 +95,10 @@ export function findCodeSpans(message: Message, figures: readonly Figure[]): Spa
   return spans.length > 0 || !isAnnounced ? spans : fallbackSpans;
 }
 
-/** A voucher's PIN can accompany a real purchase, which then states the new balance. */
+/**
+ * A voucher's PIN can accompany a real purchase, which then states the new balance, and a "Txn Code"
+ * can be a debit's reference.
+ */
 export function isCodeMessage(
   message: Message,
   figures: readonly Figure[],
@@ -103,5 +106,9 @@ export function isCodeMessage(
 ): boolean {
   if (!mentionsCode(message)) return false;
   if (findAnnouncedCodeType(message) === 'oneTimeCode') return true;
+  const namesTransactionCode = message.tokens.some(
+    ({ type }, index) => type === 'movement' && isCodeTerm(message.getType(index + 1)),
+  );
+  if (namesTransactionCode && message.tokens.some(({ type }) => type === 'debited')) return false;
   return !hasBalance && findCodeSpans(message, figures).length > 0;
 }

@@ -25,7 +25,7 @@ export const COMPLETION_TYPES = new Set<TokenType>([
   'sent',
   'success',
 ]);
-const NOUN_TYPES = new Set<TokenType>(['outgoing', 'incoming', 'refund', 'movement']);
+const NOUN_TYPES = new Set<TokenType>(['outgoing', 'recurring', 'incoming', 'refund', 'movement']);
 
 /** Grouping or decimals, which phone numbers, years and references lack. */
 export function isFormatted(digits: string): boolean {
@@ -106,6 +106,10 @@ function readFigure(
   if (isFraction && /^\d\d?$/.test(digits)) {
     digits = `0.${digits}`;
   }
+  // French puts the mark in place of the comma: "14€90".
+  const hasCents =
+    text[number.end] === '€' && /^€\d\d$/.test(text.slice(number.end, tokens[index + 2]?.end));
+  if (hasCents && !isFormatted(digits)) digits += `.${message.getText(index + 2)}`;
   const firstIndex = Math.min(index, markIndex);
   const trailing = text[number.end];
   const hasTrailingSign =
@@ -142,7 +146,7 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
       if (!isTerm && label === null) return;
       // A label reaches into the next line only when it ends its own.
       const isStale = type === 'newline' && label !== null && !endsWithLabel(message, index);
-      const startsField = type === 'amount' && message.getType(index - 1) === 'newline';
+      const startsField = type === 'amount' && isFieldSeparator(message, index - 1);
       label = isStale ? null : advanceLabel(startsField ? null : label, type);
       return;
     }
@@ -150,13 +154,20 @@ export function findFigures(message: Message, homeCurrency: string): Figure[] {
     if (message.getPunctuation(index + 1) === '%') label ??= 'fee';
     const figure = readFigure(message, index, usedIndex, homeCurrency);
     if (!figure) return;
-    figure.label = label;
+    // Both figures of "limit changed from $500 to $900" are limits.
+    const endsRange =
+      figure.firstIndex === usedIndex + 2 && message.getType(usedIndex + 1) === 'to';
+    figure.label = endsRange && figures.at(-1)?.label === 'limit' ? 'limit' : label;
     figures.push(figure);
     usedIndex = figure.lastIndex;
     const isMoney = figure.currencies.length > 0 || isFormatted(figure.digits);
     if (isMoney || endsWithLabel(message, index)) label = null;
   });
   return figures;
+}
+
+function isFieldSeparator(message: Message, index: number): boolean {
+  return message.getType(index) === 'newline' || ';|▶■'.includes(message.getPunctuation(index));
 }
 
 function endsWithLabel(message: Message, index: number): boolean {

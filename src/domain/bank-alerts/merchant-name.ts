@@ -1,8 +1,11 @@
+import { isUnknownWord } from './name-boundaries';
+import { tokenize } from './tokenize';
+
 const MAX_NAME_LENGTH = 80;
 
 /** Payment networks and codes that banks put around the name in "UPI/DR/123456/NAME/HDFC". */
 const NETWORK_CODES =
-  'upi|imps|neft|rtgs|ach|nach|ecs|pos|ecom|mmt|p2[amp]|[cd]r|credit|debit|inb|inf|inft|mob|bil|vps|vin|ips|nip|cip|trf|tpt|qr|qr pay|fip|ussd|web';
+  'upi|imps|neft|rtgs|ach|nach|ecs|pos|ecom|mmt|p2[amp]|[cd]r|credit|debit|inb|inf|inft|mob|bil|vps|vin|ips|nip|cip|trf|tpt|qr|qr pay|fip|ussd|web|ach[cd]r|knet|beftn|ibft';
 /** Some acquirers put their country's ISO 3166 code before the name. */
 const COUNTRY_CODES = 'blr|rus|kaz|ukr|ltu|nld|irl|gbr';
 const ROUTING_SEGMENT_PATTERN = new RegExp(
@@ -14,21 +17,36 @@ const ROUTING_PREFIX_PATTERN = new RegExp(
   'i',
 );
 /** A payment handle's provider, a remark in brackets, or a phone number. */
-const SUFFIX_PATTERN = /@.*| \(.*| \+?\d{9}.*/;
+const SUFFIX_PATTERN = /\b@.*| \(.*| \+?\d{9}.*/;
 const PLAIN_NAME_PATTERN =
   /^[A-Za-z\u00c0-\ud7a3]{2,20}(?:[ .&'][A-Za-z\u00c0-\ud7a3]{1,14}){0,4}$/;
 const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]/;
+/** "A/C" and "M/s". */
+const ABBREVIATION_PATTERN = /^[a-z]\/[a-z] /i;
 const BANK_CODE_PATTERN = /^[A-Z]{3,4}$/;
+
+/** A system's name such as "mTFR", or letters mixed with digits. */
+const CODE_SEGMENT_PATTERN = /^(?:[a-z][A-Z]{3}|(?=(?:\D*\d){4})[A-Z\d]+)$/;
+
+function isRoutingSegment(segment: string): boolean {
+  return (
+    ROUTING_SEGMENT_PATTERN.test(segment) ||
+    CODE_SEGMENT_PATTERN.test(segment) ||
+    !tokenize(segment).tokens.some(({ type }) => isUnknownWord(type))
+  );
+}
 
 /** Prefers a segment after the reference, and any word to a bank's code. */
 function selectPathSegment(path: string): string {
   const segments = path.split('/').map((segment) => segment.trim());
   const referenceIndex = segments.findIndex((segment) => /\d{5}/.test(segment));
   const isRouted =
-    referenceIndex >= 0 || segments.length > 2 || ROUTING_SEGMENT_PATTERN.test(segments[0] ?? '');
+    referenceIndex >= 0 ||
+    segments.length > 2 ||
+    (!ABBREVIATION_PATTERN.test(path) && isRoutingSegment(segments[0] ?? ''));
   if (!isRouted) return path;
   const candidates = [...segments.slice(referenceIndex + 1), ...segments].filter(
-    (segment) => !ROUTING_SEGMENT_PATTERN.test(segment),
+    (segment) => segment.length > 1 && !isRoutingSegment(segment),
   );
   return candidates.find((segment) => !BANK_CODE_PATTERN.test(segment)) ?? candidates[0] ?? '';
 }
@@ -40,6 +58,7 @@ export function cleanMerchantName(rawName: string): string | null {
   const name = (clippedName.includes('/') ? selectPathSegment(clippedName) : clippedName)
     .replace(ROUTING_PREFIX_PATTERN, '')
     .replace(SUFFIX_PATTERN, '')
+    .replace(/["«»“”„]/g, '')
     .replace(/ {2,}/g, ' ')
     .trim();
   // A handle that is a phone number still identifies the payer.

@@ -51,6 +51,7 @@ export function findMerchant(
   const summary = figures.find(
     ({ index, label }) => index > amount.index && (label === 'balance' || label === 'limit'),
   );
+  const summaryIndex = summary?.index ?? footerIndex;
   return selectCandidate({
     message,
     sender,
@@ -59,7 +60,9 @@ export function findMerchant(
     footerIndex,
     dateIndex: message.findIndex('date', 0),
     sentenceEndIndex: message.findIndex('sentenceEnd', amount.index),
-    summaryIndex: summary?.index ?? footerIndex,
+    summaryIndex,
+    summaryEndIndex: message.findIndex('sentenceEnd', summaryIndex),
+    firstWordIndex: message.findIndex('word', 0),
     moneyIndexes,
   });
 }

@@ -29,10 +29,22 @@ export function isReturnedAfterFailure(types: TypeIndex): boolean {
   );
 }
 
-function isRefund(types: TypeIndex): boolean {
-  // In "debited $20. No refund after 30 days" the noun comes too late to count.
+/** A card purchase is called off, unlike a standing order or a transfer that never started. */
+export function isCancelledPurchase(types: TypeIndex): boolean {
+  if (!types.has('cancelled') || types.has('recurring')) return false;
+  const namesPurchase = types.has('outgoing') || types.has('movement');
+  return types.has('credited') || (namesPurchase && (types.has('card') || types.has('at')));
+}
+
+export function isRefund(types: TypeIndex): boolean {
+  // In "debited $20. If no cash came out, it will be reversed" nothing has come back yet.
+  const isPromised = types.precedes('debited', 'future') && types.precedes('future', 'refunded');
   return (
-    types.has('refunded') || types.precedes('refund', 'debited') || isReturnedAfterFailure(types)
+    (types.has('refunded') && !isPromised) ||
+    // In "debited $20. No refund after 30 days" the noun comes too late to count.
+    types.precedes('refund', 'debited') ||
+    isReturnedAfterFailure(types) ||
+    isCancelledPurchase(types)
   );
 }
 
@@ -86,6 +98,18 @@ function isFromNamedPayer(message: Message, types: TypeIndex, footerIndex: numbe
   return recipient === 'account' || (recipient === null && isNeutral && !types.has('cash'));
 }
 
+/** "Payment of KES 500 to KITE has been received". */
+function isReceivedByPayee(message: Message, types: TypeIndex, footerIndex: number): boolean {
+  return (
+    types.has('credited') &&
+    types.precedes('outgoing', 'to') &&
+    types.precedes('to', 'credited') &&
+    !types.has('toUser') &&
+    !types.has('from') &&
+    findParty(message, 'to', footerIndex) === 'name'
+  );
+}
+
 /** "Rs 500 transferred to A/c XX7001" does not say whose account that is. */
 function isToUnknownAccount(message: Message, types: TypeIndex, footerIndex: number): boolean {
   if (!types.has('to') || PAYER_ROLE_TYPES.some((type) => types.has(type))) return false;
@@ -125,6 +149,7 @@ export function findDirection(
   footerIndex: number,
 ): Direction | null {
   if (isRefund(types)) return 'credit';
+  if (isReceivedByPayee(message, types, footerIndex)) return 'debit';
   const statedDirection = readVerbDirection(types) ?? readMarkedDirection(message, amount);
   if (statedDirection) return statedDirection;
   const isMovement = types.has('movement') || types.has('sent') || types.has('outgoing');
@@ -157,5 +182,6 @@ export function findKind({ direction, types, hasMerchant, mentionsCash }: KindEv
   const isPayment = types.has('outgoing');
   if (types.has('cardBill'))
     return hasMerchant && !isPayment && types.has('by') ? 'refund' : 'cardBill';
-  return types.has('card') && isPayment ? 'cardBill' : 'deposit';
+  const isByUser = types.hasSequence('possessive', 'outgoing') && !types.has('from');
+  return (types.has('card') && isPayment) || isByUser ? 'cardBill' : 'deposit';
 }

@@ -2,8 +2,8 @@ import { isUnspacedLetter, startsWithLowerCase } from './characters';
 import type { Figure } from './figures';
 import type { Message, Token, TokenType } from './message';
 import type { Direction } from './movement';
-import { isCapitalized } from './name-boundaries';
-import { type NameSpan, readFieldSpan, readNameSpan } from './name-span';
+import { isAttached, isCapitalized } from './name-boundaries';
+import { type NameSpan, readFieldSpan, readNameSpan, readQuotedSpan } from './name-span';
 
 export interface NameSearch {
   message: Message;
@@ -17,6 +17,10 @@ export interface NameSearch {
   sentenceEndIndex: number;
   /** Index of the balance or limit after the amount. Prose after it is the bank's own. */
   summaryIndex: number;
+  /** Index of the end of that balance's or limit's sentence. */
+  summaryEndIndex: number;
+  /** Index of the first word outside the vocabulary. */
+  firstWordIndex: number;
   /** Tokens that belong to a sum of money, and so end a name. */
   moneyIndexes: ReadonlySet<number>;
 }
@@ -57,30 +61,44 @@ const LEAD_SCORES: Record<Direction, ReadonlyMap<TokenType, number>> = {
 /** From this score on, a lead promises a name, so vocabulary words may be part of it. */
 export const MIN_EXPLICIT_SCORE = 14;
 const UPPER_CASE_PATTERN = /^[A-Z]{2}/;
-const MAX_SKIPPED_TOKEN_COUNT = 5;
+const IBAN_START_PATTERN = /^[A-Z]{2}\d{0,2}\*\*/;
+/** Terms that can be a name's first word, as in "NEW ERA OPTICALS" and "LA GRACE". */
+const NAME_PREFIX_TYPES = new Set<TokenType>(['filler', 'qualifier', 'of', 'possibleCode']);
+const MAX_SKIPPED_TOKEN_COUNT = 6;
+const MIN_PARTY_NUMBER_LENGTH = 5;
 
 /** A label is a name's first word in "STORE 24" and "Business Supplies", but not in "Agent - JANE". */
 function startsName(message: Message, index: number): boolean {
   const nextText = message.getText(index + 1);
   if (!isCapitalized(message, index) || nextText === ':' || nextText === '-') return false;
+  if (isPartyNumber(message, index + 1) && !isAttached(message, index + 1)) return false;
   return UPPER_CASE_PATTERN.test(message.getText(index)) || !UPPER_CASE_PATTERN.test(nextText);
 }
 
+/** A phone's, an agent's or an account's number, unlike the "7" of "7 ELEVEN". */
+function isPartyNumber(message: Message, index: number): boolean {
+  const type = message.getType(index);
+  if (type === 'masked') return true;
+  if (type === 'word')
+    return IBAN_START_PATTERN.test(message.getText(index) + message.getText(index + 1));
+  const isLong = message.getText(index).length >= MIN_PARTY_NUMBER_LENGTH;
+  return type === 'number' && (isLong || message.getText(index).startsWith('0'));
+}
+
 /** Skips the colon after a lead, and what precedes the name, as in "to agent 0712345678 - JANE". */
-function findNameStart(message: Message, leadIndex: number): number {
+function findNameStart(message: Message, leadIndex: number, isExplicit: boolean): number {
   let index = leadIndex + 1;
   for (; index <= leadIndex + MAX_SKIPPED_TOKEN_COUNT; index += 1) {
     const type = message.getType(index);
-    if (type === 'word') break;
     const text = message.getText(index);
     const isSkipped =
       type === 'punctuation' ||
-      type === 'masked' ||
+      isPartyNumber(message, index) ||
+      (isExplicit && type === 'account' && isPartyNumber(message, index + 1)) ||
       // A label can have a line of its own.
       (type === 'newline' &&
         index === leadIndex + 1 &&
         message.getType(leadIndex) === 'merchantLabel') ||
-      (type === 'number' && text.length > 5) ||
       (type === 'of' && startsWithLowerCase(text, 0)) ||
       (type === 'merchantLabel' && !startsName(message, index));
     if (!isSkipped) break;
@@ -97,16 +115,18 @@ function readIntroducedCandidate(
   // In "linked to VPA jane@bank" the label is the better lead.
   if (leadScore < MIN_EXPLICIT_SCORE && message.getType(leadIndex + 1) === 'merchantLabel')
     return null;
-  const startIndex = findNameStart(message, leadIndex);
+  const startIndex = findNameStart(message, leadIndex, leadScore >= MIN_EXPLICIT_SCORE);
   // A reference that is words, as in "Ref: J SMITH", names the other party.
   const isReference = leadType === 'reference';
   if (isReference && (startIndex > leadIndex + 2 || /\d/.test(message.getText(startIndex))))
     return null;
   const isLabelled =
     leadType === 'merchantLabel' || (!isReference && message.getPunctuation(leadIndex + 1) === ':');
-  const isField = isLabelled && message.getType(leadIndex - 1) === 'newline';
+  const separatorType = message.getType(leadIndex - 1);
+  const isField = isLabelled && (separatorType === 'newline' || separatorType === 'sentenceEnd');
   const span =
-    (isField ? readFieldSpan(message, startIndex, moneyIndexes) : null) ??
+    readQuotedSpan(message, startIndex - 1) ??
+    (isField ? readFieldSpan(message, startIndex, moneyIndexes, separatorType) : null) ??
     readNameSpan(message, startIndex, moneyIndexes, leadScore >= MIN_EXPLICIT_SCORE);
   return span && { span, leadIndex, leadScore, isLabelled };
 }
@@ -118,6 +138,10 @@ function canStartName(message: Message, index: number, { type, start, end }: Tok
   // "UPI/DR/…/NAME", and the Korean mark of a company.
   if (type === 'movement' && text[end] === '/') return true;
   if (type === 'punctuation') return text.startsWith('(주)', start);
+  if (NAME_PREFIX_TYPES.has(type) && text[end] === ' ' && message.getType(index + 1) === 'word')
+    return [index, index + 1].every((position) =>
+      UPPER_CASE_PATTERN.test(message.getText(position)),
+    );
   // Without spaces, a name can start with a digit or a term: "11번가", "승인테크".
   return message.getType(index + 1) === 'word' && isUnspacedLetter(text.charCodeAt(end));
 }
@@ -125,8 +149,11 @@ function canStartName(message: Message, index: number, { type, start, end }: Tok
 function readBareCandidate(
   { message, moneyIndexes }: NameSearch,
   index: number,
+  token: Token,
 ): NameCandidate | null {
-  const span = readNameSpan(message, index, moneyIndexes, false);
+  const span = canStartName(message, index, token)
+    ? readNameSpan(message, index, moneyIndexes, false)
+    : readQuotedSpan(message, index);
   return span && { span, leadIndex: -1, leadScore: 0, isLabelled: false };
 }
 
@@ -140,9 +167,7 @@ export function listNameCandidates(search: NameSearch): NameCandidate[] {
     if (!token) break;
     const leadScore = token.isTerm ? leadScores.get(token.type) : undefined;
     let candidate = leadScore ? readIntroducedCandidate(search, index, leadScore) : null;
-    if (!candidate && canStartName(message, index, token)) {
-      candidate = readBareCandidate(search, index);
-    }
+    candidate ??= readBareCandidate(search, index, token);
     if (!candidate) continue;
     candidates.push(candidate);
     index = candidate.span.endIndex - 1;

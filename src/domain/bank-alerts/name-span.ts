@@ -1,5 +1,11 @@
 import type { Message, TokenType } from './message';
-import { continuesName, isCapitalized, isUnknownWord } from './name-boundaries';
+import {
+  continuesName,
+  isAttached,
+  isCapitalized,
+  isUnknownWord,
+  joinsLowerCaseWords,
+} from './name-boundaries';
 
 /** A token range that could be a name, `endIndex` exclusive. */
 export interface NameSpan {
@@ -11,6 +17,16 @@ export interface NameSpan {
 }
 
 const MAX_NAME_TOKEN_COUNT = 24;
+const MAX_QUOTED_TOKEN_COUNT = 8;
+/** Per opening quotation mark, the marks that close it. */
+const CLOSING_QUOTES = new Map([
+  ['"', '"'],
+  ["'", "'"],
+  ['«', '»'],
+  ['“', '”'],
+  ['„', '“”'],
+  ['‘', "'"],
+]);
 
 /** Tokens that can stand inside a name but not at its end. */
 const TRAILER_TYPES = new Set<TokenType>([
@@ -57,10 +73,13 @@ export function readNameSpan(
   moneyIndexes: ReadonlySet<number>,
   isExplicit: boolean,
 ): NameSpan | null {
+  const isLowerCase = isExplicit && !isCapitalized(message, startIndex);
   let index = startIndex;
   let hasUnknownWord = false;
   for (; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
-    if (isMoney(message, index, moneyIndexes) || !continuesName(message, index, isExplicit)) break;
+    if (isMoney(message, index, moneyIndexes)) break;
+    const isJoined = isLowerCase && joinsLowerCaseWords(message, index);
+    if (!isJoined && !continuesName(message, index, isExplicit)) break;
     const type = message.getType(index);
     hasUnknownWord ||= isUnknownWord(type);
     if (message.getPunctuation(index) !== ',') continue;
@@ -71,19 +90,39 @@ export function readNameSpan(
   return createSpan(message, startIndex, index);
 }
 
-/** Reads the rest of a line such as "At: Cafe on the go". Null if the line holds more than a name. */
+/** Reads the rest of a line or sentence such as "At: Cafe on the go". Null if it holds more than a name. */
 export function readFieldSpan(
   message: Message,
   startIndex: number,
   moneyIndexes: ReadonlySet<number>,
+  separatorType: TokenType,
 ): NameSpan | null {
   for (let index = startIndex; index < startIndex + MAX_NAME_TOKEN_COUNT; index += 1) {
     const type = message.getType(index);
-    if (type === 'none' || type === 'newline') return createSpan(message, startIndex, index);
+    if (type === 'none' || type === 'newline' || type === separatorType)
+      return createSpan(message, startIndex, index);
     const isSeparator = type === 'punctuation' && ':;|'.includes(message.getText(index));
     if (isSeparator || isMoney(message, index, moneyIndexes) || FIELD_BREAK_TYPES.has(type)) break;
   }
   return null;
+}
+
+/** Reads what the quotation mark at `quoteIndex` encloses. Null for any other token. */
+export function readQuotedSpan(message: Message, quoteIndex: number): NameSpan | null {
+  if (message.getType(quoteIndex) !== 'punctuation') return null;
+  const closingQuotes = CLOSING_QUOTES.get(message.getPunctuation(quoteIndex));
+  // An apostrophe follows a letter.
+  if (!closingQuotes || (quoteIndex > 0 && isAttached(message, quoteIndex))) return null;
+  for (let index = quoteIndex + 1; index <= quoteIndex + MAX_QUOTED_TOKEN_COUNT; index += 1) {
+    if (closingQuotes.includes(message.getPunctuation(index)))
+      return createSpan(message, quoteIndex + 1, index);
+  }
+  return null;
+}
+
+export function isQuoted(message: Message, { startIndex, endIndex }: NameSpan): boolean {
+  const closingQuotes = CLOSING_QUOTES.get(message.getPunctuation(startIndex - 1));
+  return closingQuotes?.includes(message.getPunctuation(endIndex)) ?? false;
 }
 
 export function getSpanText({ text, tokens }: Message, span: NameSpan): string {

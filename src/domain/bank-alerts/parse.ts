@@ -105,7 +105,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
     currency,
     direction,
     kind,
-    merchant: describeTransaction({ text: message.text, name, direction, kind }),
+    merchant: describeTransaction({ message, footerIndex, name, direction, kind }),
     accountLast4,
     balance: readBalance(balance, currency),
     reference,

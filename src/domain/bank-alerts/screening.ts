@@ -1,7 +1,7 @@
 import type { Figure } from './figures';
 import type { Merchant } from './merchant';
-import type { Message } from './message';
-import { isReturnedAfterFailure } from './movement';
+import type { Message, TokenType } from './message';
+import { isCancelledPurchase, isRefund, isReturnedAfterFailure } from './movement';
 import type { TypeIndex } from './type-index';
 
 export interface Evidence {
@@ -16,6 +16,7 @@ export interface Evidence {
 }
 
 const NOUN_TYPES = ['outgoing', 'incoming', 'refund', 'movement', 'cash', 'cardBill'] as const;
+const STATEMENT_END_TYPES = new Set<TokenType>(['sentenceEnd', 'newline', 'balance', 'limit']);
 /** In tokens. */
 const MAX_NOUN_DISTANCE = 6;
 const MAX_PROSE_WORD_COUNT = 1;
@@ -33,9 +34,7 @@ function findVerbIndex(types: TypeIndex): number {
 }
 
 function isInLaterSentence({ tokens }: Message, amount: Figure, index: number): boolean {
-  return tokens
-    .slice(amount.index, index)
-    .some(({ type }) => type === 'sentenceEnd' || type === 'newline' || type === 'limit');
+  return tokens.slice(amount.index, index).some(({ type }) => STATEMENT_END_TYPES.has(type));
 }
 
 /** "has been debited" in the amount's sentence, which "due" or "scheduled" does not undo. */
@@ -50,6 +49,7 @@ function isDefiniteDebit(message: Message, { amount, types }: Evidence): boolean
 
 function isFailure(message: Message, evidence: Evidence): boolean {
   const { amount, types } = evidence;
+  if (types.has('cancelled') && !isCancelledPurchase(types) && !types.has('refunded')) return true;
   if (!types.has('failure')) return false;
   const isAboutOtherPayment =
     isDefiniteDebit(message, evidence) &&
@@ -58,7 +58,7 @@ function isFailure(message: Message, evidence: Evidence): boolean {
   // Money returned for a failed payment did move.
   const isReturned =
     types.has('refunded') ||
-    (types.has('credited') && types.precedes('refund', 'failure')) ||
+    ((types.has('credited') || types.has('success')) && types.precedes('refund', 'failure')) ||
     isReturnedAfterFailure(types);
   return !isReturned || types.has('future');
 }
@@ -161,6 +161,17 @@ function lacksEvidence(message: Message, evidence: Evidence): boolean {
   return !hasVerb && !merchant?.isIntroduced && !(hasTime && (namesAccount || merchant !== null));
 }
 
+/**
+ * A lender or a biller confirms a payment that the user's bank reports too. It is no income, and as
+ * spending it would count twice.
+ */
+function isAcknowledgement({ types }: Evidence): boolean {
+  if (!types.has('credited') || !types.has('outgoing') || types.has('debited')) return false;
+  const isToBiller = types.hasSequence('possessive', 'outgoing') && !types.has('account');
+  const namesCardOrPayer = types.has('card') || types.has('cardBill') || types.has('from');
+  return (isToBiller || types.has('loan')) && !namesCardOrPayer && !isRefund(types);
+}
+
 /** False for declined and scheduled payments, reminders, promotions and personal messages. */
 export function reportsCompletedTransaction(message: Message, evidence: Evidence): boolean {
   return !(
@@ -169,6 +180,7 @@ export function reportsCompletedTransaction(message: Message, evidence: Evidence
     isFuture(message, evidence) ||
     isPromotion(message, evidence) ||
     isUnknownNotice(message, evidence) ||
+    isAcknowledgement(evidence) ||
     lacksEvidence(message, evidence)
   );
 }

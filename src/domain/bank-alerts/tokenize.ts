@@ -6,6 +6,7 @@ import {
   MASK_CHARACTER,
   skipAlphanumerics,
   skipDigits,
+  startsWithLowerCase,
 } from './characters';
 import { matchTerm } from './lexicon';
 import { Message, type Token, type TokenType } from './message';
@@ -27,8 +28,9 @@ const NO_CURRENCIES: readonly string[] = [];
 // All patterns are sticky and their repetitions bounded, so tokenizing is linear in the length.
 const NUMBER_PATTERN =
   /(?:[1-9]\d{0,2}(?:[ ']\d{3}){1,4}(?![\d/:-])(?:[.,]\d{1,2})?|\d{1,24}(?:,\d{2,3}(?!\d)){0,6}(?:\.\d{3}(?!\d)){0,4}(?:[.,]\d{1,4})?)(?!\d)/y;
+const MONEY_PATTERN = /\d{1,3}(?:[.,]\d{3})(?!\d)|\d{1,7}[.,]\d\d(?![\d.,]?\d)/y;
 const DATE_PATTERN =
-  /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)|\d\d?([-/.])\d\d?\1\d\d(?:\d\d)?|\d\d?[-/ ]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?![a-z])(?:[-/ ]?\d{2,4}(?![\d.,]\d))?|\d\d?(?::\d\d){1,2}(?: ?[ap]m\b)?|\d\d?[/-]\d\d?(?![\d.,-]?\d)/iy;
+  /\d{4}[-/.]\d\d?[-/.]\d\d?(?!\d)|\d\d?([-/.])\d\d?\1\d\d(?:\d\d)?|\d\d?[-/ ]?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?(?![a-z])(?:[-/ ]?\d{2,4}(?![\d.,]\d))?|\d\d?(?::\d\d){1,2}(?: ?[ap]m\b)?|\d\d?[/-]\d\d?(?![\d.,-]?\d)/iy;
 const MONTH_FIRST_DATE_PATTERN =
   /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\.? \d\d?(?:, \d{4})?(?![\d.]\d)/iy;
 const MASKED_PATTERN =
@@ -39,6 +41,19 @@ const ADDRESS_PATTERN =
 
 /** A full stop after an initial or a title, as in "M. K. Stores", with four characters before it. */
 const INITIALS_PATTERN = /(?:.. [A-Z]|. (?:M[RrSs]|Dr|St)| M[Rr/][Ss])\. [A-Z]/y;
+
+const ATTACHED_SENTENCE_PATTERN = /[A-Z][a-z]{2}/y;
+const SENTENCE_START_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
+  'balance',
+  'limit',
+  'fee',
+  'promotion',
+  'future',
+  'warning',
+  'contact',
+  'filler',
+  'possessive',
+]);
 
 /** Labels that banks abbreviate, after which a full stop does not end the sentence. */
 const ABBREVIATED_TYPES: ReadonlySet<TokenType> = new Set<TokenType>([
@@ -67,6 +82,8 @@ function extendToAddress(text: string, token: Token): Token {
   const canContinue = code === FULL_STOP || code === AT_SIGN || code === HYPHEN || code === COLON;
   if (!canContinue || text.charCodeAt(end + 1) <= SPACE) return token;
   if (code === COLON && text[end + 1] !== '/') return token;
+  // The "@" of "spent@KITE" means "at".
+  if (code === AT_SIGN && token.isTerm && !startsWithLowerCase(text, end + 1)) return token;
   return code === COLON
     ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)
     : (matchPattern(ADDRESS_PATTERN, 'address', text, start) ?? token);
@@ -125,8 +142,18 @@ function readUnspacedWord(text: string, start: number): Token {
   return createToken('word', start, end);
 }
 
-function readWord(text: string, start: number): Token {
+/** Digits belong to a word, as in "K9", unless they start a sum of money, as in "Total1,540.00". */
+function findWordEnd(text: string, start: number): number {
   const end = skipAlphanumerics(text, start);
+  if (!isDigit(text.charCodeAt(end - 1))) return end;
+  let digitsStart = end - 1;
+  while (isDigit(text.charCodeAt(digitsStart - 1))) digitsStart -= 1;
+  MONEY_PATTERN.lastIndex = digitsStart;
+  return MONEY_PATTERN.test(text) ? digitsStart : end;
+}
+
+function readWord(text: string, start: number): Token {
+  const end = findWordEnd(text, start);
   const isBeforeDigit =
     end - start >= 3 && end + 1 < text.length && isDigit(text.charCodeAt(end + 1));
   const date = isBeforeDigit ? matchPattern(MONTH_FIRST_DATE_PATTERN, 'date', text, start) : null;
@@ -138,13 +165,23 @@ function endsInitials(text: string, index: number): boolean {
   return index >= 4 && INITIALS_PATTERN.test(text);
 }
 
+/** To save characters, banks omit the space between sentences: "at KITE.Total due", "4410.Win". */
+function startsAttachedSentence(text: string, index: number): boolean {
+  ATTACHED_SENTENCE_PATTERN.lastIndex = index;
+  if (!ATTACHED_SENTENCE_PATTERN.test(text)) return false;
+  const role = matchTerm(text, index)?.term.role;
+  return (
+    isDigit(text.charCodeAt(index - 2)) || (role !== undefined && SENTENCE_START_TYPES.has(role))
+  );
+}
+
 function readPunctuation(text: string, start: number): Token {
   const character = text.charAt(start);
   const isTerminator = character === '.' || character === '!' || character === '?';
+  const isBeforeSpace = start + 1 === text.length || text.charCodeAt(start + 1) <= SPACE;
   const isSentenceEnd =
     isTerminator &&
-    (start + 1 === text.length || text.charCodeAt(start + 1) <= SPACE) &&
-    !endsInitials(text, start);
+    (isBeforeSpace ? !endsInitials(text, start) : startsAttachedSentence(text, start + 1));
   return createToken(isSentenceEnd ? 'sentenceEnd' : 'punctuation', start, start + 1);
 }
 

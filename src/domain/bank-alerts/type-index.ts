@@ -27,6 +27,17 @@ export class TypeIndex {
     return Infinity;
   }
 
+  /** Whether a term of `type` directly follows one of `previousType`, as in "your payment". */
+  hasSequence(previousType: TokenType, type: TokenType): boolean {
+    const { types, indexes } = this;
+    return types.some(
+      (current, position) =>
+        current === type &&
+        types[position - 1] === previousType &&
+        indexes[position - 1] === (indexes[position] ?? 0) - 1,
+    );
+  }
+
   precedes(type: TokenType, otherType: TokenType): boolean {
     const index = this.findFirst(type);
     return index < Infinity && index < this.findFirst(otherType);
@@ -77,11 +88,18 @@ export function indexTokenTypes(
   name: NameSpan | null,
 ): TypeIndex {
   const types = new TypeIndex();
+  let isAfterPurchase = false;
   for (let index = 0; index < footerIndex; index += 1) {
     const token = message.tokens[index];
+    if (token?.type === 'sentenceEnd') isAfterPurchase ||= types.has('at');
     if (!token?.isTerm || (name && index >= name.startIndex && index < name.endIndex)) continue;
+    // The "credit" of "Txn of $5 at KITE. Instant credit for all" is an advertisement's.
+    const isAdvertised =
+      isAfterPurchase && token.type === 'incoming' && message.getPunctuation(index - 1) !== ':';
+    if (isAdvertised) continue;
     if (describesTransaction(message, index, balance)) types.add(token.type, index);
     if (token.type === 'withdrawn') types.add('debited', index);
+    if (token.type === 'recurring') types.add('outgoing', index);
   }
   return types;
 }

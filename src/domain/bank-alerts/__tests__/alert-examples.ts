@@ -120,7 +120,7 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
   [
     'IN',
     'Your a/c XX7001 is debited with Rs 17.70 towards SMS charges. Avl Bal Rs 982.30',
-    '17.70 INR debit',
+    '17.70 INR debit Bank charges',
   ],
   [
     'IN',
@@ -231,7 +231,7 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
   [
     'AE',
     'Inward Remittance\nCredit\nAccount XXXX7001\nAED 4,000.00\nValue Date 05/01/2027\nAvailable Balance AED 4,500.00',
-    '4000.00 AED credit',
+    '4000.00 AED credit Inward remittance',
   ],
   ['KW', 'KWD 12.500 debited from account 7001 at SOUK MART', '12.500 KWD debit SOUK MART'],
   [
@@ -450,7 +450,7 @@ export const ALERT_EXAMPLES: [region: string, body: string, expected: string][] 
   [
     'IN',
     'Lotus Bank: Rs. 1,20,000.00 debited from a/c **1234 on 05/01/27 to a/c **9876. RTGS UTR: LOTSR520270105',
-    '120000.00 INR debit',
+    '120000.00 INR debit RTGS transfer to XX9876',
   ],
   ['KR', '가맹점\n바다서점\n금액\n9,000원\n승인 01/05 10:15', '9000 KRW debit 바다서점'],
   ['AE', 'Transfer\nAmount: AED 70.00\nTo: Refund Desk LLC', '70.00 AED debit Refund Desk LLC'],
@@ -531,6 +531,13 @@ export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
   ['SA', 'قسط تمويلك بمبلغ 1500 ريال يستحق بتاريخ 27/01 من حساب 1234'],
   ['RU', 'Минимальный платеж по карте *4410 1500р до 25.01'],
   ['IN', 'Rs 500 transferred to A/c XX7001'],
+  ['US', 'Your subscription of $9.99 at KITE on card 4410 has been cancelled'],
+  ['US', 'Your transfer of $50.00 to Ana from account 7001 was cancelled'],
+  ['US', 'Card 4410: limit was set from $500.00 to $900.00 for each purchase successfully'],
+  ['US', 'We have received your payment of $85.00. Ref 500112'],
+  ['IN', 'Payment of Rs 4,500 received towards loan 88123. Ref 500112'],
+  ['IN', 'Convert your spend of Rs 26,990.00 on card XX4410 into easy EMIs'],
+  ['JO', 'وصلك طلب دفع من خالد سعيد بقيمة 35.000 دينار'],
   ['KR', '별빛은행 01/05 10:15 70,000원 이체가 보류되었습니다'],
   ['KR', '별빛카드(4410) 01/05 10:15 9,000원 결제가 완료되지 않았어요'],
 ];

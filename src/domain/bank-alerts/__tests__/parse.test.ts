@@ -39,6 +39,30 @@ describe('parseBankAlert', () => {
   });
 
   it.each([
+    ['a word runs into it', 'Cobro de Importe1,540.00 en KITE con tarjeta 4410', '1540.00'],
+    ['the euro sign replaces its comma', 'Paiement de 14€90 chez KITE', '14.90'],
+    ['it is Tunisian', 'Achat de 200,000 TND chez KITE', '200.000'],
+    ['it is a refunded fee', 'A fee of $2.90 has been refunded for your $200.00 purchase', '2.90'],
+    [
+      'its field follows a limit',
+      'Purchase | At: KITE LIMIT | Amount: $47.50 | Tip $2.50',
+      '47.50',
+    ],
+  ])('reads the amount when %s', (_condition, body, amount) => {
+    expect(parseMasked(body)?.amount).toBe(amount);
+  });
+
+  it.each([
+    ['Rs 400 withdrawn from A/c XX7001. In case of a fault, it will be reversed', 'debit'],
+    ['Payment of KES 450.00 to KITE MART has been received. Ref 748120', 'debit'],
+    ['Txn Rs 60.00 on card 4410 at KITE. Instant credit for everyone', 'debit'],
+    ['You paid Rs 350 to KITE from your account. Txn Code: 0XK47PD', 'debit'],
+    ['Your transaction of $20.00 at KITE on card 4410 has been cancelled', 'credit'],
+  ])('reads %j as a %s', (body, direction) => {
+    expect(parseMasked(body)?.direction).toBe(direction);
+  });
+
+  it.each([
     ['We received Rs 900 towards your card 4410', 'cardBill'],
     ['Payment of $300.00 received on your credit card ending 4410. Thank you', 'cardBill'],
     ['Rs 120 debited to your credit card ending 4410 at KITE', 'payment'],
@@ -49,6 +73,8 @@ describe('parseBankAlert', () => {
     ['Your payment of $500.00 to your Harbor card ending 4410 posted on Jan 5', 'cardBill'],
     ['$8.00 has been credited to your credit card 4410 by KITE', 'refund'],
     ['$900.00 deposited to account 7001', 'deposit'],
+    ['Your payment of $300.00 was received on account 7001', 'cardBill'],
+    ['Purchase cancelled: $20.00 at KITE, card 4410', 'refund'],
   ])('classes %j as %s', (body, kind) => {
     expect(parseMasked(body)?.kind).toBe(kind);
   });

@@ -4,11 +4,10 @@ export const CASH_MACHINE_PHRASES = `atm, صراف, خودپرداز, cajero, ca
 
 /**
  * Comma-separated starts of words, keyed by the description of a transaction that names no other
- * party. A channel such as UPI is not listed, because a category correction applies to every
- * transaction with the same description.
+ * party.
  */
 export const PURPOSES: Readonly<Record<string, string>> = {
-  Salary: 'salary, payroll, راتب, nomina, salario, salaire, gehalt, зарплат, 급여',
+  Salary: 'salary, payroll, راتب, مرتب, nomina, salario, salaire, gehalt, зарплат, 급여',
   Interest: 'interest, ارباح, intereses, juros, zinsen',
   Dividend: 'dividend',
   Cashback: 'cashback, cash back, كاش باك',
@@ -18,6 +17,30 @@ export const PURPOSES: Readonly<Record<string, string>> = {
   'Cash withdrawal': 'cash withdrawal, cash wdl, cash out, cash-out, سحب نقدي',
   'Bill payment': 'bill payment, bill pay',
   'Loan repayment': 'loan repayment, loan emi, loan instal',
-  'Internal transfer': 'internal transfer',
+  'Bank charges': `sms charge, sms alert charge, annual fee, maintenance fee, maintenance charge,
+    late payment fee, monthly fee, ledger fee, stamp duty, excise duty`,
+};
+
+/** Comma-separated words, keyed by a description that says only how the money moved. */
+export const CHANNELS: Readonly<Record<string, string>> = {
+  'UPI transaction': 'upi',
+  'IMPS transfer': 'imps',
+  'NEFT transfer': 'neft',
+  'RTGS transfer': 'rtgs',
+  'ACH transfer': 'ach, nach',
+  'IBFT transfer': 'ibft',
+  'SEPA transfer': 'sepa',
+  'SPEI transfer': 'spei',
+  'Pix transfer': 'pix',
+  'InstaPay transfer': 'instapay, ipn',
+  'Instant transfer': 'instant transfer, تحويل لحظي, بتحويل لحظي',
+  'Wire transfer': 'wire, swift, telegraphic transfer',
+  'Internal transfer': 'internal transfer, حوالة داخلية',
   'Fund transfer': 'fund transfer, funds transfer, fund trf',
+  'Inward remittance': 'inward remittance',
+  'Outward remittance': 'outward remittance',
+  'Card payment': 'card payment, card purchase, card transaction, pos',
+  Cheque: 'cheque, chq',
+  'Direct debit': 'direct debit, debit order',
+  'Standing order': 'standing order, standing instruction',
 };

@@ -14,11 +14,17 @@ export type Role =
   | 'refund'
   /** Nouns without a direction: "transaction", "transfer". */
   | 'movement'
+  /** Like `outgoing`, but cancelling it returns no money: "standing order", "subscription". */
+  | 'recurring'
+  /** A refund after a purchase, and a failure otherwise: "cancelled". */
+  | 'cancelled'
   | 'success'
   /** Movements that are neither spending nor income. */
   | 'cash'
   | 'cardBill'
   | 'ownTransfer'
+  /** A debt other than a card's: "loan". */
+  | 'loan'
   /** Labels of the number that follows. */
   | 'amount'
   | 'balance'

@@ -30,6 +30,15 @@ describe('editing a transaction', () => {
     expect(getBookkeeping(account.database, 'new', purchase).category).toBe('Office');
   });
 
+  it('remembers no category for a description that names only the channel', async () => {
+    const { account } = await createTestApp();
+    const id = await receiveAlert(account, 'USD 5.00 debited from A/c XX7001 via UPI');
+    await editTransaction(account, id, { category: 'Office' });
+
+    const purchase = { merchant: 'UPI transaction', items: [] };
+    expect(getBookkeeping(account.database, 'new', purchase).category).toBe('Other');
+  });
+
   it('keeps what was entered on an alert when its receipt arrives', async () => {
     const { account } = await createTestApp();
     const changes = { note: 'Client lunch', isBusiness: true, category: 'Office' };
