@@ -6,6 +6,8 @@ const PRINTED_CARD_PATTERN =
   /(^|[^\d+])(\d{4}([ -])\d{4}\3\d{4}\3\d{4}|3\d{3}[ -]\d{6}[ -]\d{4,5})(?!\d)([ -]\d{4})?/g;
 
 const SEPARATOR = '[ ./\\n\\u2011-]{1,3}';
+/** Thirteen digits, which every layout has and most messages lack. */
+const LONG_NUMBER_PATTERN = new RegExp(`\\d{4}(?:(?:${SEPARATOR})?\\d){9}`);
 const POSSIBLE_CARD_LAYOUTS = [
   `[2-689]\\d{3}${SEPARATOR}\\d{4}${SEPARATOR}\\d{4}${SEPARATOR}\\d{3,4}`,
   `3\\d{3}${SEPARATOR}\\d{6}${SEPARATOR}\\d{4,5}`,
@@ -39,6 +41,7 @@ function getHiddenSpan(match: RegExpExecArray): Span {
  * as on a card is one; any other layout must pass the check digit.
  */
 export function findCardSpans(text: string): Span[] {
+  if (!LONG_NUMBER_PATTERN.test(text)) return [];
   // A prepaid meter's token has a fifth group, and the user needs to read it.
   const printedMatches = Array.from(text.matchAll(PRINTED_CARD_PATTERN)).filter(
     ([, , , , fifthGroup]) => !fifthGroup,

@@ -19,6 +19,7 @@ const STATED_CODE_PATTERNS = [
 ];
 
 export function findMachineReadableCodeSpans(text: string): Span[] {
+  if (!text.includes(' #') && !text.includes('=')) return [];
   return Array.from(text.matchAll(MACHINE_READABLE_CODE_PATTERN), (match) => {
     const [fullMatch, label = ''] = match;
     return { start: match.index + label.length, end: match.index + fullMatch.length };

@@ -39,9 +39,12 @@ function findAnnouncedCodeType({ tokens }: Message): TokenType | null {
 }
 
 function isMoney(message: Message, figure: Figure): boolean {
-  if (figure.currencies.length > 0 || isFormatted(figure.digits)) return true;
-  if (message.getType(figure.index - 1) === 'currency') return true;
-  if (adjoinsCodeTerm(message, figure.index)) return false;
+  if (isFormatted(figure.digits)) return true;
+  const hasLeadingMark = message.getType(figure.index - 1) === 'currency';
+  // The "R" of "code R4821" is no currency.
+  const isLetter = hasLeadingMark && /^[A-Z]$/.test(message.getText(figure.index - 1));
+  if (adjoinsCodeTerm(message, figure.index - Number(isLetter))) return false;
+  if (figure.currencies.length > 0 || hasLeadingMark) return true;
   const previousType = message.getType(message.findPreviousIndex(figure.index));
   const isAfterVerb = previousType !== 'outgoing' && followsAmountLead(message, figure);
   return isAfterVerb || previousType === 'balance';
@@ -107,7 +110,8 @@ export function isCodeMessage(
   if (!mentionsCode(message)) return false;
   if (findAnnouncedCodeType(message) === 'oneTimeCode') return true;
   const namesTransactionCode = message.tokens.some(
-    ({ type }, index) => type === 'movement' && isCodeTerm(message.getType(index + 1)),
+    ({ type }, index) =>
+      (type === 'movement' || type === 'reference') && isCodeTerm(message.getType(index + 1)),
   );
   if (namesTransactionCode && message.tokens.some(({ type }) => type === 'debited')) return false;
   return !hasBalance && findCodeSpans(message, figures).length > 0;

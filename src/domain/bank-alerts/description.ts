@@ -1,6 +1,7 @@
+import type { AlertKind } from './kind';
 import type { Message, TokenType } from './message';
-import type { AlertKind, Direction } from './movement';
-import { splitPhrases } from './vocabulary';
+import type { Direction } from './movement';
+import { compileWordStarts, splitPhrases } from './vocabulary';
 import { CASH_MACHINE_PHRASES, CHANNELS, PURPOSES } from './vocabulary/purposes';
 
 export interface DescriptionSource {
@@ -11,27 +12,25 @@ export interface DescriptionSource {
   kind: AlertKind;
 }
 
-const CASH_MACHINE_PATTERN = new RegExp(
-  `(?:^|[^a-z])(?:${splitPhrases(CASH_MACHINE_PHRASES).join('|')})`,
-  'i',
-);
+const CASH_MACHINE_PATTERN = compileWordStarts(CASH_MACHINE_PHRASES);
+const WORD_END = '(?![a-z])';
 
 /** Returns a function that finds the label whose phrase comes first in a text. */
 function compileLabelFinder(
   phrasesByLabel: Readonly<Record<string, string>>,
-  getSource: (alternatives: string) => string,
+  suffix?: string,
 ): (text: string) => string | null {
   const labelsByPhrase = new Map(
     Object.entries(phrasesByLabel).flatMap(([label, phraseList]) =>
       splitPhrases(phraseList).map((phrase) => [phrase, label]),
     ),
   );
-  const pattern = new RegExp(getSource([...labelsByPhrase.keys()].join('|')), 'i');
+  const pattern = compileWordStarts(Object.values(phrasesByLabel).join(), suffix);
   return (text) => labelsByPhrase.get(pattern.exec(text)?.[1]?.toLowerCase() ?? '') ?? null;
 }
 
-const findPurpose = compileLabelFinder(PURPOSES, (phrases) => `(${phrases})`);
-const findChannel = compileLabelFinder(CHANNELS, (phrases) => `(?:^|[^a-z])(${phrases})(?![a-z])`);
+const findPurpose = compileLabelFinder(PURPOSES);
+const findChannel = compileLabelFinder(CHANNELS, WORD_END);
 
 const CHANNEL_DESCRIPTIONS = new Set(Object.keys(CHANNELS));
 
@@ -47,22 +46,19 @@ function describeCashMachine(location: string | null, direction: Direction): str
   return /^ATM\b/i.test(location) ? location : `${action}, ${location}`;
 }
 
-function isAccountNumber(message: Message, index: number): boolean {
-  return message.getType(index) === 'masked' && /\d{3}$/.test(message.getText(index));
-}
-
 /** The last digits of the account after `leadType`, if the user's own account is named too. */
 function findOtherAccount(message: Message, leadType: TokenType, endIndex: number): string | null {
-  const indexes = message.tokens.flatMap((_token, index) =>
-    index < endIndex && isAccountNumber(message, index) ? [index] : [],
-  );
-  const otherIndex = indexes.find((index) => {
+  let accountCount = 0;
+  let otherDigits: string | null = null;
+  for (let index = 0; index < endIndex; index += 1) {
+    const digits = message.getType(index) === 'masked' && /\d{3,4}$/.exec(message.getText(index));
+    if (!digits) continue;
+    accountCount += 1;
     const labelIndex = message.findPreviousIndex(index);
     const isLabelled = message.getType(labelIndex) === 'account';
-    return message.getType(labelIndex - Number(isLabelled)) === leadType;
-  });
-  if (otherIndex === undefined || indexes.length !== 2) return null;
-  return /\d{3,4}$/.exec(message.getText(otherIndex))?.[0] ?? null;
+    if (message.getType(labelIndex - Number(isLabelled)) === leadType) otherDigits = digits[0];
+  }
+  return accountCount === 2 ? otherDigits : null;
 }
 
 function describeChannel(
@@ -71,8 +67,9 @@ function describeChannel(
 ): string | null {
   const leadType = direction === 'debit' ? 'to' : 'from';
   const digits = findOtherAccount(message, leadType, footerIndex);
-  if (digits === null) return findChannel(text);
-  const network = /^[A-Z]{3,}/.exec(findChannel(text) ?? '')?.[0];
+  const channel = findChannel(text);
+  if (digits === null) return channel;
+  const network = /^[A-Z]{3,}/.exec(channel ?? '')?.[0];
   return `${network ? `${network} transfer` : 'Transfer'} ${leadType} XX${digits}`;
 }
 

@@ -1,4 +1,5 @@
 export { isChannelDescription } from './description';
+export type { AlertKind } from './kind';
 export { maskSensitiveText } from './mask';
-export type { AlertKind, Direction } from './movement';
+export type { Direction } from './movement';
 export { type BankAlert, type BankMessage, MAX_ALERT_LENGTH, parseBankAlert } from './parse';

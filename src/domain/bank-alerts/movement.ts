@@ -5,9 +5,6 @@ import type { TypeIndex } from './type-index';
 
 export type Direction = 'debit' | 'credit';
 
-export type AlertKind =
-  'payment' | 'refund' | 'deposit' | 'withdrawal' | 'cardBill' | 'ownTransfer';
-
 /** Roles that settle who pays in a transfer to an account. */
 const PAYER_ROLE_TYPES = [
   'from',
@@ -158,30 +155,4 @@ export function findDirection(
   // App notifications can be as short as "£4.50 at KITE".
   const isBarePurchase = amount.firstIndex === 0 && types.findFirst('at') === amount.lastIndex + 1;
   return readNounDirection(types) ?? (isBarePurchase ? 'debit' : null);
-}
-
-export interface KindEvidence {
-  direction: Direction;
-  types: TypeIndex;
-  hasMerchant: boolean;
-  /** In the name too, which for a withdrawal is often "ATM HIGH STREET". */
-  mentionsCash: boolean;
-}
-
-export function findKind({ direction, types, hasMerchant, mentionsCash }: KindEvidence): AlertKind {
-  if (isRefund(types)) return 'refund';
-  if (types.has('ownTransfer')) return 'ownTransfer';
-  if (direction === 'debit') {
-    // Purchases are "spent" or "debited" on a card; only cash is "withdrawn" with one.
-    if (mentionsCash || (types.has('withdrawn') && types.has('card'))) return 'withdrawal';
-    // "Credit card payment at KITE" is a purchase.
-    return types.has('cardBill') && !(hasMerchant && types.has('at')) ? 'cardBill' : 'payment';
-  }
-  if (mentionsCash) return 'ownTransfer';
-  // Money that arrives on a credit card repays it, unless it comes from a shop.
-  const isPayment = types.has('outgoing');
-  if (types.has('cardBill'))
-    return hasMerchant && !isPayment && types.has('by') ? 'refund' : 'cardBill';
-  const isByUser = types.hasSequence('possessive', 'outgoing') && !types.has('from');
-  return (types.has('card') && isPayment) || isByUser ? 'cardBill' : 'deposit';
 }

@@ -85,9 +85,18 @@ function isPartyNumber(message: Message, index: number): boolean {
   return type === 'number' && (isLong || message.getText(index).startsWith('0'));
 }
 
+/** Skips to the holder in "LOTUS A/c XX9876 of JANE". */
+function skipAccountOfHolder(message: Message, index: number): number {
+  const isAccountOfHolder =
+    message.getType(index + 1) === 'account' &&
+    message.getType(index + 2) === 'masked' &&
+    message.getType(index + 3) === 'of';
+  return isAccountOfHolder ? index + 3 : index;
+}
+
 /** Skips the colon after a lead, and what precedes the name, as in "to agent 0712345678 - JANE". */
 function findNameStart(message: Message, leadIndex: number, isExplicit: boolean): number {
-  let index = leadIndex + 1;
+  let index = isExplicit ? skipAccountOfHolder(message, leadIndex + 1) : leadIndex + 1;
   for (; index <= leadIndex + MAX_SKIPPED_TOKEN_COUNT; index += 1) {
     const type = message.getType(index);
     const text = message.getText(index);

@@ -38,5 +38,5 @@ export const WEIGHTS = {
   singleTerm: -12,
   onlyVocabularyAfterLead: -3,
   /** A reference, a masked name, an abbreviation or a row of figures. */
-  codeShape: -9,
+  codeShape: -10,
 } as const;

@@ -8,8 +8,9 @@ import { isCodeMessage } from './codes';
 import { describeTransaction } from './description';
 import { type Figure, findFigures } from './figures';
 import { findAccountLast4, findReference } from './identifiers';
+import { type AlertKind, findKind, hasCashTerm } from './kind';
 import { findMerchant } from './merchant';
-import { type AlertKind, type Direction, findDirection, findKind } from './movement';
+import { type Direction, findDirection } from './movement';
 import { reportsCompletedTransaction } from './screening';
 import { tokenize } from './tokenize';
 import { findFooterIndex, indexTokenTypes } from './type-index';
@@ -95,10 +96,11 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
     (hidesTerms ? findDirection(message, amount, types, footerIndex) : null) ?? likelyDirection;
   const name = merchant?.name ?? null;
   const kind = findKind({
+    message,
     direction,
     types,
     hasMerchant: name !== null,
-    mentionsCash: allTypes.has('cash'),
+    mentionsCash: hasCashTerm(message, allTypes, amount, balance),
   });
   return {
     amount: value,

@@ -13,6 +13,7 @@ const CODE_TEMPLATES = [
   'Use # to verify your account',
   'Enter # to log in to Kite',
   'Your Kite code: #',
+  'Code K#. Valid for 5 minutes',
   'Code for your account: #',
   'OTP for txn of Rs 2,000.00 at KITE on card XX4410 is #. Call 18001000000 if not you',
   'OTP:#',

@@ -11,6 +11,11 @@ describe('the name of the other party', () => {
       'Rs 500 sent from A/c XX7001 to A/c XX9876 (Meera Rao)',
       'Meera Rao',
     ],
+    [
+      'holds an account',
+      'Rs 900 credited to A/c XX7001 from LOTS A/c ***9876 of Meera Rao',
+      'Meera Rao',
+    ],
     ['follows a masked IBAN', 'You sent EUR 20.00 to IBAN DE**9876 (Linde GmbH)', 'Linde GmbH'],
     ["follows an agent's number", 'You withdrew Rs 500 at Agent 20418 - KITE STORE', 'KITE STORE'],
     [

@@ -37,3 +37,8 @@ export const VOCABULARIES: readonly Vocabulary[] = [
 export function splitPhrases(phraseList: string): string[] {
   return phraseList.split(',').map((phrase) => phrase.trim());
 }
+
+/** A pattern for a word that starts with one of the comma-separated phrases, which it captures. */
+export function compileWordStarts(phraseList: string, suffix = ''): RegExp {
+  return new RegExp(`(?:^|[^a-z])(${splitPhrases(phraseList).join('|')})${suffix}`, 'i');
+}

@@ -44,3 +44,14 @@ export const CHANNELS: Readonly<Record<string, string>> = {
   'Direct debit': 'direct debit, debit order',
   'Standing order': 'standing order, standing instruction',
 };
+
+/** Comma-separated starts of words that tell spending and income from other movements. */
+export const KIND_PHRASES = {
+  withdrawal: 'withdr, amwithdr, pmwithdr, wdl, retir, levant, umetoa, سحب',
+  /** A shop that pays out cash for a wallet or a bank. */
+  agent: 'agent, wakala, corresponsal, وكيل',
+  creditCard: `credit card, ائتماني, tarjeta de cr, cartao de cr, cartão de cr, carte de cr,
+    kreditkart`,
+  /** A refund that is not called one. */
+  shopCredit: 'credit of, merchant credit, statement credit',
+} as const;

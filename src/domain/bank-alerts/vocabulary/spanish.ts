@@ -19,7 +19,7 @@ export const spanish: Vocabulary = {
   recurring: `domiciliacion, orden periodica, cargo recurrente, debito automatico, deb.aut`,
   success: `aprobada, aprobado, exitosa, exitoso, realizada, realizado, realizo, realizaste,
     autorizada, autorizado, aplicado, aplicada, ejecutada, ejecutado`,
-  cash: `cajero, retirada, retiro de efectivo`,
+  cash: `cajero, retirada, retiro de efectivo, retiro sin tarjeta`,
   cardBill: `pago de tarjeta, pago de tu tarjeta, pago a tu tarjeta, pago de su tarjeta`,
   ownTransfer: `entre tus cuentas, entre sus cuentas, cuentas propias, traspaso`,
   loan: `prestamo`,
