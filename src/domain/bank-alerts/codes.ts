@@ -72,11 +72,15 @@ export function mentionsCode({ tokens }: Message): boolean {
   return tokens.some(({ type }) => isCodeTerm(type));
 }
 
+function mentionsCompletion({ tokens }: Message): boolean {
+  return tokens.some(({ type }) => COMPLETION_TYPES.has(type));
+}
+
 /** Finds one-time codes, whether readable or already masked. Sums of money are never included. */
 export function findCodeSpans(message: Message, figures: readonly Figure[]): Span[] {
   const announcedType = findAnnouncedCodeType(message);
   // In "PIN purchase of $20 approved at STORE 1234", a number must adjoin the term to be a code.
-  const isCompleted = message.tokens.some(({ type }) => COMPLETION_TYPES.has(type));
+  const isCompleted = mentionsCompletion(message);
   const isAnnounced = announcedType === 'oneTimeCode' || (announcedType !== null && !isCompleted);
   const moneyIndexes = new Set(
     figures.filter((figure) => isMoney(message, figure)).map((figure) => figure.index),
@@ -100,7 +104,7 @@ export function findCodeSpans(message: Message, figures: readonly Figure[]): Spa
 
 /**
  * A voucher's PIN can accompany a real purchase, which then states the new balance, and a "Txn Code"
- * can be a debit's reference.
+ * can be a payment's reference.
  */
 export function isCodeMessage(
   message: Message,
@@ -113,6 +117,6 @@ export function isCodeMessage(
     ({ type }, index) =>
       (type === 'movement' || type === 'reference') && isCodeTerm(message.getType(index + 1)),
   );
-  if (namesTransactionCode && message.tokens.some(({ type }) => type === 'debited')) return false;
+  if (namesTransactionCode && mentionsCompletion(message)) return false;
   return !hasBalance && findCodeSpans(message, figures).length > 0;
 }

@@ -79,6 +79,21 @@ function isPlausibleMark(
   return !isLoneLetter || isFormatted(digits) || mark.currencies.includes(home);
 }
 
+/** A second mark after the number is the more exact one: "$20.00 CAD", "QR 4 750 ₸". */
+function readCurrencies(message: Message, index: number, markIndex: number): readonly string[] {
+  const currencies = message.getToken(markIndex)?.currencies ?? [];
+  const nextToken = message.getToken(index + 1);
+  if (
+    markIndex >= index ||
+    nextToken?.type !== 'currency' ||
+    findNumberAfter(message, index + 1) >= 0
+  )
+    return currencies;
+  const isSymbol = message.text.charCodeAt(nextToken.start) > 0x7f;
+  const isNarrower = nextToken.currencies.every((code) => currencies.includes(code));
+  return isSymbol || isNarrower ? nextToken.currencies : currencies;
+}
+
 function readSign({ text }: Message, start: number): Figure['sign'] {
   const character = text[start - 1];
   if (character !== '+' && character !== '-') return null;
@@ -94,7 +109,8 @@ function readFigure(
 ): Figure | null {
   const { text, tokens } = message;
   const number = tokens[index];
-  if (!number || text[number.end] === '%') return null;
+  if (!number || text[number.end] === '%' || message.getType(index + 1) === 'multiplier')
+    return null;
   let digits = text.slice(number.start, number.end);
   const foundIndex = findMarkIndex(message, index, usedIndex);
   const hasMark = foundIndex >= 0 && isPlausibleMark(message, foundIndex, digits, homeCurrency);
@@ -119,7 +135,7 @@ function readFigure(
     firstIndex,
     lastIndex: Math.max(index, markIndex),
     digits,
-    currencies: tokens[markIndex]?.currencies ?? [],
+    currencies: readCurrencies(message, index, markIndex),
     label: null,
     sign: hasTrailingSign
       ? trailing

@@ -46,6 +46,13 @@ function isCashWithdrawal({ message: { text }, types, mentionsCash }: KindEviden
   );
 }
 
+function isOwnTransfer({ direction, types }: KindEvidence): boolean {
+  if (types.has('ownTransfer')) return true;
+  if (!types.hasSequence('toUser', 'account')) return false;
+  // A credit "from A/c XX9876" can be anyone's, but a debit is from the user's account.
+  return types.hasSequence('fromUser', 'account') || (direction === 'debit' && types.has('from'));
+}
+
 function findDebitKind(evidence: KindEvidence): AlertKind {
   const { types, hasMerchant } = evidence;
   if (isCashWithdrawal(evidence)) return 'withdrawal';
@@ -71,7 +78,6 @@ export function findKind(evidence: KindEvidence): AlertKind {
   const { direction, types, mentionsCash } = evidence;
   // A withdrawal was not spending, so its reversal must not reduce spending.
   if (isRefund(types)) return mentionsCash ? 'ownTransfer' : 'refund';
-  // "Interest was posted to your savings" is income.
-  if (types.precedes('ownTransfer', 'incoming')) return 'ownTransfer';
+  if (isOwnTransfer(evidence)) return 'ownTransfer';
   return direction === 'debit' ? findDebitKind(evidence) : findCreditKind(evidence);
 }

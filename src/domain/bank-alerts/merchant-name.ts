@@ -9,18 +9,18 @@ const NETWORK_CODES =
 /** Some acquirers put their country's ISO 3166 code before the name. */
 const COUNTRY_CODES = 'blr|rus|kaz|ukr|ltu|nld|irl|gbr';
 const ROUTING_SEGMENT_PATTERN = new RegExp(
-  `^(?:(?:(?:${NETWORK_CODES}|${COUNTRY_CODES})(?: |$)){1,3}|\\W*|[a-z]{4}0[a-z\\d]{6})$|\\d{5}`,
+  `^(?:(?:(?:${NETWORK_CODES}|${COUNTRY_CODES})(?: |$)){1,3}|\\W*|[a-z]{4}0[a-z\\d]{6})$|[\\d•]{5}`,
   'i',
 );
 const ROUTING_PREFIX_PATTERN = new RegExp(
-  `^(?:(?:info)?(?:${NETWORK_CODES})(?: [cd]r?)? ?[_*-] ?|(?:vpa|pos|upi|neft|imps|purchase|${COUNTRY_CODES}) (?!transaction|txn|transfer|payment)|(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ *-] ?)+`,
+  `^(?:(?:info)?(?:${NETWORK_CODES})(?: [cd]r?)? ?[_*-] ?|(?:vpa|pos|upi|neft|imps|purchase|${COUNTRY_CODES}) (?!transaction|txn|transfer|payment)|[a-z]\\d{5,12} - |(?:pur|purchase|buy) ?@ ?(?:\\d[a-z\\d]{7}[ -])?|(?:[a-z]{2,6}-?)?\\d{6,30} ?(?:-\\d{1,8})?[ *-] ?)+`,
   'i',
 );
 /** A payment handle's provider, a remark in brackets, or a phone number. */
 const SUFFIX_PATTERN = /\b@.*| \(.*| \+?\d{9}.*/;
 const PLAIN_NAME_PATTERN =
   /^[A-Za-z\u00c0-\ud7a3]{2,20}(?:[ .&'][A-Za-z\u00c0-\ud7a3]{1,14}){0,4}$/;
-const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]/;
+const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]|^[A-Z]\d{1,3}$/;
 /** "A/C" and "M/s". */
 const ABBREVIATION_PATTERN = /^[a-z]\/[a-z] /i;
 const BANK_CODE_PATTERN = /^[A-Z]{3,4}$/;
@@ -39,7 +39,7 @@ function isRoutingSegment(segment: string): boolean {
 /** Prefers a segment after the reference, and any word to a bank's code. */
 function selectPathSegment(path: string): string {
   const segments = path.split('/').map((segment) => segment.trim());
-  const referenceIndex = segments.findIndex((segment) => /\d{5}/.test(segment));
+  const referenceIndex = segments.findIndex((segment) => /[\d•]{5}/.test(segment));
   const isRouted =
     referenceIndex >= 0 ||
     segments.length > 2 ||

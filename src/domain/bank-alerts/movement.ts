@@ -19,11 +19,10 @@ const PAYER_ROLE_TYPES = [
 
 /** "Cancelled, and the amount is credited to your card". */
 export function isReturnedAfterFailure(types: TypeIndex): boolean {
-  return (
-    types.precedes('failure', 'credited') &&
-    types.has('toUser') &&
-    types.precedes('credited', 'toUser')
-  );
+  const isToUser =
+    (types.has('toUser') && types.precedes('credited', 'toUser')) ||
+    types.hasSequence('to', 'account');
+  return types.has('credited') && types.precedes('failure', 'credited') && isToUser;
 }
 
 /** A card purchase is called off, unlike a standing order or a transfer that never started. */
@@ -95,10 +94,12 @@ function isFromNamedPayer(message: Message, types: TypeIndex, footerIndex: numbe
   return recipient === 'account' || (recipient === null && isNeutral && !types.has('cash'));
 }
 
-/** "Payment of KES 500 to KITE has been received". */
+/** "Payment of KES 500 to KITE has been received", "JANE has received your transfer". */
 function isReceivedByPayee(message: Message, types: TypeIndex, footerIndex: number): boolean {
+  if (!types.has('credited')) return false;
+  if (types.hasSequence('credited', 'possessive') && types.hasSequence('possessive', 'movement'))
+    return true;
   return (
-    types.has('credited') &&
     types.precedes('outgoing', 'to') &&
     types.precedes('to', 'credited') &&
     !types.has('toUser') &&
@@ -121,7 +122,10 @@ function isToUnknownAccount(message: Message, types: TypeIndex, footerIndex: num
 function isCardRepayment(types: TypeIndex): boolean {
   const cardDistance = types.findFirst('card') - types.findFirst('toUser');
   const namesOtherParty = types.has('at') || types.has('from') || types.has('fromUser');
-  return cardDistance > 0 && cardDistance <= 3 && !namesOtherParty;
+  const isToCard =
+    (types.has('cardBill') && types.precedes('outgoing', 'cardBill')) ||
+    (cardDistance > 0 && cardDistance <= 3);
+  return isToCard && !namesOtherParty;
 }
 
 function readNounDirection(types: TypeIndex): Direction | null {

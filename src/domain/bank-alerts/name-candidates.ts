@@ -140,12 +140,20 @@ function readIntroducedCandidate(
   return span && { span, leadIndex, leadScore, isLabelled };
 }
 
+/** True at the start of "UPI/DR/500112/KITE". */
+export function isRoutingPath(message: Message, index: number): boolean {
+  return message.getType(index) === 'movement' && message.getPunctuation(index + 1) === '/';
+}
+
 function canStartName(message: Message, index: number, { type, start, end }: Token): boolean {
   const { text } = message;
-  if (type === 'word' || type === 'identifier') return !startsWithLowerCase(text, start);
+  if (type === 'word' || type === 'identifier') {
+    // A lower-case name is likely only as a clause's subject: "…; jane doe credited".
+    return message.getPunctuation(index - 1) === ';' || !startsWithLowerCase(text, start);
+  }
   if (type === 'address') return true;
-  // "UPI/DR/…/NAME", and the Korean mark of a company.
-  if (type === 'movement' && text[end] === '/') return true;
+  if (isRoutingPath(message, index)) return true;
+  // The Korean mark of a company.
   if (type === 'punctuation') return text.startsWith('(주)', start);
   if (NAME_PREFIX_TYPES.has(type) && text[end] === ' ' && message.getType(index + 1) === 'word')
     return [index, index + 1].every((position) =>

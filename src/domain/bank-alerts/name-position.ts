@@ -34,6 +34,7 @@ const HEADED_TYPES = new Set<TokenType>([
   'debited',
   'credited',
 ]);
+const PURCHASE_PATTERN = /^(?:bill|order|purchase|subscription|top-?up|recharge)\b/;
 const MAX_APPOSITION_TOKEN_COUNT = 4;
 
 function isAtMessageEdge(message: Message, { startIndex, endIndex }: NameSpan): boolean {
@@ -55,6 +56,7 @@ function isHeading({ message, amount, firstWordIndex }: NameSearch, span: NameSp
 
 /** "Nothing to do" and "Clear balance $5", unlike "Spent $5. KITE. Balance $9". */
 function startsProse({ message, sentenceEndIndex }: NameSearch, span: NameSpan): boolean {
+  if (message.getText(span.endIndex) === '?') return true;
   if (span.startIndex < sentenceEndIndex || message.getType(span.startIndex - 1) !== 'sentenceEnd')
     return false;
   const hasLowerCaseWord = / [a-zà-ÿа-я]{3}/.test(getSpanText(message, span));
@@ -100,6 +102,8 @@ function scoreNeighbors({ message, amount }: NameSearch, span: NameSpan): number
   if ('(['.includes(message.getPunctuation(span.startIndex - 1)))
     score += previousType === 'masked' ? WEIGHTS.afterPartyNumber : WEIGHTS.inBrackets;
   if (isQuoted(message, span)) score += WEIGHTS.inQuotes;
+  if (previousType === 'possessive' && PURCHASE_PATTERN.test(message.getText(span.endIndex)))
+    return score + WEIGHTS.beforePurchase;
   if (USER_OR_CHANNEL_TYPES.has(previousType) || message.getType(span.endIndex) === 'honorific')
     score += WEIGHTS.namesUserOrChannel;
   return score;
@@ -120,7 +124,6 @@ export function scorePosition(search: NameSearch, span: NameSpan): number {
   const { message } = search;
   if (message.getType(span.endIndex) === 'postposition') return WEIGHTS.beforePostposition;
   let score = scoreOrder(search, span) + scoreNeighbors(search, span);
-  if (message.getType(span.startIndex) === 'movement') score += WEIGHTS.routingPath;
   if (span.endIndex - span.startIndex === 1) score += scoreSingleWord(search, span);
   else if (isAtMessageEdge(message, span)) score += WEIGHTS.messageEdge;
   if (isSubjectOfVerb(search, span)) score += WEIGHTS.subjectOfVerb;

@@ -1,5 +1,10 @@
 import type { TokenType } from './message';
-import { MIN_EXPLICIT_SCORE, type NameCandidate, type NameSearch } from './name-candidates';
+import {
+  isRoutingPath,
+  MIN_EXPLICIT_SCORE,
+  type NameCandidate,
+  type NameSearch,
+} from './name-candidates';
 import { scorePosition } from './name-position';
 import { isQuoted, type NameSpan } from './name-span';
 import { WEIGHTS } from './name-weights';
@@ -7,10 +12,11 @@ import { WEIGHTS } from './name-weights';
 const ISSUER_SUFFIX_TYPES = new Set<TokenType>(['card', 'account']);
 
 const ISSUER_PATTERN = /[x*]{2}\d{3}|\bban(?:k|co|que)\b|банк$|^بنك|은행|뱅크/i;
-/** A lower-case first word, or Persian or Indic letters: those alerts print names in Latin. */
-const PROSE_PATTERN = /^(?:\d+ )?[a-zà-ÿа-я]+(?: |$)|[پچژگکی]|[\u0904-\u0939\u0985-\u09b9]/;
+const LOWER_CASE_PATTERN = /^(?:\d+ )?[a-zà-ÿа-я]+(?: |$)/;
+/** Persian and Indic letters, which have no capitals to tell a name from prose. */
+const UNCASED_PATTERN = /[پچژگکی\u0904-\u0939\u0985-\u09b9]/;
 const CODE_PATTERN =
-  /^.\*.?$|[가-힣]\d+\*|^\S*\d{4}\S*$|^[A-Z][a-z]?$|^[A-Z]{2}\d+$|^(?=\S*\d\S*\d)[\w.-]{6,}$|\d[.,]\d\d\b|\d \d{4} \d/;
+  /^.\*.?$|[가-힣]\d+\*|^\S*\d{4}\S*$|^[A-Z](?:[a-z]|\.[A-Z])?$|^[A-Z]{1,2}\d+$|^(?=\S*\d\S*\d)[\w.-]{6,}$|\d[.,]\d\d\b|\d \d{4} \d/;
 const ARABIC_PATTERN = /^[\u0620-\u06d3]/;
 const SENDER_NAME_PATTERN = /[a-z]{4}/i;
 
@@ -53,6 +59,9 @@ function scoreLead(
 
 /** Scores where `candidate` stands. `scoreName` can only lower the result. */
 export function scoreContext(search: NameSearch, candidate: NameCandidate): number {
+  // "NEFT/500112/KITE" holds the name, whatever precedes it.
+  if (isRoutingPath(search.message, candidate.span.startIndex))
+    return Math.max(candidate.leadScore, WEIGHTS.routingPath);
   return candidate.leadIndex < 0
     ? scorePosition(search, candidate.span)
     : scoreLead(search, candidate);
@@ -63,7 +72,11 @@ export function scoreName(search: NameSearch, candidate: NameCandidate, name: st
   const { span, leadScore, isLabelled } = candidate;
   // Domains and payment handles are written in lower case, and may contain anything.
   if (search.message.getType(span.startIndex) === 'address') return 0;
-  let score = !isLabelled && PROSE_PATTERN.test(name) ? WEIGHTS.lowerCase : 0;
+  const isMarkedAsName = isLabelled || isQuoted(search.message, span);
+  const isProse =
+    (!isLabelled && LOWER_CASE_PATTERN.test(name)) ||
+    (!isMarkedAsName && UNCASED_PATTERN.test(name));
+  let score = isProse ? WEIGHTS.lowerCase : 0;
   if (!span.hasUnknownWord && ISSUER_SUFFIX_TYPES.has(search.message.getType(span.startIndex)))
     score += WEIGHTS.namesUserOrChannel;
   const isExplicit =
@@ -72,7 +85,6 @@ export function scoreName(search: NameSearch, candidate: NameCandidate, name: st
   if (!span.hasUnknownWord)
     score += name.includes(' ') ? WEIGHTS.onlyVocabulary : WEIGHTS.singleTerm;
   if (CODE_PATTERN.test(name)) score += WEIGHTS.codeShape;
-  const isMarkedAsName = isLabelled || isQuoted(search.message, span);
   if (!isMarkedAsName && namesIssuer(search, name, span)) score += WEIGHTS.namesIssuer;
   return score;
 }

@@ -13,8 +13,10 @@ export const WEIGHTS = {
   /** The shop follows the date or stands between amount and date; the card holder precedes both. */
   besideDate: 2,
   /** "UPI/DR/500112/KITE". */
-  routingPath: 9,
+  routingPath: 13,
   inQuotes: 4,
+  /** "Your Kite bill". */
+  beforePurchase: 6,
   /** "0712345678 (JANE)". */
   afterPartyNumber: 3,
   inBrackets: -3,

@@ -11,6 +11,7 @@ import { findAccountLast4, findReference } from './identifiers';
 import { type AlertKind, findKind, hasCashTerm } from './kind';
 import { findMerchant } from './merchant';
 import { type Direction, findDirection } from './movement';
+import { expandMyriads } from './myriads';
 import { reportsCompletedTransaction } from './screening';
 import { tokenize } from './tokenize';
 import { findFooterIndex, indexTokenTypes } from './type-index';
@@ -61,7 +62,7 @@ function readBalance(figure: Figure | undefined, currency: string | null): Amoun
 export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert | null {
   if (body.length > MAX_ALERT_LENGTH) return null;
   const homeCurrency = currenciesByRegion[region?.toUpperCase() ?? ''] ?? '';
-  const message = tokenize(normalizeText(body));
+  const message = tokenize(expandMyriads(normalizeText(body)));
   const figures = findFigures(message, homeCurrency);
   const amount = findAmountFigure(message, figures, homeCurrency);
   const balance = figures.find(({ label }) => label === 'balance');

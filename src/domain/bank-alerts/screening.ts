@@ -40,11 +40,23 @@ function isInLaterSentence({ tokens }: Message, amount: Figure, index: number): 
 /** "has been debited" in the amount's sentence, which "due" or "scheduled" does not undo. */
 function isDefiniteDebit(message: Message, { amount, types }: Evidence): boolean {
   // Statements and requests are also "sent" and "received", so only a debit is beyond doubt.
-  const verbIndex = types.findFirst('debited');
+  const sentIndex = types.findFirst('sent');
+  const paidIndex = message.getText(sentIndex) === 'paid' ? sentIndex : Infinity;
+  const verbIndex = Math.min(types.findFirst('debited'), paidIndex);
   if (verbIndex === Infinity) return false;
   const hasAdverb = message.getType(verbIndex - 1) === 'success';
   const hasAuxiliary = message.getType(verbIndex - 1 - Number(hasAdverb)) === 'auxiliary';
   return hasAuxiliary && !isInLaterSentence(message, amount, verbIndex);
+}
+
+/** A timed record of a debit stands, whatever a later line advertises. */
+function isExcluded(
+  message: Message,
+  { amount, types, hasTime, hasBankDetail }: Evidence,
+): boolean {
+  if (!types.has('exclusion')) return false;
+  const isRecord = hasTime && hasBankDetail && types.findFirst('debited') < amount.index;
+  return !(isRecord && isInLaterSentence(message, amount, types.findFirst('exclusion')));
 }
 
 function isFailure(message: Message, evidence: Evidence): boolean {
@@ -52,7 +64,7 @@ function isFailure(message: Message, evidence: Evidence): boolean {
   if (types.has('cancelled') && !isCancelledPurchase(types) && !types.has('refunded')) return true;
   if (!types.has('failure')) return false;
   const isAboutOtherPayment =
-    isDefiniteDebit(message, evidence) &&
+    (isDefiniteDebit(message, evidence) || types.findFirst('refunded') < amount.index) &&
     isInLaterSentence(message, amount, types.findFirst('failure'));
   if (isAboutOtherPayment) return false;
   // Money returned for a failed payment did move.
@@ -150,6 +162,9 @@ function lacksEvidence(message: Message, evidence: Evidence): boolean {
   const hasVerb = findVerbIndex(types) < Infinity;
   const isBooked = types.has('outgoing') && types.has('balance') && hasTime;
   if (amount.label === 'fee' && !hasVerb && !isBooked) return true;
+  // The fee of a transfer whose own amount was not readable.
+  if (amount.label === 'fee' && types.findFirst('sent') < amount.index && types.has('to'))
+    return true;
   if (hasBankDetail) return !hasVerb && !hasTime && !merchant && !isTelegraphic(evidence);
   // Shops confirm orders with a link; a bank that adds one also names the account or the payee.
   if (!merchant?.isIntroduced && message.tokens.some(({ type }) => type === 'url')) return true;
@@ -175,7 +190,7 @@ function isAcknowledgement({ types }: Evidence): boolean {
 /** False for declined and scheduled payments, reminders, promotions and personal messages. */
 export function reportsCompletedTransaction(message: Message, evidence: Evidence): boolean {
   return !(
-    evidence.types.has('exclusion') ||
+    isExcluded(message, evidence) ||
     isFailure(message, evidence) ||
     isFuture(message, evidence) ||
     isPromotion(message, evidence) ||

@@ -82,8 +82,9 @@ function extendToAddress(text: string, token: Token): Token {
   const canContinue = code === FULL_STOP || code === AT_SIGN || code === HYPHEN || code === COLON;
   if (!canContinue || text.charCodeAt(end + 1) <= SPACE) return token;
   if (code === COLON && text[end + 1] !== '/') return token;
-  // The "@" of "spent@KITE" means "at".
-  if (code === AT_SIGN && token.isTerm && !startsWithLowerCase(text, end + 1)) return token;
+  // The "@" of "spent@KITE" and "9.99@KITE" means "at".
+  const isTermOrSum = token.isTerm || (token.type === 'number' && text[end - 3] === '.');
+  if (code === AT_SIGN && isTermOrSum && !startsWithLowerCase(text, end + 1)) return token;
   return code === COLON
     ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)
     : (matchPattern(ADDRESS_PATTERN, 'address', text, start) ?? token);

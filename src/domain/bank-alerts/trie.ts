@@ -1,6 +1,6 @@
 const ROOT_NODE = 0;
 
-const SLOT_BITS = 15;
+const SLOT_BITS = 16;
 const SLOT_COUNT = 2 ** SLOT_BITS;
 /** Half the slots stay empty, which keeps probe sequences short. */
 const MAX_NODE_COUNT = SLOT_COUNT / 2;

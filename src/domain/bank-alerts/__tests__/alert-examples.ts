@@ -531,6 +531,8 @@ export const NON_TRANSACTION_EXAMPLES: [region: string, body: string][] = [
   ['SA', 'قسط تمويلك بمبلغ 1500 ريال يستحق بتاريخ 27/01 من حساب 1234'],
   ['RU', 'Минимальный платеж по карте *4410 1500р до 25.01'],
   ['IN', 'Rs 500 transferred to A/c XX7001'],
+  ['IN', 'Rs 2 lakh credited to A/c XX7001'],
+  ['RW', '*165*S*7000 RWF transferred to Aline Uwase. Fee was: 100 RWF. New balance: 900 RWF'],
   ['US', 'Your subscription of $9.99 at KITE on card 4410 has been cancelled'],
   ['US', 'Your transfer of $50.00 to Ana from account 7001 was cancelled'],
   ['US', 'Card 4410: limit was set from $500.00 to $900.00 for each purchase successfully'],

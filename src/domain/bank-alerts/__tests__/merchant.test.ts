@@ -16,6 +16,17 @@ describe('the name of the other party', () => {
       'Rs 900 credited to A/c XX7001 from LOTS A/c ***9876 of Meera Rao',
       'Meera Rao',
     ],
+    [
+      'is in a path after a weak lead',
+      'A/c XX7001 credited Rs 900 towards NEFT/LOTSN500112/KITE LTD',
+      'KITE LTD',
+    ],
+    ['owns a bill', 'Your Kite bill of Rs 870.00 has been paid. Balance Rs 90', 'Kite'],
+    [
+      'is a lower-case subject',
+      'Acct XX701 debited Rs 950.00 on 23-Jul-26; meera rao credited',
+      'meera rao',
+    ],
     ['follows a masked IBAN', 'You sent EUR 20.00 to IBAN DE**9876 (Linde GmbH)', 'Linde GmbH'],
     ["follows an agent's number", 'You withdrew Rs 500 at Agent 20418 - KITE STORE', 'KITE STORE'],
     [

@@ -41,6 +41,8 @@ describe('parseBankAlert', () => {
   it.each([
     ['a word runs into it', 'Cobro de Importe1,540.00 en KITE con tarjeta 4410', '1540.00'],
     ['the euro sign replaces its comma', 'Paiement de 14€90 chez KITE', '14.90'],
+    ['it counts in ten thousands', '별빛은행 입금 5만 2천원 잔액 90,000원', '52000'],
+    ['a shop is attached to it', 'Txn USD9.99@KITE on card 4410 done. Bal USD1,420.00', '9.99'],
     ['it is Tunisian', 'Achat de 200,000 TND chez KITE', '200.000'],
     ['it is a refunded fee', 'A fee of $2.90 has been refunded for your $200.00 purchase', '2.90'],
     [
@@ -57,7 +59,11 @@ describe('parseBankAlert', () => {
     ['Payment of KES 450.00 to KITE MART has been received. Ref 748120', 'debit'],
     ['Txn Rs 60.00 on card 4410 at KITE. Instant credit for everyone', 'debit'],
     ['You paid Rs 350 to KITE from your account. Txn Code: 0XK47PD', 'debit'],
+    ['Meera Rao has received your transfer of Rs 500. Ref 500112', 'debit'],
     ['Your transaction of $20.00 at KITE on card 4410 has been cancelled', 'credit'],
+    ['Your payment of $750.00 has posted to your credit card ending in 4410', 'credit'],
+    ['Your NEFT of Rs 500 is returned and credited to A/c XX7001', 'credit'],
+    ['Muamala wa TZS 5,000 kwenda JUMA SAID umerejeshwa. Salio TZS 9,000', 'credit'],
   ])('reads %j as a %s', (body, direction) => {
     expect(parseMasked(body)?.direction).toBe(direction);
   });
@@ -82,11 +88,21 @@ describe('parseBankAlert', () => {
     ['A credit of $64.50 from KITE was posted to your card ending in 4410', 'refund'],
     ['Rs 3,500 received against your Lotus Credit Card XX4410', 'cardBill'],
     ['An interest deposit of $3.14 was posted to your savings account ending 7001', 'deposit'],
-    ['$50.00 transferred to your savings account ending 7001', 'ownTransfer'],
+    ['$50.00 transferred from your checking to your savings ending 7001', 'ownTransfer'],
     ['Your payment of $300.00 was received on account 7001', 'cardBill'],
     ['Purchase cancelled: $20.00 at KITE, card 4410', 'refund'],
   ])('classes %j as %s', (body, kind) => {
     expect(parseMasked(body)?.kind).toBe(kind);
+  });
+
+  it('prefers a code after the amount to the dollar sign before it', () => {
+    expect(parseMasked('You spent $20.00 CAD at KITE')?.currency).toBe('CAD');
+  });
+
+  it('keeps an approval whose last line is an advertisement', () => {
+    const body = '별빛카드(4410) 승인\n4,500원\n01/05 10:15\n바다서점\n캐시백 응모하세요';
+
+    expect(parseMasked(body, 'KR')?.amount).toBe('4500');
   });
 
   it('leaves the currency open when neither the message nor the region names one', () => {

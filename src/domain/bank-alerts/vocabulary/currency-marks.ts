@@ -5,7 +5,7 @@
 export const CURRENCY_MARKS: Readonly<Record<string, string>> = {
   'USD CAD AUD NZD SGD HKD MXN COP CLP ARS UYU DOP TWD JMD TTD NAD': '$, dollar, dollars',
   'MXN COP CLP ARS UYU DOP PHP': 'pesos',
-  USD: 'usd, us$, u$s, dolares, دولار, دولار امريكي',
+  USD: 'usd, us$, u$s, dolares, 달러, دولار, دولار امريكي',
   CAD: 'c$, ca$',
   AUD: 'a$, au$',
   SGD: 's$',
@@ -69,6 +69,8 @@ export const CURRENCY_MARKS: Readonly<Record<string, string>> = {
   AED: 'aed',
   // The marks of the dirham and of the Jordanian dinar differ only in a diacritic.
   'AED JOD': 'د.إ',
+  MAD: 'درهم مغربي',
+  IQD: 'د.ع, دينار عراقي',
   SYP: 'ل.س',
   LBP: 'ل.ل',
   AFN: '؋, افغانی',

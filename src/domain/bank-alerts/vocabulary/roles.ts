@@ -32,6 +32,8 @@ export type Role =
   | 'fee'
   /** The amount with its fees. */
   | 'total'
+  /** Scales the number before it, which banks never do for a booked sum: "lakh", "million". */
+  | 'multiplier'
   | 'account'
   | 'card'
   | 'reference'

@@ -1,7 +1,7 @@
 import type { Vocabulary } from './roles';
 
 export const turkish: Vocabulary = {
-  debited: `harcama yapil*, odendi, cekildi, cekilmistir, tahsil edil*`,
+  debited: `harcama yapil*, odendi, cekildi, cekilmistir, tahsil edil*, odenmistir`,
   credited: `yatirildi, yatirilmistir, geldi, gelmistir, girisi, giris, yatti, odeme alinmistir`,
   sent: `gonderildi, gonderilmistir, gitti`,
   outgoing: `harcama*, alisveris*, odeme*, giden, cikisi`,
