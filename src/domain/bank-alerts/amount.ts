@@ -65,10 +65,10 @@ export function followsAmountLead(message: Message, figure: Figure): boolean {
 }
 
 /** "A fee of $2.90 has been refunded for your $200.00 withdrawal". */
-function isSubjectOfVerb(message: Message, { lastIndex }: Figure): boolean {
+function isReturnedSum(message: Message, { lastIndex }: Figure): boolean {
   const hasAuxiliary = message.getType(lastIndex + 1) === 'auxiliary';
   const type = message.getType(lastIndex + 1 + Number(hasAuxiliary));
-  return type === 'debited' || type === 'credited' || type === 'refunded';
+  return type === 'credited' || type === 'refunded';
 }
 
 /** Ranks the evidence that `figure` is the transaction's amount. Zero rules it out. */
@@ -77,8 +77,8 @@ function rankFigure(message: Message, figure: Figure, isFirstCandidate: boolean)
   if (label === 'balance' || label === 'limit' || !/[1-9]/.test(digits)) return 0;
   // In "120,000원 중 100,000원" the first figure is the bill and the second what was paid of it.
   if (message.getText(figure.lastIndex + 1) === '중') return 0;
-  // A fee is the amount only when the message is about it, or reports nothing else.
-  const isReported = isFirstCandidate && isSubjectOfVerb(message, figure);
+  // A fee is the amount only when it is returned, or the message reports nothing else.
+  const isReported = isFirstCandidate && isReturnedSum(message, figure);
   if (label === 'fee' && !isReported) return currencies.length > 0 ? 1 : 0;
   if (currencies.length > 0) return TOP_RANK;
   const hasLead = followsAmountLead(message, figure);

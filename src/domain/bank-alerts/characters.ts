@@ -84,3 +84,12 @@ export function startsWithLowerCase(text: string, index: number): boolean {
   const character = text.charAt(index);
   return character !== character.toUpperCase();
 }
+
+/** True when the text before `end` is a full stop and two digits, as in "9.99". */
+export function endsWithDecimals(text: string, end: number): boolean {
+  return text[end - 3] === '.';
+}
+
+export function isAscii(code: number): boolean {
+  return code < 0x80;
+}

@@ -11,6 +11,9 @@ export interface Span {
 const NUMERIC_CODE_PATTERN = /(?:[\d•]{3}[- ][\d•]{3}|[\d•]{4}-[\d•]{4}|[\d•]{4,10})(?![\d•])/y;
 const ALPHANUMERIC_CODE_PATTERN = /^(?=.*\d)[A-Z\d]{4,10}$/;
 
+/** A shorter number beside a sum of money is more likely a store's. */
+const MIN_UNANNOUNCED_CODE_LENGTH = 6;
+
 export function isCodeTerm(type: TokenType): boolean {
   return type === 'oneTimeCode' || type === 'possibleCode';
 }
@@ -103,9 +106,47 @@ export function findCodeSpans(message: Message, figures: readonly Figure[]): Spa
 }
 
 /**
- * A voucher's PIN can accompany a real purchase, which then states the new balance, and a "Txn Code"
- * can be a payment's reference.
+ * A message that is about a code must not keep one because a label or a verb precedes it. Returns
+ * every number that could be one, unless `codeSpans` has one already. Numbers in the footer are a
+ * bank's phone numbers, so they do not count as found.
  */
+export function findFallbackCodeSpans(
+  message: Message,
+  figures: readonly Figure[],
+  codeSpans: readonly Span[],
+): Span[] {
+  const footerStart = message.getToken(message.findIndex('contact', 0))?.start ?? Infinity;
+  if (codeSpans.some(({ start }) => start < footerStart)) return [];
+  const sums = figures.filter(
+    ({ currencies, digits }) => currencies.length > 0 || isFormatted(digits),
+  );
+  const isAnnounced = findAnnouncedCodeType(message) === 'oneTimeCode';
+  if (!isAnnounced && mentionsCompletion(message)) return [];
+  // A terse alert that warns "never share your OTP" keeps its card and its reference.
+  const keepsIdentifiers = !isAnnounced && sums.length > 0;
+  const sumIndexes = new Set(sums.map(({ index }) => index));
+  return message.tokens.flatMap(({ start, end }, index) => {
+    const isIdentifier =
+      hasIdentifierLabel(message, index) || end - start < MIN_UNANNOUNCED_CODE_LENGTH;
+    const isKept =
+      start > footerStart || sumIndexes.has(index) || (keepsIdentifiers && isIdentifier);
+    return isKept ? [] : (readCodeSpan(message, index) ?? []);
+  });
+}
+
+/** True for "You paid $5. Txn Code: 0XK47PD", where the code is the payment's reference. */
+function hasTransactionCode({ tokens }: Message): boolean {
+  const verbIndex = tokens.findIndex(({ type }) => type !== 'sent' && COMPLETION_TYPES.has(type));
+  const codeIndex = tokens.findIndex(({ type }) => isCodeTerm(type));
+  const labelType = tokens[codeIndex - 1]?.type;
+  return (
+    verbIndex >= 0 &&
+    verbIndex < codeIndex &&
+    (labelType === 'movement' || labelType === 'reference')
+  );
+}
+
+/** A voucher's PIN can accompany a real purchase, which then states the new balance. */
 export function isCodeMessage(
   message: Message,
   figures: readonly Figure[],
@@ -113,10 +154,5 @@ export function isCodeMessage(
 ): boolean {
   if (!mentionsCode(message)) return false;
   if (findAnnouncedCodeType(message) === 'oneTimeCode') return true;
-  const namesTransactionCode = message.tokens.some(
-    ({ type }, index) =>
-      (type === 'movement' || type === 'reference') && isCodeTerm(message.getType(index + 1)),
-  );
-  if (namesTransactionCode && mentionsCompletion(message)) return false;
-  return !hasBalance && findCodeSpans(message, figures).length > 0;
+  return !hasBalance && !hasTransactionCode(message) && findCodeSpans(message, figures).length > 0;
 }

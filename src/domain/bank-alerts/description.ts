@@ -69,6 +69,7 @@ function describeChannel(
   const digits = findOtherAccount(message, leadType, footerIndex);
   const channel = findChannel(text);
   if (digits === null) return channel;
+  // A network's description starts with its abbreviation, as "UPI transaction" does.
   const network = /^[A-Z]{3,}/.exec(channel ?? '')?.[0];
   return `${network ? `${network} transfer` : 'Transfer'} ${leadType} XX${digits}`;
 }

@@ -1,3 +1,4 @@
+import { isAscii } from './characters';
 import type { Message, TokenType } from './message';
 
 export type FigureLabel = 'amount' | 'balance' | 'limit' | 'fee' | 'total';
@@ -54,7 +55,7 @@ function ownsFollowingMark(message: Message, index: number): boolean {
   if (mark.end === rival.start && message.text[mark.end - 1] !== '.') return false;
   if (isFormatted(message.getText(index))) return true;
   if (isFormatted(message.getText(rivalIndex))) return false;
-  return message.text.charCodeAt(mark.start) > 0x7f && !hasIdentifierLabel(message, index);
+  return !isAscii(message.text.charCodeAt(mark.start)) && !hasIdentifierLabel(message, index);
 }
 
 function findMarkIndex(message: Message, index: number, usedIndex: number): number {
@@ -66,7 +67,7 @@ function findMarkIndex(message: Message, index: number, usedIndex: number): numb
   return isFollowedByMark && ownsFollowingMark(message, index) ? index + 1 : -1;
 }
 
-/** A lone letter, as in "N77", is a currency only at home or beside a formatted number. */
+/** A lone letter, as in "N77", is a currency only at home or attached to a formatted number. */
 function isPlausibleMark(
   message: Message,
   markIndex: number,
@@ -76,7 +77,11 @@ function isPlausibleMark(
   const mark = message.tokens[markIndex];
   if (!mark) return false;
   const isLoneLetter = mark.end - mark.start <= 2 && /^[A-Z]\.?$/.test(message.getText(markIndex));
-  return !isLoneLetter || isFormatted(digits) || mark.currencies.includes(home);
+  if (!isLoneLetter || mark.currencies.includes(home)) return true;
+  return (
+    isFormatted(digits) &&
+    /\d/.test(message.text.charAt(mark.start - 1) + message.text.charAt(mark.end))
+  );
 }
 
 /** A second mark after the number is the more exact one: "$20.00 CAD", "QR 4 750 ₸". */
@@ -89,7 +94,7 @@ function readCurrencies(message: Message, index: number, markIndex: number): rea
     findNumberAfter(message, index + 1) >= 0
   )
     return currencies;
-  const isSymbol = message.text.charCodeAt(nextToken.start) > 0x7f;
+  const isSymbol = !isAscii(message.text.charCodeAt(nextToken.start));
   const isNarrower = nextToken.currencies.every((code) => currencies.includes(code));
   return isSymbol || isNarrower ? nextToken.currencies : currencies;
 }

@@ -5,8 +5,9 @@ import {
   findRepeatedCodeSpans,
   findStatedCodeSpans,
 } from './code-patterns';
-import { findCodeSpans, mentionsCode, type Span } from './codes';
+import { findCodeSpans, findFallbackCodeSpans, mentionsCode, type Span } from './codes';
 import { findFigures } from './figures';
+import type { Message } from './message';
 import { tokenize } from './tokenize';
 
 /** Masks `spans` of `text` in `body`, of which `text` is the normalized form. */
@@ -31,12 +32,16 @@ function maskCardNumbers(body: string): string {
   return applyMask(body, text, findCardSpans(text));
 }
 
+function findAnnouncedSpans(message: Message): Span[] {
+  const figures = findFigures(message, '');
+  const spans = [...findCodeSpans(message, figures), ...findStatedCodeSpans(message)];
+  return [...spans, ...findFallbackCodeSpans(message, figures, spans)];
+}
+
 function maskCodes(body: string): string {
   const message = tokenize(normalizeText(body));
   const { text } = message;
-  const announcedSpans = mentionsCode(message)
-    ? [...findCodeSpans(message, findFigures(message, '')), ...findStatedCodeSpans(message)]
-    : [];
+  const announcedSpans = mentionsCode(message) ? findAnnouncedSpans(message) : [];
   const spans = [...announcedSpans, ...findMachineReadableCodeSpans(text)];
   if (spans.length === 0) return body;
   return applyMask(body, text, [...spans, ...findRepeatedCodeSpans(text, spans)]);

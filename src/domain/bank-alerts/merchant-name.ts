@@ -21,8 +21,8 @@ const SUFFIX_PATTERN = /\b@.*| \(.*| \+?\d{9}.*/;
 const PLAIN_NAME_PATTERN =
   /^[A-Za-z\u00c0-\ud7a3]{2,20}(?:[ .&'][A-Za-z\u00c0-\ud7a3]{1,14}){0,4}$/;
 const LETTER_PATTERN = /[A-Za-z\u00c0-\ud7a3].*[A-Za-z\u00c0-\ud7a3]|^[A-Z]\d{1,3}$/;
-/** "A/C" and "M/s". */
-const ABBREVIATION_PATTERN = /^[a-z]\/[a-z] /i;
+/** "A/C", "M/s" and "7/ELEVEN", whose slash separates no segments. */
+const ABBREVIATION_PATTERN = /^(?:[a-z]\/[a-z] |\d{1,2}\/)/i;
 const BANK_CODE_PATTERN = /^[A-Z]{3,4}$/;
 
 /** A system's name such as "mTFR", or letters mixed with digits. */

@@ -27,9 +27,10 @@ export function isReturnedAfterFailure(types: TypeIndex): boolean {
 
 /** A card purchase is called off, unlike a standing order or a transfer that never started. */
 export function isCancelledPurchase(types: TypeIndex): boolean {
-  if (!types.has('cancelled') || types.has('recurring')) return false;
-  const namesPurchase = types.has('outgoing') || types.has('movement');
-  return types.has('credited') || (namesPurchase && (types.has('card') || types.has('at')));
+  if (!types.has('cancelled') || types.has('recurring') || types.has('debited')) return false;
+  const isPurchase =
+    types.precedes('outgoing', 'cancelled') || types.precedes('movement', 'cancelled');
+  return isPurchase && (types.has('card') || types.has('at'));
 }
 
 export function isRefund(types: TypeIndex): boolean {
@@ -97,8 +98,13 @@ function isFromNamedPayer(message: Message, types: TypeIndex, footerIndex: numbe
 /** "Payment of KES 500 to KITE has been received", "JANE has received your transfer". */
 function isReceivedByPayee(message: Message, types: TypeIndex, footerIndex: number): boolean {
   if (!types.has('credited')) return false;
-  if (types.hasSequence('credited', 'possessive') && types.hasSequence('possessive', 'movement'))
-    return true;
+  const verbIndex = types.findFirst('credited');
+  const hasNamedSubject =
+    message.getType(verbIndex - 1) === 'auxiliary' && message.getType(verbIndex - 2) === 'word';
+  const isUsersTransfer =
+    message.getType(verbIndex + 1) === 'possessive' &&
+    message.getType(verbIndex + 2) === 'movement';
+  if (hasNamedSubject && isUsersTransfer) return true;
   return (
     types.precedes('outgoing', 'to') &&
     types.precedes('to', 'credited') &&

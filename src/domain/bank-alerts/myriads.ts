@@ -1,8 +1,10 @@
 const MYRIAD = 10_000;
 const THOUSAND = 1000;
-const MYRIAD_PATTERN = /(\d[\d,]{0,8})만(?: ?(\d)천| ?(\d[\d,]{0,4}))? ?(?=원)/g;
+const HUNDRED_MILLION = MYRIAD * MYRIAD;
+const MYRIAD_PATTERN =
+  /(?:(\d{1,4})억 ?)?(\d[\d,]{0,8}(?:\.\d{1,4})?)만(?: ?(\d)천| ?(\d[\d,]{0,4}))? ?(?=원)/g;
 
-function readInteger(digits = '0'): number {
+function readNumber(digits = '0'): number {
   return Number(digits.replaceAll(',', ''));
 }
 
@@ -11,9 +13,12 @@ export function expandMyriads(text: string): string {
   if (!text.includes('만')) return text;
   return text.replace(
     MYRIAD_PATTERN,
-    (_match, myriads: string, thousands?: string, units?: string) =>
-      String(
-        readInteger(myriads) * MYRIAD + readInteger(thousands) * THOUSAND + readInteger(units),
-      ),
+    (_match, hundredMillions?: string, myriads?: string, thousands?: string, units?: string) =>
+      (
+        readNumber(hundredMillions) * HUNDRED_MILLION +
+        readNumber(myriads) * MYRIAD +
+        readNumber(thousands) * THOUSAND +
+        readNumber(units)
+      ).toFixed(0),
   );
 }

@@ -1,4 +1,4 @@
-import { isUnspacedLetter } from './characters';
+import { endsWithDecimals, isUnspacedLetter } from './characters';
 import type { Message, TokenType } from './message';
 
 const LAYOUT_TYPES = new Set<TokenType>(['newline', 'sentenceEnd', 'url', 'warning']);
@@ -31,7 +31,7 @@ const CLAUSE_TYPES = new Set<TokenType>([
   'possessive',
 ]);
 /** Terms that are also ordinary words of a name. */
-const NOUN_TYPES = new Set<TokenType>([
+const NAME_WORD_TYPES = new Set<TokenType>([
   'outgoing',
   'incoming',
   'movement',
@@ -106,7 +106,7 @@ export function joinsLowerCaseWords(message: Message, index: number): boolean {
   for (let next = index; next <= index + MAX_JOINING_TERM_COUNT; next += 1) {
     const type = message.getType(next);
     if (type === 'word') return !isCapitalized(message, next) && !/\d/.test(message.getText(next));
-    if (!NOUN_TYPES.has(type)) break;
+    if (!NAME_WORD_TYPES.has(type)) break;
   }
   return false;
 }
@@ -121,7 +121,8 @@ export function continuesName(message: Message, index: number, isExplicit: boole
   // The label of the next field.
   if (text[end] === ':') return false;
   // The "14.03" of "KITE 14.03 18:22" is a date.
-  if (type === 'number') return message.getType(index + 1) !== 'date' || text[end - 3] !== '.';
+  if (type === 'number')
+    return message.getType(index + 1) !== 'date' || !endsWithDecimals(text, end);
   if (isUnknownWord(type)) return true;
   if (LAYOUT_TYPES.has(type)) return false;
   if (isUnspacedLetter(text.charCodeAt(start))) return isInsideUnspacedWord(message, index);

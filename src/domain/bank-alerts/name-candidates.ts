@@ -65,7 +65,7 @@ const IBAN_START_PATTERN = /^[A-Z]{2}\d{0,2}\*\*/;
 /** Terms that can be a name's first word, as in "NEW ERA OPTICALS" and "LA GRACE". */
 const NAME_PREFIX_TYPES = new Set<TokenType>(['filler', 'qualifier', 'of', 'possibleCode']);
 const MAX_SKIPPED_TOKEN_COUNT = 6;
-const MIN_PARTY_NUMBER_LENGTH = 5;
+const MIN_PARTY_NUMBER_LENGTH = 6;
 
 /** A label is a name's first word in "STORE 24" and "Business Supplies", but not in "Agent - JANE". */
 function startsName(message: Message, index: number): boolean {
@@ -81,8 +81,12 @@ function isPartyNumber(message: Message, index: number): boolean {
   if (type === 'masked') return true;
   if (type === 'word')
     return IBAN_START_PATTERN.test(message.getText(index) + message.getText(index + 1));
-  const isLong = message.getText(index).length >= MIN_PARTY_NUMBER_LENGTH;
-  return type === 'number' && (isLong || message.getText(index).startsWith('0'));
+  const text = message.getText(index);
+  const isSetOff = text.length >= 4 && message.getPunctuation(index + 1) === '-';
+  return (
+    type === 'number' &&
+    (text.length >= MIN_PARTY_NUMBER_LENGTH || text.startsWith('0') || isSetOff)
+  );
 }
 
 /** Skips to the holder in "LOTUS A/c XX9876 of JANE". */

@@ -102,8 +102,6 @@ function scoreNeighbors({ message, amount }: NameSearch, span: NameSpan): number
   if ('(['.includes(message.getPunctuation(span.startIndex - 1)))
     score += previousType === 'masked' ? WEIGHTS.afterPartyNumber : WEIGHTS.inBrackets;
   if (isQuoted(message, span)) score += WEIGHTS.inQuotes;
-  if (previousType === 'possessive' && PURCHASE_PATTERN.test(message.getText(span.endIndex)))
-    return score + WEIGHTS.beforePurchase;
   if (USER_OR_CHANNEL_TYPES.has(previousType) || message.getType(span.endIndex) === 'honorific')
     score += WEIGHTS.namesUserOrChannel;
   return score;
@@ -123,10 +121,12 @@ function scoreSingleWord(search: NameSearch, span: NameSpan): number {
 export function scorePosition(search: NameSearch, span: NameSpan): number {
   const { message } = search;
   if (message.getType(span.endIndex) === 'postposition') return WEIGHTS.beforePostposition;
+  const isPossessed = message.getType(span.startIndex - 1) === 'possessive';
+  if (isPossessed && PURCHASE_PATTERN.test(message.getText(span.endIndex)))
+    return WEIGHTS.beforePurchase;
   let score = scoreOrder(search, span) + scoreNeighbors(search, span);
+  if (isSubjectOfVerb(search, span)) return score + WEIGHTS.subjectOfVerb;
   if (span.endIndex - span.startIndex === 1) score += scoreSingleWord(search, span);
   else if (isAtMessageEdge(message, span)) score += WEIGHTS.messageEdge;
-  if (isSubjectOfVerb(search, span)) score += WEIGHTS.subjectOfVerb;
-  else if (startsProse(search, span)) score += WEIGHTS.startsProse;
-  return score;
+  return startsProse(search, span) ? score + WEIGHTS.startsProse : score;
 }

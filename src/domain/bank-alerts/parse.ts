@@ -69,7 +69,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   if (!amount || isCodeMessage(message, figures, balance !== undefined)) return null;
 
   const footerIndex = findFooterIndex(message, amount);
-  const allTypes = indexTokenTypes(message, balance, footerIndex, null);
+  const allTypes = indexTokenTypes(message, amount, balance, footerIndex, null);
   const likelyDirection = findDirection(message, amount, allTypes, footerIndex);
   if (!likelyDirection) return null;
 
@@ -85,7 +85,7 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const hidesTerms =
     merchant?.span.hasTerms && (merchant.isIntroduced || (hasTime && merchant.span.hasUnknownWord));
   const types = hidesTerms
-    ? indexTokenTypes(message, balance, footerIndex, merchant.span)
+    ? indexTokenTypes(message, amount, balance, footerIndex, merchant.span)
     : allTypes;
   const evidence = { amount, types, hasBankDetail, hasTime, merchant, sender };
   if (!reportsCompletedTransaction(message, evidence)) return null;
@@ -98,10 +98,11 @@ export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert
   const name = merchant?.name ?? null;
   const kind = findKind({
     message,
+    amount,
     direction,
     types,
     hasMerchant: name !== null,
-    mentionsCash: hasCashTerm(message, allTypes, amount, balance),
+    mentionsCash: hasCashTerm(message, allTypes, balance, merchant?.span),
   });
   return {
     amount: value,

@@ -40,9 +40,7 @@ function isInLaterSentence({ tokens }: Message, amount: Figure, index: number): 
 /** "has been debited" in the amount's sentence, which "due" or "scheduled" does not undo. */
 function isDefiniteDebit(message: Message, { amount, types }: Evidence): boolean {
   // Statements and requests are also "sent" and "received", so only a debit is beyond doubt.
-  const sentIndex = types.findFirst('sent');
-  const paidIndex = message.getText(sentIndex) === 'paid' ? sentIndex : Infinity;
-  const verbIndex = Math.min(types.findFirst('debited'), paidIndex);
+  const verbIndex = types.findFirst('debited');
   if (verbIndex === Infinity) return false;
   const hasAdverb = message.getType(verbIndex - 1) === 'success';
   const hasAuxiliary = message.getType(verbIndex - 1 - Number(hasAdverb)) === 'auxiliary';
@@ -61,7 +59,6 @@ function isExcluded(
 
 function isFailure(message: Message, evidence: Evidence): boolean {
   const { amount, types } = evidence;
-  if (types.has('cancelled') && !isCancelledPurchase(types) && !types.has('refunded')) return true;
   if (!types.has('failure')) return false;
   const isAboutOtherPayment =
     (isDefiniteDebit(message, evidence) || types.findFirst('refunded') < amount.index) &&
@@ -71,7 +68,8 @@ function isFailure(message: Message, evidence: Evidence): boolean {
   const isReturned =
     types.has('refunded') ||
     ((types.has('credited') || types.has('success')) && types.precedes('refund', 'failure')) ||
-    isReturnedAfterFailure(types);
+    isReturnedAfterFailure(types) ||
+    (isCancelledPurchase(types) && types.count('failure') === types.count('cancelled'));
   return !isReturned || types.has('future');
 }
 
@@ -157,14 +155,18 @@ function isUnknownNotice(message: Message, evidence: Evidence): boolean {
   return countProseWords(message, evidence) > (hasNoun ? MAX_PROSE_WORD_COUNT : 0);
 }
 
+/** True for the fee of a transfer whose own amount, in an earlier sentence, was not readable. */
+function followsTransfer(message: Message, { amount, types }: Evidence): boolean {
+  if (!types.hasSequence('sent', 'to')) return false;
+  return message.findIndex('sentenceEnd', types.findFirst('sent')) < amount.index;
+}
+
 function lacksEvidence(message: Message, evidence: Evidence): boolean {
   const { amount, types, hasBankDetail, hasTime, merchant, sender } = evidence;
   const hasVerb = findVerbIndex(types) < Infinity;
   const isBooked = types.has('outgoing') && types.has('balance') && hasTime;
   if (amount.label === 'fee' && !hasVerb && !isBooked) return true;
-  // The fee of a transfer whose own amount was not readable.
-  if (amount.label === 'fee' && types.findFirst('sent') < amount.index && types.has('to'))
-    return true;
+  if (amount.label === 'fee' && followsTransfer(message, evidence)) return true;
   if (hasBankDetail) return !hasVerb && !hasTime && !merchant && !isTelegraphic(evidence);
   // Shops confirm orders with a link; a bank that adds one also names the account or the payee.
   if (!merchant?.isIntroduced && message.tokens.some(({ type }) => type === 'url')) return true;
@@ -180,11 +182,15 @@ function lacksEvidence(message: Message, evidence: Evidence): boolean {
  * A lender or a biller confirms a payment that the user's bank reports too. It is no income, and as
  * spending it would count twice.
  */
-function isAcknowledgement({ types }: Evidence): boolean {
-  if (!types.has('credited') || !types.has('outgoing') || types.has('debited')) return false;
+function isAcknowledgement(message: Message, { amount, types }: Evidence): boolean {
+  const isPayment = types.findFirst('outgoing') < amount.index;
+  if (!isPayment || !types.has('credited') || types.has('debited')) return false;
   const isToBiller = types.hasSequence('possessive', 'outgoing') && !types.has('account');
+  const isToLender =
+    types.has('loan') && !isInLaterSentence(message, amount, types.findFirst('loan'));
+  if (types.hasSequence('toUser', 'account')) return false;
   const namesCardOrPayer = types.has('card') || types.has('cardBill') || types.has('from');
-  return (isToBiller || types.has('loan')) && !namesCardOrPayer && !isRefund(types);
+  return (isToBiller || isToLender) && !namesCardOrPayer && !isRefund(types);
 }
 
 /** False for declined and scheduled payments, reminders, promotions and personal messages. */
@@ -195,7 +201,7 @@ export function reportsCompletedTransaction(message: Message, evidence: Evidence
     isFuture(message, evidence) ||
     isPromotion(message, evidence) ||
     isUnknownNotice(message, evidence) ||
-    isAcknowledgement(evidence) ||
+    isAcknowledgement(message, evidence) ||
     lacksEvidence(message, evidence)
   );
 }

@@ -1,5 +1,6 @@
 import {
   continuesWord,
+  endsWithDecimals,
   isDigit,
   isSpacedLetter,
   isUnspacedLetter,
@@ -83,7 +84,7 @@ function extendToAddress(text: string, token: Token): Token {
   if (!canContinue || text.charCodeAt(end + 1) <= SPACE) return token;
   if (code === COLON && text[end + 1] !== '/') return token;
   // The "@" of "spent@KITE" and "9.99@KITE" means "at".
-  const isTermOrSum = token.isTerm || (token.type === 'number' && text[end - 3] === '.');
+  const isTermOrSum = token.isTerm || (token.type === 'number' && endsWithDecimals(text, end));
   if (code === AT_SIGN && isTermOrSum && !startsWithLowerCase(text, end + 1)) return token;
   return code === COLON
     ? (matchPattern(URL_PATTERN, 'url', text, start) ?? token)

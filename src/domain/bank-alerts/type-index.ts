@@ -18,6 +18,10 @@ export class TypeIndex {
     return this.findFirst(type) < Infinity;
   }
 
+  count(type: TokenType): number {
+    return this.types.filter((current) => current === type).length;
+  }
+
   /** Infinity when there is none, so that an absent type compares as last. */
   findFirst(type: TokenType): number {
     const { types, indexes } = this;
@@ -83,6 +87,7 @@ function describesTransaction(
 /** Indexes the terms before the footer, except those of `name`. */
 export function indexTokenTypes(
   message: Message,
+  amount: Figure,
   balance: Figure | undefined,
   footerIndex: number,
   name: NameSpan | null,
@@ -91,7 +96,7 @@ export function indexTokenTypes(
   let isAfterPurchase = false;
   for (let index = 0; index < footerIndex; index += 1) {
     const token = message.tokens[index];
-    if (token?.type === 'sentenceEnd') isAfterPurchase ||= types.has('at');
+    if (token?.type === 'sentenceEnd') isAfterPurchase ||= index > amount.index && types.has('at');
     if (!token?.isTerm || (name && index >= name.startIndex && index < name.endIndex)) continue;
     // The "credit" of "Txn of $5 at KITE. Instant credit for all" is an advertisement's.
     const isAdvertised =
@@ -99,6 +104,7 @@ export function indexTokenTypes(
     if (isAdvertised) continue;
     if (describesTransaction(message, index, balance)) types.add(token.type, index);
     if (token.type === 'withdrawn') types.add('debited', index);
+    if (token.type === 'cancelled') types.add('failure', index);
     if (token.type === 'recurring') types.add('outgoing', index);
   }
   return types;

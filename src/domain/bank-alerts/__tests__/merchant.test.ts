@@ -21,7 +21,8 @@ describe('the name of the other party', () => {
       'A/c XX7001 credited Rs 900 towards NEFT/LOTSN500112/KITE LTD',
       'KITE LTD',
     ],
-    ['owns a bill', 'Your Kite bill of Rs 870.00 has been paid. Balance Rs 90', 'Kite'],
+    ['is one word before its verb', 'Maya sent you $20.00', 'Maya'],
+    ['owns a top-up', 'Your Kite topup of Rs 200.00 is successful. Balance Rs 90', 'Kite'],
     [
       'is a lower-case subject',
       'Acct XX701 debited Rs 950.00 on 23-Jul-26; meera rao credited',

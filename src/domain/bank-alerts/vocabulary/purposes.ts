@@ -47,7 +47,11 @@ export const CHANNELS: Readonly<Record<string, string>> = {
 
 /** Comma-separated starts of words that tell spending and income from other movements. */
 export const KIND_PHRASES = {
-  withdrawal: 'withdr, amwithdr, pmwithdr, wdl, retir, levant, umetoa, سحب',
+  // A time can run into the verb: "9:10 AMWithdraw".
+  withdrawal: `withdr, amwithdr, pmwithdr, wdl, retiro, retiraste, retrait, levantaste, levantou,
+    levantamento, toa, umetoa, سحب`,
+  toSavings: 'to your savings',
+  deposit: 'deposited, payroll, salary',
   /** A shop that pays out cash for a wallet or a bank. */
   agent: 'agent, wakala, corresponsal, وكيل',
   creditCard: `credit card, ائتماني, tarjeta de cr, cartao de cr, cartão de cr, carte de cr,

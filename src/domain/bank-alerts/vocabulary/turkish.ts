@@ -5,7 +5,7 @@ export const turkish: Vocabulary = {
   credited: `yatirildi, yatirilmistir, geldi, gelmistir, girisi, giris, yatti, odeme alinmistir`,
   sent: `gonderildi, gonderilmistir, gitti`,
   outgoing: `harcama*, alisveris*, odeme*, giden, cikisi`,
-  incoming: `gelen, maas`,
+  incoming: `gelen`,
   refund: `iade*`,
   movement: `havale, islem*, transferi*`,
   success: `yapildi, yapilmistir, gerceklesti*, onaylandi`,
