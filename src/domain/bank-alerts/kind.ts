@@ -82,11 +82,10 @@ function findCreditKind({ message, types, hasMerchant, mentionsCash }: KindEvide
   const isPayment = types.has('outgoing');
   if (types.has('cardBill'))
     return hasMerchant && !isPayment && types.has('by') ? 'refund' : 'cardBill';
-  if (DEPOSIT_PATTERN.test(message.text) && !isPayment) return 'deposit';
+  if (types.has('card') && isPayment) return 'cardBill';
   const isByUser = types.hasSequence('possessive', 'outgoing') && !types.has('from');
-  if (isByUser && !DEPOSIT_PATTERN.test(message.text)) return 'cardBill';
-  if (!types.has('card')) return 'deposit';
-  if (isPayment) return 'cardBill';
+  if (!(isByUser || types.has('card')) || DEPOSIT_PATTERN.test(message.text)) return 'deposit';
+  if (isByUser) return 'cardBill';
   if (hasMerchant && SHOP_CREDIT_PATTERN.test(message.text)) return 'refund';
   const isUnexplained = !hasMerchant && !types.has('incoming');
   return isUnexplained && CREDIT_CARD_PATTERN.test(message.text) ? 'cardBill' : 'deposit';

@@ -39,6 +39,7 @@ export interface BankAlert {
 /** More than ten concatenated SMS parts. Longer text is not an alert and is refused unread. */
 export const MAX_ALERT_LENGTH = 2000;
 
+const DIGIT_PATTERN = /\d/;
 const TIME_PATTERN = /\d:\d\d/;
 
 const currenciesByRegion: Readonly<Record<string, string | undefined>> = countryToCurrency;
@@ -62,7 +63,9 @@ function readBalance(figure: Figure | undefined, currency: string | null): Amoun
 export function parseBankAlert({ sender, body, region }: BankMessage): BankAlert | null {
   if (body.length > MAX_ALERT_LENGTH) return null;
   const homeCurrency = currenciesByRegion[region?.toUpperCase() ?? ''] ?? '';
-  const message = tokenize(expandMyriads(normalizeText(body)));
+  const text = normalizeText(body);
+  if (!DIGIT_PATTERN.test(text)) return null;
+  const message = tokenize(expandMyriads(text));
   const figures = findFigures(message, homeCurrency);
   const amount = findAmountFigure(message, figures, homeCurrency);
   const balance = figures.find(({ label }) => label === 'balance');
